@@ -1,0 +1,2 @@
+export * from './koreaTime';
+export * from './tradingDays';

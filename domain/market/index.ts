@@ -1,0 +1,3 @@
+export * from './history';
+export * from './series';
+export * from './stock';

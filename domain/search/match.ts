@@ -1,0 +1,64 @@
+import type { Stock } from '@/domain/market';
+import { hasStatus, type SignalKey } from '@/domain/signals';
+import { signalsOfStock, type IndexedGroup, type SearchIndex, type SignalSummary } from '@/domain/snapshot';
+
+import type { SearchQuery } from './query';
+import { withinScope, type GroupCodes } from './scope';
+
+/** The group less its rows under the quality floor. */
+function atQuality(group: IndexedGroup, floor: number): IndexedGroup {
+  const { quality } = group;
+  if (!quality || floor === 0) return group;
+  const keep = (column: number[]): number[] => column.filter((_, row) => quality[row] >= floor);
+  return {
+    ...group,
+    stock: keep(group.stock),
+    sinceAge: keep(group.sinceAge),
+    quality: keep(quality),
+    failedAge: group.failedAge && keep(group.failedAge),
+  };
+}
+
+/** The signals of one type that the query accepts, newest first. */
+export function acceptedGroups(index: SearchIndex, query: SearchQuery, type: SignalKey): IndexedGroup[] {
+  const { windowDays, direction, minQuality } = query;
+  const status = hasStatus(type) ? query.status : 'both';
+  const keepFailed = !query.exclude.includes('failed');
+  return (index.groupsOf.get(type) ?? [])
+    .filter(
+      (group) =>
+        group.age < windowDays &&
+        (direction === 'both' || group.direction === direction) &&
+        (status === 'both' || (group.state === 'forming') === (status === 'forming')) &&
+        (keepFailed || group.state !== 'failed'),
+    )
+    .map((group) => atQuality(group, minQuality));
+}
+
+/** The stocks in scope that have an accepted signal for every condition, in no particular order. */
+export function matchStocks(index: SearchIndex, query: SearchQuery, groups?: GroupCodes): Stock[] {
+  const { conditions } = query;
+  if (conditions.length === 0) return withinScope(index.stocks, query, groups);
+
+  const conditionsMet = new Uint8Array(index.stocks.length);
+  const matches: Stock[] = [];
+  conditions.forEach((type, earlier) => {
+    const isLast = earlier === conditions.length - 1;
+    for (const { stock: stocks } of acceptedGroups(index, query, type)) {
+      for (let row = 0, rows = stocks.length; row < rows; row++) {
+        const stock = stocks[row];
+        if (conditionsMet[stock] !== earlier) continue;
+        conditionsMet[stock] = earlier + 1;
+        if (isLast) matches.push(index.stocks[stock]);
+      }
+    }
+  });
+  return withinScope(matches, query, groups);
+}
+
+/** Why a stock matched: its newest accepted signal for each condition, in the query's order. */
+export function matchedSignals(index: SearchIndex, query: SearchQuery, code: string): SignalSummary[] {
+  return query.conditions.flatMap((type) =>
+    signalsOfStock(index, code, acceptedGroups(index, query, type)).slice(0, 1),
+  );
+}

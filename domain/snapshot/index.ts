@@ -1,0 +1,10 @@
+export * from './chartDocument';
+export * from './compression';
+export * from './content';
+export * from './freshness';
+export * from './header';
+export type { Overview } from './overviewPack';
+export * from './packs';
+export * from './searchIndex';
+export { makeThumbnail, THUMBNAIL_GRID, type Thumbnail } from './thumbnail';
+export { thumbnailOf, type ThumbnailPack } from './thumbnailPack';

@@ -1,0 +1,1 @@
+export const indicatorRules = {} as const;
