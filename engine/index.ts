@@ -1,0 +1,1 @@
+export { computeIndicators, type Indicators } from './indicators';
