@@ -5,5 +5,6 @@ export function roundTo(value: number, decimals: number): number {
 }
 
 export function clamp(value: number, low: number, high: number): number {
+  'worklet';
   return Math.min(high, Math.max(low, value));
 }
