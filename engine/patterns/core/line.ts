@@ -1,0 +1,22 @@
+import type { BarPoint } from '@/domain/signals';
+
+/** A straight line through a point; `slope` is price per bar. */
+export interface Line extends BarPoint {
+  slope: number;
+}
+
+export function levelLine({ bar, price }: BarPoint): Line {
+  return { bar, price, slope: 0 };
+}
+
+export function lineThrough(first: BarPoint, second: BarPoint): Line {
+  return {
+    bar: first.bar,
+    price: first.price,
+    slope: (second.price - first.price) / (second.bar - first.bar),
+  };
+}
+
+export function priceOn(line: Line, bar: number): number {
+  return line.price + line.slope * (bar - line.bar);
+}

@@ -1,0 +1,70 @@
+import { advance, beginLife, isStanding, type Life } from './life';
+import type { Shape, Sighting } from './shape';
+
+/** How long a completed pattern is shown beside forming ones. */
+const SHOWN_BARS = 10;
+/** A pattern this many times as long as one inside it belongs to another scale of the chart. */
+const OTHER_SCALE = 3;
+
+const spanOf = (shape: Shape): number => shape.endBar - shape.startBar;
+const sharedBars = (a: Shape, b: Shape): number =>
+  Math.min(a.endBar, b.endBar) - Math.max(a.startBar, b.startBar);
+
+/** Each covers at least half of the other. */
+function coincide(a: Shape, b: Shape): boolean {
+  return 2 * sharedBars(a, b) >= Math.max(spanOf(a), spanOf(b));
+}
+
+/** Whether a finished pattern has used up the stretch of chart that an overlapping newcomer claims. */
+function blocks(earlier: Life, { type, shape }: Life): boolean {
+  if (!isStanding(earlier)) return earlier.type === type && coincide(earlier.shape, shape);
+  const isShown = shape.seenAt - earlier.at < SHOWN_BARS;
+  if (earlier.type !== type) return isShown && coincide(earlier.shape, shape);
+
+  const shorter = Math.min(spanOf(earlier.shape), spanOf(shape));
+  const isSameScale = spanOf(shape) < OTHER_SCALE * shorter;
+  return isShown || (isSameScale && 2 * sharedBars(earlier.shape, shape) >= shorter);
+}
+
+/** A newcomer takes over from a forming pattern unless it is only a detail inside it. */
+function outgrows({ shape }: Life, forming: Life): boolean {
+  return coincide(shape, forming.shape) || spanOf(shape) >= spanOf(forming.shape);
+}
+
+function admit(lives: Life[], newcomer: Life): void {
+  const { type, shape, since } = newcomer;
+  const overlapping = lives.filter((life) => sharedBars(life.shape, shape) > 0);
+  for (const life of overlapping) advance(life, since);
+  if (overlapping.some((life) => life.state !== 'forming' && blocks(life, newcomer))) return;
+
+  const forming = overlapping.filter((life) => life.state === 'forming');
+  const own = forming.find((life) => life.type === type);
+  const rivals = forming.filter(
+    (life) => life !== own && (life.type === type || coincide(life.shape, shape)),
+  );
+  if (rivals.some((life) => life.since === since)) return;
+
+  if (own) {
+    if (!outgrows(newcomer, own)) return;
+    Object.assign(own, newcomer, { since: own.since });
+  } else {
+    if (lives.some((life) => life.since === since && life.type === type)) return;
+    lives.push(newcomer);
+  }
+  for (const rival of rivals) Object.assign(rival, { state: 'expired', at: since - 1 });
+}
+
+/**
+ * Follows one family's sightings in the order in which they became known, so that one stretch of chart yields
+ * one pattern: a later sighting refits a forming pattern of its type, and supersedes one of a sibling type. On
+ * the same bar, the one listed first wins.
+ */
+export function followSightings(sightings: Sighting[], lastBar: number): Life[] {
+  const lives: Life[] = [];
+  for (const sighting of sightings.sort((a, b) => a.shape.seenAt - b.shape.seenAt)) {
+    const newcomer = beginLife(sighting);
+    if (newcomer) admit(lives, newcomer);
+  }
+  for (const life of lives) advance(life, lastBar);
+  return lives;
+}

@@ -1,0 +1,47 @@
+import type { BarAnchor } from '@/domain/signals';
+import { exceeds } from '@/engine/series';
+import type { Detection, PatternLife } from '@/engine/types';
+
+import { isStanding, type Life } from './life';
+import { priceOn } from './line';
+
+/** One height beyond the trigger. A fall of over half the price is taken in proportion, so it stays above zero. */
+function measuredMove(trigger: number, height: number, rises: boolean): number {
+  if (rises) return trigger + height;
+  return 2 * height > trigger ? trigger ** 2 / (4 * height) : trigger - height;
+}
+
+function failureBar({ side, at, reversed }: Life, level: number): number | undefined {
+  const { close } = side;
+  for (let bar = at + 1; bar < close.length; bar++) {
+    if (reversed ? exceeds(close[bar], level) : exceeds(level, close[bar])) return bar;
+  }
+  return undefined;
+}
+
+/** A pattern's life in real prices. */
+export function reportLife(life: Life): Detection {
+  const { type, side, shape, state, since, at, reversed } = life;
+  const { sign } = side;
+  const rises = sign > 0 !== reversed;
+  const trigger = sign * priceOn(reversed ? shape.invalidation : shape.trigger, at);
+  const invalidation = sign * priceOn(reversed ? shape.trigger : shape.invalidation, at);
+  const anchors = shape.anchors
+    .map(({ bar, price, role }): BarAnchor => ({ bar, price: sign * price, role }))
+    .sort((a, b) => a.bar - b.bar);
+  const pattern: PatternLife = {
+    state,
+    startBar: shape.startBar,
+    endBar: shape.endBar,
+    qualityParts: shape.qualityParts,
+    levels: { trigger, invalidation, measuredMove: measuredMove(trigger, shape.height, rises) },
+  };
+
+  if (!isStanding(life)) pattern.droppedAt = at + 1;
+  if (state === 'completed') {
+    anchors.push({ bar: at, price: sign * side.close[at], role: 'breakout' });
+    const failedAt = failureBar(life, sign * invalidation);
+    if (failedAt !== undefined) pattern.failedAt = failedAt;
+  }
+  return { type, direction: rises ? 'bull' : 'bear', since, at, anchors, figures: shape.figures, pattern };
+}

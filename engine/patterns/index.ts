@@ -1,0 +1,18 @@
+import type { SignalKey } from '@/domain/signals';
+import type { Series } from '@/engine/series';
+import type { Detection, Thresholds } from '@/engine/types';
+
+import { detectFamily } from './core';
+import { PATTERN_FAMILIES } from './detectors';
+
+export const PATTERN_THRESHOLDS: Partial<Record<SignalKey, Thresholds>> = Object.fromEntries(
+  PATTERN_FAMILIES.flat().flatMap(({ upright, mirrored = upright, thresholds }) => [
+    [upright, thresholds],
+    [mirrored, thresholds],
+  ]),
+);
+
+/** Every chart pattern seen on any bar of a stock, each in its last state. */
+export function detectPatterns(series: Series): Detection[] {
+  return PATTERN_FAMILIES.flatMap((family) => detectFamily(family, series));
+}

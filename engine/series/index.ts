@@ -1,0 +1,4 @@
+export * from './compare';
+export * from './measure';
+export * from './series';
+export type { Turn } from './turningPoints';

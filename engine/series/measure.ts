@@ -1,0 +1,25 @@
+import type { BarPoint } from '@/domain/signals';
+
+import { exceeds } from './compare';
+import type { Side } from './series';
+
+/** The highest high of the bars `from`..`to`, both included; the first of equals. */
+export function highestPoint({ high }: Side, from: number, to: number): BarPoint {
+  let best = from;
+  for (let bar = from + 1; bar <= to; bar++) if (exceeds(high[bar], high[best])) best = bar;
+  return { bar: best, price: high[best] };
+}
+
+/** The lowest low of the bars `from`..`to`, both included; the first of equals. */
+export function lowestPoint({ low }: Side, from: number, to: number): BarPoint {
+  let best = from;
+  for (let bar = from + 1; bar <= to; bar++) if (exceeds(low[best], low[bar])) best = bar;
+  return { bar: best, price: low[best] };
+}
+
+/** The mean over the bars `from`..`to`, both included. */
+export function meanOver(values: Float64Array, from: number, to: number): number {
+  let sum = 0;
+  for (let bar = from; bar <= to; bar++) sum += values[bar];
+  return sum / (to - from + 1);
+}

@@ -1,0 +1,74 @@
+import type { Direction } from '@/domain/signals';
+import type { Bars } from '@/engine/types';
+
+import { averageTrueRange } from './averageRange';
+import { gateOf, type Gate } from './gate';
+import { findTroughs, type Turn } from './turningPoints';
+
+/**
+ * A stock as a bullish rule reads it. The mirrored side holds every price negated, highs and lows swapped, so
+ * the same rule finds its bearish twin there. Take percentages with `percentApart` and `percentMove`.
+ */
+export interface Side extends Bars, Gate {
+  /** A price on this side times `sign` is the real price. */
+  sign: 1 | -1;
+  /** What a rise on this side really is. */
+  direction: Direction;
+  /** The average true range up to and including each bar. */
+  atr: Float64Array;
+  troughs: Turn[];
+  peaks: Turn[];
+}
+
+export interface Series {
+  upright: Side;
+  mirrored: Side;
+}
+
+function negated(prices: Float64Array): Float64Array {
+  const result = new Float64Array(prices.length);
+  for (let bar = 0; bar < prices.length; bar++) result[bar] = -prices[bar];
+  return result;
+}
+
+function mirrorTurn({ bar, price, confirmedAt, reach }: Turn): Turn {
+  return { bar, price: -price, confirmedAt, reach };
+}
+
+/** Works out, once for a stock, all that its chart patterns and candles share. */
+export function prepareSeries(bars: Bars): Series {
+  const { day, volume } = bars;
+  const atr = averageTrueRange(bars);
+  const { unbrokenFrom, readable } = gateOf(bars, atr);
+  const flipped = {
+    day,
+    volume,
+    open: negated(bars.open),
+    high: negated(bars.low),
+    low: negated(bars.high),
+    close: negated(bars.close),
+  };
+  const lows = findTroughs(bars.low, bars.close, atr);
+  const highs = findTroughs(flipped.low, flipped.close, atr);
+
+  function sideOf({ open, high, low, close }: Bars, sign: 1 | -1, troughs: Turn[], opposite: Turn[]): Side {
+    const direction = sign > 0 ? 'bull' : 'bear';
+    const peaks = opposite.map(mirrorTurn);
+    return {
+      sign,
+      direction,
+      day,
+      open,
+      high,
+      low,
+      close,
+      volume,
+      atr,
+      unbrokenFrom,
+      readable,
+      troughs,
+      peaks,
+    };
+  }
+  return { upright: sideOf(bars, 1, lows, highs), mirrored: sideOf(flipped, -1, highs, lows) };
+}
