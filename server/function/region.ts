@@ -1,0 +1,2 @@
+/** Seoul. */
+export const REGION = 'asia-northeast3';
