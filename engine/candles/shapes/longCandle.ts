@@ -1,0 +1,17 @@
+import { atLeast, bodyPct, riseOf } from '@/engine/candles/measure';
+import type { CandleShape } from '@/engine/candles/shape';
+
+const RULE = { minBodyRanges: 2, minBodyPct: 70 };
+
+/** A rising body far longer than the stock's usual day, with little shadow. */
+export const longCandle: CandleShape = {
+  upright: 'long_bull_candle',
+  mirrored: 'long_bear_candle',
+  bars: 1,
+  reverses: false,
+  thresholds: RULE,
+  matches: (side, bar) =>
+    atLeast(riseOf(side, bar), RULE.minBodyRanges * side.atr[bar - 1]) &&
+    atLeast(bodyPct(side, bar), RULE.minBodyPct),
+  figures: (side, bar) => ({ bodyRanges: riseOf(side, bar) / side.atr[bar - 1] }),
+};
