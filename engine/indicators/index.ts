@@ -1,3 +1,5 @@
+import { exceeds } from '@/engine/series/compare';
+
 import { bollingerBands, macdLines, relativeStrength, simpleAverage } from './formulas';
 
 export const RSI = { rsiDays: 14 } as const;
@@ -13,9 +15,9 @@ export type Indicators = Record<
 /** Adjustment can leave equal prices a last digit apart, which RSI would take for a move. */
 function withoutNoise(closes: ArrayLike<number>): number[] {
   const steady: number[] = [];
-  let previous = NaN;
+  let previous = closes[0];
   for (let bar = 0; bar < closes.length; bar++) {
-    if (!(Math.abs(closes[bar] - previous) <= previous * 1e-9)) previous = closes[bar];
+    if (exceeds(closes[bar], previous) || exceeds(previous, closes[bar])) previous = closes[bar];
     steady.push(previous);
   }
   return steady;

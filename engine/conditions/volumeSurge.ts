@@ -1,0 +1,39 @@
+import { exceeds, meanOver, percentMove } from '@/engine/series';
+
+import type { Condition } from './condition';
+import { eventsOf, sideOf } from './zones';
+
+const RULE = {
+  multiple: 3,
+  averageDays: 20,
+  /** Orders pile up during a halt, so the first days after one are not judged. */
+  reopeningDays: 5,
+};
+
+/** Volume of three times the recent average. It leans with the day's change or, failing that, with its body. */
+export const volumeSurge: Condition = {
+  types: ['volume_surge'],
+  thresholds: RULE,
+  detect({ upright: { day, open, close, volume } }) {
+    const surges = new Int8Array(close.length);
+    let recentVolume = 0;
+    for (let bar = 0; bar < close.length; bar++) {
+      if (bar >= RULE.averageDays) {
+        const isSettled = day[bar] - day[bar - RULE.reopeningDays] === RULE.reopeningDays;
+        if (isSettled && !exceeds(RULE.multiple * recentVolume, RULE.averageDays * volume[bar])) {
+          surges[bar] = sideOf(close[bar], close[bar - 1]) || sideOf(close[bar], open[bar]);
+        }
+        recentVolume -= volume[bar - RULE.averageDays];
+      }
+      recentVolume += volume[bar];
+    }
+    return eventsOf(surges, close, {
+      upper: 'volume_surge',
+      lower: 'volume_surge',
+      figuresAt: (bar) => ({
+        surgeMultiple: volume[bar] / meanOver(volume, bar - RULE.averageDays, bar - 1),
+        dayChangePct: percentMove(close[bar - 1], close[bar]),
+      }),
+    });
+  },
+};
