@@ -9,55 +9,69 @@ export interface StockHistory {
   bars: Bars;
 }
 
-/** `rowOn` gives the stock's row on a day, or -1 when it was not listed. */
-function gather(
-  days: TradingDay[],
-  code: string,
-  rowOn: (codes: string[], day: number) => number,
-): StockHistory {
-  const listedDays: number[] = [];
-  const sourceRows: number[] = [];
-  for (let day = 0; day < days.length; day++) {
-    const row = rowOn(days[day].codes, day);
-    if (row < 0) continue;
-    listedDays.push(day);
-    sourceRows.push(row);
-  }
-  const [open, high, low, close, change, volume, listedShares] = Array.from(
-    { length: 7 },
-    () => new Float64Array(listedDays.length),
-  );
-  for (let row = 0; row < listedDays.length; row++) {
-    const source = days[listedDays[row]];
-    const at = sourceRows[row];
-    open[row] = source.open[at];
-    high[row] = source.high[at];
-    low[row] = source.low[at];
-    close[row] = source.close[at];
-    change[row] = source.change[at];
-    volume[row] = source.volume[at];
-    listedShares[row] = source.listedShares[at];
-  }
-  const rows = { day: new Int32Array(listedDays), open, high, low, close, change, volume, listedShares };
-  return { code, rows, bars: adjustRows(rows) };
+/** Neighbouring rows share cache lines, so stocks are lifted out of the days in batches. */
+const BATCH_SIZE = 32;
+
+function rowsOf(day: Int32Array, column: (name: Exclude<keyof RawRows, 'day'>) => Float64Array): RawRows {
+  return {
+    day,
+    open: column('open'),
+    high: column('high'),
+    low: column('low'),
+    close: column('close'),
+    change: column('change'),
+    volume: column('volume'),
+    listedShares: column('listedShares'),
+  };
 }
 
-/** Every stock listed on any of the days, delisted ones included, in code order and one at a time. */
+/** `codes` are in order, with no listed code missing between them. */
+function gather(days: TradingDay[], codes: string[]): StockHistory[] {
+  const tables = codes.map(() => rowsOf(new Int32Array(days.length), () => new Float64Array(days.length)));
+  const counts = new Int32Array(codes.length);
+  let start = 0;
+  for (let day = 0; day < days.length; day++) {
+    const { codes: listed, open, high, low, close, change, volume, listedShares } = days[day];
+    // A stock is at most a few rows from where it was the day before.
+    while (start > 0 && !(listed[start] <= codes[0])) start--;
+    while (listed[start] < codes[0]) start++;
+    for (let stock = 0, at = start; stock < codes.length && at < listed.length; stock++) {
+      if (listed[at] !== codes[stock]) continue;
+      const table = tables[stock];
+      const row = counts[stock]++;
+      table.day[row] = day;
+      table.open[row] = open[at];
+      table.high[row] = high[at];
+      table.low[row] = low[at];
+      table.close[row] = close[at];
+      table.change[row] = change[at];
+      table.volume[row] = volume[at];
+      table.listedShares[row] = listedShares[at];
+      at++;
+    }
+  }
+  return tables.map((table, stock) => {
+    const rows = rowsOf(table.day.subarray(0, counts[stock]), (name) =>
+      table[name].subarray(0, counts[stock]),
+    );
+    return { code: codes[stock], rows, bars: adjustRows(rows) };
+  });
+}
+
+/** Every stock listed on any of the days, delisted ones included, in code order. */
 export function* stockHistories({ days }: Pick<MarketHistory, 'days'>): Generator<StockHistory> {
   const everListed = new Set<string>();
-  for (const { codes } of days) for (const code of codes) everListed.add(code);
-  const nextRow = new Int32Array(days.length);
-  for (const code of [...everListed].sort()) {
-    yield gather(days, code, (codes, day) => (codes[nextRow[day]] === code ? nextRow[day]++ : -1));
+  let before: string[] = [];
+  for (const { codes } of days) {
+    for (let row = 0; row < codes.length; row++) if (codes[row] !== before[row]) everListed.add(codes[row]);
+    before = codes;
+  }
+  const ordered = [...everListed].sort();
+  for (let first = 0; first < ordered.length; first += BATCH_SIZE) {
+    yield* gather(days, ordered.slice(first, first + BATCH_SIZE));
   }
 }
 
 export function stockHistory({ days }: Pick<MarketHistory, 'days'>, code: string): StockHistory {
-  // Rows are in code order, so a stock is at most a few rows from where it was the day before.
-  let row = 0;
-  return gather(days, code, (codes) => {
-    while (row > 0 && !(codes[row] <= code)) row--;
-    while (codes[row] < code) row++;
-    return codes[row] === code ? row : -1;
-  });
+  return gather(days, [code])[0];
 }

@@ -1,0 +1,40 @@
+import type { MarketHistory } from '@/domain/market';
+import { outlineOf, signalId } from '@/domain/signals';
+import { makeThumbnail, type ChartData, type SnapshotContent } from '@/domain/snapshot';
+import { holderScales } from '@/engine/adjust';
+import { TrackRecorder } from '@/engine/trackRecord';
+import { groupBy } from '@/utils/collections';
+
+import { buildChart } from './charts';
+import { scanWindow, type ScanOptions } from './scanWindow';
+import { surveyMarket } from './survey';
+
+export interface MarketScan {
+  content: SnapshotContent;
+  /** Built on each call, so that the market's charts are never all in memory. */
+  chartOf: (code: string) => ChartData;
+}
+
+/** All that a snapshot publishes. The operator's command and the scheduled function share this. */
+export function scanMarket(history: MarketHistory, options?: ScanOptions): MarketScan {
+  const window = scanWindow(history, options);
+  const { days } = window;
+  const recorder = new TrackRecorder(days.length);
+  const thumbnails: SnapshotContent['thumbnails'] = {};
+
+  const survey = surveyMarket(window, ({ code, rows, bars, isListed, detections, current }) => {
+    recorder.add(bars, holderScales(rows), detections);
+    if (isListed) thumbnails[code] = makeThumbnail(bars.close);
+    for (const { type, since, at, anchors } of current.filter((detection) => detection.pattern)) {
+      const id = signalId(code, type, days[bars.day[since]].date);
+      thumbnails[id] = makeThumbnail(bars.close, outlineOf(anchors, at));
+    }
+  });
+
+  const trackRecord = { from: days[0].date, to: survey.date, records: recorder.records() };
+  const signalsOf = groupBy(survey.signals, (signal) => signal.code);
+  return {
+    content: { ...survey, trackRecord, thumbnails },
+    chartOf: (code) => buildChart(window, code, signalsOf.get(code) ?? []),
+  };
+}
