@@ -2,8 +2,13 @@ import { MARKETS, type Stock } from '@/domain/market';
 import { isSignalKey, signalId, type Signal, type SignalKey } from '@/domain/signals';
 import { compareText, groupBy } from '@/utils/collections';
 
-import type { SnapshotContent } from './content';
-import { groupSignals, toSearchPack, type SearchPack, type SignalGroup } from './searchPack';
+import {
+  groupSignals,
+  toSearchPack,
+  type SearchContent,
+  type SearchPack,
+  type SignalGroup,
+} from './searchPack';
 
 /** A signal as the search pack knows it, without its drawing. */
 export type SignalSummary = Pick<
@@ -55,7 +60,7 @@ export function openSearchPack({ dates, sectorIds, stocks: columns, groups }: Se
 }
 
 /** The index that a phone would hold for this scan. */
-export function indexContent(content: SnapshotContent): SearchIndex {
+export function indexContent(content: SearchContent): SearchIndex {
   return openSearchPack(toSearchPack(content, groupSignals(content.signals)));
 }
 

@@ -72,7 +72,9 @@ export function groupSignals(signals: Signal[]): Signal[][] {
     );
 }
 
-export function toSearchPack({ tradingDates, stocks }: SnapshotContent, groups: Signal[][]): SearchPack {
+export type SearchContent = Pick<SnapshotContent, 'tradingDates' | 'stocks' | 'signals'>;
+
+export function toSearchPack({ tradingDates, stocks }: SearchContent, groups: Signal[][]): SearchPack {
   const newestFirst = [...tradingDates].reverse();
   const ageOf = positionsOf(newestFirst);
   const sectorIds = [...new Set(stocks.map((stock) => stock.sectorId))];
