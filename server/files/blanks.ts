@@ -1,0 +1,51 @@
+import { Refusal } from '@/server/refusal';
+
+import { type Column, labelOf } from './columns';
+import type { FileDay } from './downloads';
+
+/** Sources write these as 0, a dash or nothing for a stock that did not trade. */
+const TRADING_FIGURES = ['open', 'high', 'low', 'change', 'volume', 'tradedValue'] as const;
+
+export function noPrices(file: string, date?: string): Refusal {
+  return new Refusal(
+    `${file} holds no prices${date ? ` for ${date}` : ''}: the market was closed or had not opened. Download a trading day, after its close.`,
+  );
+}
+
+/** True of 193908000000 for 193908072315: a figure that once passed through 1.93908E+11. */
+function isRoundingOf(figure: number, exact: number): boolean {
+  const digits = figure.toExponential().replace(/\D|(?<=e.*)\d/g, '').length;
+  return digits > 0 && Number(exact.toPrecision(digits)) === figure;
+}
+
+/** Recomputes the figures that are blank or have lost digits, and refuses those that cannot be. */
+export function fillBlanks(day: FileDay): void {
+  const { open, high, low, close, change, volume, tradedValue, listedShares, marketCap } = day;
+  const blank = (at: number, column: Column): Refusal =>
+    new Refusal(
+      `${day.file}, row ${day.rows[at]}: ${day.codes[at]} has no usable ${labelOf(column)}. The file is cut short or was altered; download it again.`,
+    );
+
+  for (let at = 0; at < close.length; at++) {
+    if (Number.isNaN(close[at])) throw blank(at, 'close');
+    if (Number.isNaN(open[at] + high[at] + low[at] + change[at] + volume[at] + tradedValue[at])) {
+      const traded = open[at] > 0 || high[at] > 0 || low[at] > 0;
+      for (const figure of TRADING_FIGURES) {
+        if (!Number.isNaN(day[figure][at])) continue;
+        if (traded) throw blank(at, figure);
+        day[figure][at] = 0;
+      }
+    }
+    if (Number.isNaN(listedShares[at])) {
+      listedShares[at] = marketCap[at] / close[at];
+      if (!Number.isInteger(listedShares[at])) throw blank(at, 'listedShares');
+    }
+    const exactCap = close[at] * listedShares[at];
+    if (
+      marketCap[at] !== exactCap &&
+      (Number.isNaN(marketCap[at]) || isRoundingOf(marketCap[at], exactCap))
+    ) {
+      marketCap[at] = exactCap;
+    }
+  }
+}

@@ -1,0 +1,68 @@
+import { DAY_FIGURES, type DayFigure, type Market } from '@/domain/market';
+
+import type { FileDay } from './downloads';
+import { LIMITS } from './limits';
+import type { Listing } from './listings';
+import { readFigure } from './numbers';
+
+const WIDTH = DAY_FIGURES.length;
+const FIRST_CAPACITY = 64;
+
+/** Gathers one day's rows in file order, without an object for each. */
+export class DayRows {
+  private readonly listings: Listing[] = [];
+  private readonly rows: number[] = [];
+  private figures = new Float64Array(FIRST_CAPACITY * WIDTH);
+
+  /** `positions` gives the cell of each of `DAY_FIGURES`, or -1 where the file has no such column. */
+  constructor(private readonly positions: readonly number[]) {}
+
+  get firstRow(): number {
+    return this.rows[0];
+  }
+
+  add(listing: Listing, cells: string[], row: number): void {
+    const start = this.rows.length * WIDTH;
+    if (start === this.figures.length) {
+      const filled = this.figures;
+      this.figures = new Float64Array(filled.length * 8);
+      this.figures.set(filled);
+    }
+    const { figures, positions } = this;
+    for (let at = 0; at < WIDTH; at++) {
+      figures[start + at] = positions[at] < 0 ? NaN : readFigure(cells[positions[at]], DAY_FIGURES[at]);
+    }
+    this.listings.push(listing);
+    this.rows.push(row);
+  }
+
+  /** The rows as columns, ordered by code. */
+  toColumns(): Omit<FileDay, 'file' | 'date' | 'datedByName'> {
+    const order = this.orderByCode();
+    const listings = order.map((from) => this.listings[from]);
+    const figures = DAY_FIGURES.map((figure, offset) => [figure, this.column(order, offset)]);
+    return {
+      rows: new Int32Array(order.map((from) => this.rows[from])),
+      codes: listings.map(({ code }) => code),
+      names: listings.map(({ name }) => name),
+      markets: listings[0].market && listings.map(({ market }) => market as Market),
+      ...(Object.fromEntries(figures) as Record<DayFigure, Float64Array>),
+    };
+  }
+
+  private column(order: readonly number[], offset: number): Float64Array {
+    const { figures } = this;
+    const column = new Float64Array(order.length);
+    for (let at = 0; at < order.length; at++) column[at] = figures[order[at] * WIDTH + offset];
+    return column;
+  }
+
+  /** Rank and position share one number, which a typed array sorts without calling back. */
+  private orderByCode(): number[] {
+    const { listings } = this;
+    const keys = new Float64Array(listings.length);
+    for (let at = 0; at < keys.length; at++) keys[at] = listings[at].rank * LIMITS.rows + at;
+    keys.sort();
+    return listings.map((_, at) => (keys[at] - Math.floor(keys[at] / LIMITS.rows) * LIMITS.rows) | 0);
+  }
+}

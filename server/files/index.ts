@@ -1,0 +1,4 @@
+export { parseDate } from './dates';
+export type { Downloads, FileDay, FileIndexPoint, FileSectors, ReadOptions } from './downloads';
+export { readFiles } from './readFiles';
+export { type HistoryOptions, readHistory } from './readHistory';

@@ -1,0 +1,43 @@
+import { Refusal } from '@/server/refusal';
+
+import { noPrices } from './blanks';
+import { marketNamed } from './cells';
+import type { Header } from './columns';
+import { parseDates } from './dates';
+import type { FileIndexPoint } from './downloads';
+import { indexInName } from './fileNames';
+import { readNumber } from './numbers';
+import { type ReadContext, type ReportReader, sourceOf, type Table } from './table';
+
+/** One index's history, or many indices of which only 코스피 and 코스닥 count. */
+export function indexReport(table: Table, header: Header, context: ReadContext): ReportReader {
+  const file = sourceOf(table);
+  const { date = -1, close = -1 } = header;
+  const name = header.indexName ?? header.name ?? header.market;
+  const marketOfFile = indexInName(table) ?? context.market;
+  if (name === undefined && !marketOfFile) {
+    throw new Refusal(
+      `${file} looks like an index's history, but does not say whose. Put KOSPI or KOSDAQ in its name, or give --market. Other indices are not used.`,
+    );
+  }
+  const points: FileIndexPoint[] = [];
+
+  return {
+    add(cells, row) {
+      const market = name === undefined ? marketOfFile : marketNamed(cells[name]);
+      if (!market || market === 'KONEX') return;
+      points.push({ file, row, market, date: cells[date], close: readNumber(cells[close], 'close') });
+    },
+    finish() {
+      if (points.length === 0) {
+        throw new Refusal(
+          `${file} has no row for 코스피 or 코스닥. Download the KOSPI or KOSDAQ series of indices.`,
+        );
+      }
+      if (!points.some((point) => point.close > 0)) throw noPrices(file);
+      const spellings = points.map((point) => point.date);
+      const dates = parseDates(spellings, (at) => `${file}, row ${points[at].row}: `);
+      return { indexPoints: points.map((point, at) => ({ ...point, date: dates[at] })) };
+    },
+  };
+}

@@ -1,0 +1,77 @@
+import { Refusal } from '@/server/refusal';
+
+import { quoted } from './cells';
+import { type Column, labelOf } from './columns';
+
+const ZERO = 48;
+const MINUS = 45;
+
+const BLANK = /^(-*|nan|null|none|#?n\/?a)$/i;
+const PLAIN = /^[+-]?(\d+\.?\d*|\.\d+)$/;
+const GROUPED_BY_COMMAS = /^[+-]?\d{1,3}(,\d{3})+(\.\d*)?$/;
+const DECIMAL_COMMA = /^[+-]?(\d+|\d{1,3}(\.\d{3})+),\d+$/;
+const GROUPED_BY_POINTS = /^[+-]?[1-9]\d{0,2}(\.\d{3})+$/;
+const SCIENTIFIC = /^[+-]?\d(?:\.(\d*))?e\+?(\d+)$/i;
+
+/** Drops spaces, units and a spreadsheet's text marks, and spells every kind of minus as one. */
+function bare(cell: string): string {
+  return cell
+    .normalize('NFKC')
+    .replace(/[\s'’"=₩원주▲△]|KRW/g, '')
+    .replace(/^[−–—▼▽]/, '-')
+    .replace(/^\((.+)\)$/, '-$1');
+}
+
+/** True of 1.94E+11, whose last nine digits are unknown. */
+function hasLostDigits(text: string): boolean {
+  const [, decimals = '', exponent = 0] = SCIENTIFIC.exec(text) ?? [];
+  return Number(exponent) > decimals.length;
+}
+
+/** A cell's number, or NaN if the cell is blank or a dash. */
+export function readNumber(cell: string, column: Column): number {
+  const text = bare(cell);
+  if (BLANK.test(text)) return NaN;
+  if (hasLostDigits(text)) {
+    throw new Refusal(
+      `${labelOf(column)} ${quoted(cell)} has lost digits in a spreadsheet and cannot be recomputed. Use the file as it was downloaded.`,
+    );
+  }
+  if (PLAIN.test(text) || SCIENTIFIC.test(text)) return Number(text);
+  if (GROUPED_BY_COMMAS.test(text)) return Number(text.replaceAll(',', ''));
+  if (DECIMAL_COMMA.test(text)) return Number(text.replaceAll('.', '').replace(',', '.'));
+  throw new Refusal(
+    `${labelOf(column)} ${quoted(cell)} is not a number. Correct it, or download the file again.`,
+  );
+}
+
+function readFormattedFigure(cell: string, column: Column): number {
+  const text = bare(cell);
+  if ((column === 'marketCap' || column === 'listedShares') && hasLostDigits(text)) return NaN;
+  if (GROUPED_BY_POINTS.test(text)) {
+    throw new Refusal(
+      `${labelOf(column)} ${quoted(cell)} is ambiguous: its point could mark decimals or thousands. Save the file with plain numbers.`,
+    );
+  }
+  const value = readNumber(cell, column);
+  if (Number.isNaN(value) || Number.isInteger(value)) return value + 0;
+  throw new Refusal(
+    `${labelOf(column)} ${quoted(cell)} is not a whole number. Download unadjusted figures, in won (원) and shares (주).`,
+  );
+}
+
+/**
+ * Whole won or shares. NaN if the cell is blank, or if a figure that others can replace has lost digits.
+ * Plain digits, which nearly every cell holds, are added up without making a string.
+ */
+export function readFigure(cell: string, column: Column): number {
+  const first = cell.charCodeAt(0) === MINUS ? 1 : 0;
+  if (cell.length === first) return NaN;
+  let value = 0;
+  for (let at = first; at < cell.length; at++) {
+    const digit = cell.charCodeAt(at) - ZERO;
+    if (digit < 0 || digit > 9) return readFormattedFigure(cell, column);
+    value = value * 10 + digit;
+  }
+  return first === 0 ? value : 0 - value;
+}

@@ -1,0 +1,18 @@
+import { analyse } from 'chardet';
+import { getDecoder } from 'iconv-lite';
+
+/** The encodings that can hold Korean. iconv-lite reads EUC-KR as its superset, CP949. */
+const KOREAN_ENCODING = /^(UTF-|EUC-KR)/;
+const SAMPLE_BYTES = 1024;
+/** Strings this short are much cheaper to make and drop than one the size of the file. */
+const PIECE_BYTES = 32 * 1024;
+
+/** A file's text in pieces, cut at line ends where it has them. */
+export function* textPieces(bytes: Buffer): Generator<string> {
+  const encoding = analyse(bytes.subarray(0, SAMPLE_BYTES)).find(({ name }) => KOREAN_ENCODING.test(name));
+  const decoder = getDecoder(encoding?.name ?? 'UTF-8');
+  for (let start = 0, end = 0; start < bytes.length; start = end) {
+    end = bytes.indexOf('\n', start + PIECE_BYTES) + 1 || bytes.length;
+    yield decoder.write(bytes.subarray(start, end));
+  }
+}
