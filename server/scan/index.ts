@@ -1,6 +1,6 @@
 export { replayPatterns, type ReplayedPattern } from './replay';
 export { scanMarket, type MarketScan } from './scanMarket';
 export { SCAN_DAYS, scanWindow, type ScanOptions } from './scanWindow';
-export { writeSnapshotFiles } from './snapshotFiles';
+export { stampNow, writeSnapshotFiles } from './snapshotFiles';
 export { stockHistories, stockHistory, type StockHistory } from './stockHistories';
 export { surveyMarket, type Survey } from './survey';

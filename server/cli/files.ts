@@ -1,0 +1,38 @@
+import { Option, type Command } from 'commander';
+
+import type { Market, MarketHistory } from '@/domain/market';
+import { parseDate, readHistory } from '@/server/files';
+import { scanWindow, type ScanOptions } from '@/server/scan';
+
+import { showFilesRead, warn } from './output';
+
+export interface FileFlags {
+  date?: string;
+  market?: Market;
+}
+
+/** A command that works on exchange files alone. */
+export function fileCommand(program: Command, name: string): Command {
+  return program
+    .command(name)
+    .argument('<paths...>', 'exchange files, or folders to search through')
+    .option('--date <date>', 'the day of a price file that does not state it', parseDate);
+}
+
+export function asOfOption(): Option {
+  return new Option('--as-of <date>', 'ignore the days after this one').argParser(parseDate);
+}
+
+export function readMarket(paths: string[], { date, market }: FileFlags): Promise<MarketHistory> {
+  return readHistory(paths, { date, market, onProgress: showFilesRead, onWarning: warn });
+}
+
+export async function readScanWindow(
+  paths: string[],
+  flags: FileFlags & ScanOptions,
+): Promise<MarketHistory> {
+  const window = scanWindow(await readMarket(paths, flags), flags);
+  const { date } = window.days[window.days.length - 1];
+  if (flags.asOf && flags.asOf !== date) warn(`${flags.asOf} was not a trading day; scanning as of ${date}.`);
+  return window;
+}

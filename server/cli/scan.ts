@@ -1,0 +1,40 @@
+import { Option, type Command } from 'commander';
+
+import { MARKETS } from '@/domain/market';
+import { scanMarket, stampNow, surveyMarket, writeSnapshotFiles, type ScanOptions } from '@/server/scan';
+
+import { asOfOption, fileCommand, readScanWindow, type FileFlags } from './files';
+import { print } from './output';
+import { formatSummary } from './scanSummary';
+
+interface ScanFlags extends FileFlags, ScanOptions {
+  out?: string;
+  json?: boolean;
+}
+
+async function scan(paths: string[], flags: ScanFlags): Promise<void> {
+  const window = await readScanWindow(paths, flags);
+  const stamp = stampNow();
+  const whole = flags.out ? scanMarket(window) : undefined;
+  if (flags.out && whole) {
+    writeSnapshotFiles(whole, flags.out, stamp);
+    console.error(`Wrote the snapshot to ${flags.out}.`);
+  }
+  const survey = whole?.content ?? surveyMarket(window);
+  if (!flags.json) return print(formatSummary(survey));
+  const { date, stocks, signals, sectors, indices } = survey;
+  const snapshot = { date, stockCount: stocks.length, ...stamp };
+  return print(JSON.stringify({ snapshot, stocks, signals, sectors, indices }));
+}
+
+export function addScanCommand(program: Command): void {
+  fileCommand(program, 'scan')
+    .description('detect patterns and indicator signals in exchange files')
+    .addOption(
+      new Option('--market <market>', 'the market of a file that does not state it').choices(MARKETS),
+    )
+    .addOption(asOfOption())
+    .option('--out <folder>', 'also write the documents that the app reads, as JSON files')
+    .option('--json', 'print { snapshot, stocks, signals, sectors, indices } instead of a summary')
+    .action(scan);
+}
