@@ -100,7 +100,13 @@ export default defineConfig(
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,
-    rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
+    rules: {
+      // A style sheet's type is the sheet itself.
+      '@typescript-eslint/explicit-function-return-type': [
+        'error',
+        { allowExpressions: true, allowedNames: ['makeStyles'] },
+      ],
+    },
   },
   {
     files: ['**/*.tsx', '{hooks,components,contexts}/**/*.ts'],

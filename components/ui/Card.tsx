@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { RADIUS, SPACE } from '@/constants/layout';
+import { tint } from '@/constants/palette';
+import { useStyles, type Theme } from '@/contexts/ThemeContext';
+
+interface Props extends ViewProps {
+  /** `flush` has no padding, for rows that reach the edges; `summary` is the tinted panel. */
+  variant?: 'plain' | 'hero' | 'flush' | 'summary';
+}
+
+export function Card({ variant = 'plain', style, ...rest }: Props): ReactNode {
+  const styles = useStyles(makeStyles);
+  return <View style={[styles.card, styles[variant], style]} {...rest} />;
+}
+
+/** The line between two parts of a card. */
+export function Divider(): ReactNode {
+  return <View style={useStyles(makeStyles).divider} />;
+}
+
+const makeStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    card: {
+      backgroundColor: colors.card,
+      borderColor: colors.border,
+      borderWidth: 1,
+      borderRadius: RADIUS.card,
+    },
+    plain: { padding: SPACE.cardPadding, gap: 10 },
+    hero: { padding: SPACE.heroPadding, gap: 12, borderRadius: RADIUS.hero },
+    flush: { overflow: 'hidden' },
+    summary: {
+      padding: SPACE.cardPadding,
+      gap: 10,
+      borderRadius: RADIUS.hero,
+      borderWidth: 2,
+      borderColor: tint(colors.accent).borderColor,
+    },
+    divider: { height: 1, backgroundColor: colors.border },
+  });

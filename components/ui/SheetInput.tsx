@@ -1,0 +1,2 @@
+// This input lifts its sheet above the keyboard.
+export { BottomSheetTextInput as SheetInput } from '@gorhom/bottom-sheet';
