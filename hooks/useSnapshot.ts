@@ -1,0 +1,30 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import type { ChartData, Overview, PackName, ThumbnailPack } from '@/domain/snapshot';
+import { chartRead, packRead, type LoadedPack } from '@/services/snapshot/reads';
+import { useSnapshotState, type HeldSnapshot } from '@/services/snapshot/refresh';
+
+export { useSnapshotState } from '@/services/snapshot/refresh';
+
+/** The snapshot on screen. This and the hooks below work only inside a `SnapshotGate`. */
+export function useSnapshot(): HeldSnapshot {
+  const held = useSnapshotState((state) => state.held);
+  if (!held) throw new Error('useSnapshot needs a SnapshotGate');
+  return held;
+}
+
+const contentOf = <Name extends PackName>(pack: LoadedPack<Name>): LoadedPack<Name>['content'] =>
+  pack.content;
+
+/** Sectors, indices, the day's changes and the track record. */
+export function useOverview(): UseQueryResult<Overview> {
+  return useQuery({ ...packRead(useSnapshot().header, 'overview'), select: contentOf });
+}
+
+export function useThumbnails(): ThumbnailPack | undefined {
+  return useQuery({ ...packRead(useSnapshot().header, 'thumbnails'), select: contentOf }).data;
+}
+
+export function useChart(code: string): UseQueryResult<ChartData> {
+  return useQuery(chartRead(useSnapshot().header, code));
+}

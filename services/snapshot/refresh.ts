@@ -1,0 +1,101 @@
+import { create } from 'zustand';
+
+import {
+  isDelayed,
+  refreshStep,
+  type RefreshTrigger,
+  type SearchIndex,
+  type SnapshotHeader,
+} from '@/domain/snapshot';
+import { changePrefs, prefsStore } from '@/services/prefs';
+
+import { downloadHeader } from './download';
+import { packRead, readCache } from './reads';
+import { cachedHeader, cacheSnapshot } from './snapshotCache';
+
+export interface HeldSnapshot {
+  header: SnapshotHeader;
+  index: SearchIndex;
+}
+
+export type SnapshotProblem = 'offline' | 'unpublished' | 'outdatedApp' | 'delayed';
+
+export interface SnapshotState {
+  /** The one snapshot that every screen shows. */
+  held: HeldSnapshot | null;
+  /** Whether to offer the user a newer one. */
+  newerAvailable: boolean;
+  problem: SnapshotProblem | null;
+  busy: boolean;
+}
+
+export const useSnapshotState = create<SnapshotState>(() => ({
+  held: null,
+  newerAvailable: false,
+  problem: null,
+  busy: false,
+}));
+const { getState, setState } = useSnapshotState;
+
+/** The version whose packs were all validated and cached since launch. */
+let securedVersion: number | undefined;
+
+async function hold(header: SnapshotHeader): Promise<void> {
+  const { content: index } = await readCache.fetchQuery(packRead(header, 'search'));
+  if (getState().held?.index !== index) setState({ held: { header, index }, newerAvailable: false });
+  await prefsStore.loaded;
+  if (prefsStore.getState().lastSnapshotDate !== header.date) changePrefs({ lastSnapshotDate: header.date });
+}
+
+/** With nothing on screen, search starts on the first pack. Otherwise only a whole snapshot replaces the old. */
+async function load(header: SnapshotHeader): Promise<void> {
+  if (!getState().held) await hold(header);
+  const packs = await Promise.all([
+    readCache.fetchQuery(packRead(header, 'search')),
+    readCache.fetchQuery(packRead(header, 'overview')),
+    readCache.fetchQuery(packRead(header, 'thumbnails')),
+  ]);
+  await hold(header);
+  try {
+    const [search, overview, thumbnails] = packs.map((pack) => pack.json);
+    if (packs.some((pack) => pack.downloaded)) await cacheSnapshot(header, { search, overview, thumbnails });
+    securedVersion = header.version;
+  } catch {
+    // A full disk: the snapshot works until the app closes, and the next check tries to store it again.
+  }
+}
+
+async function check(trigger: RefreshTrigger | 'accepted'): Promise<SnapshotProblem | null> {
+  const latest = await downloadHeader();
+  if (typeof latest === 'string') return latest;
+  const { held } = getState();
+  const step =
+    !held || trigger === 'accepted' ? 'replace' : refreshStep(held.header, latest, trigger, Date.now());
+  const needsRepair = held?.header.version === latest.version && securedVersion !== latest.version;
+  if (step === 'replace' || needsRepair) await load(latest);
+  setState({ newerAvailable: step === 'prompt' });
+  return isDelayed(latest, Date.now()) ? 'delayed' : null;
+}
+
+let lastCheck = Promise.resolve();
+
+/**
+ * Asks the server for its latest snapshot and acts on the answer; `accepted` is the user's yes to the prompt.
+ * Checks run one at a time. Any failed, refused, invalid or timed-out read counts as being offline.
+ */
+export function refreshSnapshot(trigger: RefreshTrigger | 'accepted'): Promise<void> {
+  if (trigger === 'foreground' && getState().busy) return lastCheck;
+  lastCheck = lastCheck.then(async () => {
+    setState({ busy: true });
+    const problem = await check(trigger).catch(() => 'offline' as const);
+    setState({ problem, busy: false });
+  });
+  return lastCheck;
+}
+
+/** Shows the cached snapshot at once, if it is whole, and then checks for a newer one. */
+export async function openSnapshot(): Promise<void> {
+  const header = await cachedHeader();
+  if (header) await hold(header).catch(() => undefined);
+  await refreshSnapshot('launch');
+}
