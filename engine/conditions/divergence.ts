@@ -11,75 +11,88 @@ const RULE = {
   /** The first low comes with a weak RSI, and the first high with a strong one. */
   weakRsi: 35,
   strongRsi: 65,
-  minRsiGap: 3,
+  minRsiGap: 2,
   /** The first turning point is the extreme of at least this many days before it. */
   leadDays: 10,
-  /** In average ranges: how far the second low undercuts the first, and how far a close rebounds between them. */
-  minUndercutRanges: 0.2,
-  minReboundRanges: 1,
+  /** How far RSI stands above its second low at some point between the two. */
+  minRsiRebound: 5,
+  /** How far RSI may dip under the line that joins its two lows. */
+  maxRsiDip: 2,
 };
 
-/** RSI as the side reads it: on the mirrored side, a strong RSI is a weak one. */
-function strengthAt(side: Side, rsi: Float64Array, bar: number): number {
-  return side.sign > 0 ? rsi[bar] : 100 - rsi[bar];
+/** RSI follows closes, so its own low can lie two bars before the price's, or one after. */
+function lowestCloseNear({ close }: Side, { bar }: Turn): number {
+  let lowest = bar - 2;
+  for (let near = bar - 1; near <= bar + 1; near++) if (exceeds(close[lowest], close[near])) lowest = near;
+  return lowest;
 }
 
-/** RSI follows closes, so its own trough can lie a bar to either side of the price's low. */
-function weakestNear(side: Side, rsi: Float64Array, { bar }: Turn): number {
-  return Math.min(strengthAt(side, rsi, bar - 1), strengthAt(side, rsi, bar), strengthAt(side, rsi, bar + 1));
-}
-
-function diverges(side: Side, rsi: Float64Array, first: Turn, second: Turn): boolean {
-  const { close, atr } = side;
-  const firstRsi = strengthAt(side, rsi, first.bar);
-  const isLowerLowOnHigherRsi =
-    second.bar - first.bar >= RULE.minDays &&
-    first.reach >= RULE.leadDays &&
-    exceeds(RULE.weakRsi, firstRsi) &&
-    exceeds(strengthAt(side, rsi, second.bar), firstRsi + RULE.minRsiGap) &&
-    exceeds(weakestNear(side, rsi, second), weakestNear(side, rsi, first) + RULE.minRsiGap) &&
-    exceeds(first.price, second.price + RULE.minUndercutRanges * atr[second.bar]);
-  if (!isLowerLowOnHigherRsi) return false;
-
+/** Whether RSI has two distinct lows at these bars, which a rising line can join from below. */
+function makesHigherLow({ sign }: Side, rsi: Float64Array, from: number, to: number): boolean {
+  const first = sign * rsi[from];
+  const second = sign * rsi[to];
+  const weakBelow = sign > 0 ? RULE.weakRsi : -RULE.strongRsi;
+  if (!exceeds(weakBelow, first) || !exceeds(second, first + RULE.minRsiGap)) return false;
   let rebounds = false;
-  for (let bar = first.bar + 2; bar < second.bar; bar++) {
-    if (exceeds(firstRsi, strengthAt(side, rsi, bar))) return false;
-    rebounds ||= exceeds(close[bar], close[first.bar] + RULE.minReboundRanges * atr[first.bar]);
+  for (let bar = from + 1; bar < to; bar++) {
+    const onLine = first + ((second - first) * (bar - from)) / (to - from);
+    if (exceeds(onLine, sign * rsi[bar] + RULE.maxRsiDip)) return false;
+    rebounds ||= exceeds(sign * rsi[bar], second + RULE.minRsiRebound);
   }
   return rebounds;
 }
 
+function diverges(side: Side, rsi: Float64Array, first: Turn, second: Turn): boolean {
+  if (first.reach < RULE.leadDays || second.bar - first.bar < RULE.minDays) return false;
+  const { close, sign } = side;
+  const from = lowestCloseNear(side, first);
+  const to = lowestCloseNear(side, second);
+  const slope = (second.price - first.price) / (second.bar - first.bar);
+  return (
+    // A lower wick alone says nothing about an indicator of closes.
+    exceeds(close[from], close[to]) &&
+    exceeds(sign * rsi[second.bar], sign * rsi[first.bar] + RULE.minRsiGap) &&
+    makesHigherLow(side, rsi, from, to) &&
+    !close.subarray(first.bar, second.bar).some((price, step) => exceeds(first.price + slope * step, price))
+  );
+}
+
+/** The nearest earlier low that the one at `position` undercuts and diverges from. */
+function firstLowOf(side: Side, rsi: Float64Array, position: number): Turn | undefined {
+  const { troughs, unbrokenFrom } = side;
+  const second = troughs[position];
+  const earliest = Math.max(
+    second.bar - Math.min(RULE.maxDays, second.reach),
+    unbrokenFrom[second.confirmedAt],
+  );
+  for (let earlier = position - 1; earlier >= 0 && troughs[earlier].bar >= earliest; earlier--) {
+    if (diverges(side, rsi, troughs[earlier], second)) return troughs[earlier];
+  }
+  return undefined;
+}
+
 function findDivergences(side: Side, rsi: Float64Array): Detection[] {
   const { troughs, sign, direction } = side;
+  const role = sign > 0 ? 'trough' : 'peak';
   const found: Detection[] = [];
-  troughs.forEach((second, position) => {
-    const at = second.confirmedAt;
-    if (!side.readable[at]) return;
-    const earliest = Math.max(second.bar - Math.min(RULE.maxDays, second.reach), side.unbrokenFrom[at]);
-    // The low to compare with is the lowest one that the new low has just undercut.
-    let first: Turn | undefined;
-    for (let earlier = position - 1; earlier >= 0 && troughs[earlier].bar >= earliest; earlier--) {
-      if (!first || exceeds(first.price, troughs[earlier].price)) first = troughs[earlier];
-    }
-    if (!first || !diverges(side, rsi, first, second)) return;
+  for (let position = 1; position < troughs.length; position++) {
+    const second = troughs[position];
+    const first = side.readable[second.confirmedAt] && firstLowOf(side, rsi, position);
+    if (!first) continue;
     found.push({
       type: sign > 0 ? 'rsi_bull_divergence' : 'rsi_bear_divergence',
       direction,
-      since: at,
-      at,
-      anchors: [first, second].map(({ bar, price }) => ({
-        bar,
-        price: price * sign,
-        role: sign > 0 ? 'trough' : 'peak',
-      })),
+      since: second.confirmedAt,
+      at: second.confirmedAt,
+      anchors: [first, second].map(({ bar, price }) => ({ bar, price: sign * price, role })),
       figures: {
         divergenceDays: second.bar - first.bar,
         divergencePct: sign * percentMove(first.price, second.price),
-        firstRsi: rsi[first.bar],
-        secondRsi: rsi[second.bar],
+        firstRsi: rsi[lowestCloseNear(side, first)],
+        secondRsi: rsi[lowestCloseNear(side, second)],
       },
     });
-  });
+  }
   return found;
 }
 
