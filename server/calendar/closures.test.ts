@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { describeOnRealData, realData } from '@/test/support/realData';
 
-import { closuresBetween, knowsHolidaysOn } from './closures';
+import { calendarWarning, closuresBetween, expectedDate } from './closures';
 
 test('lists public holidays and 1 May, on weekdays only, both ends included', () => {
   expect(closuresBetween('2024-05-01', '2024-05-15')).toEqual(['2024-05-01', '2024-05-06', '2024-05-15']);
@@ -25,8 +25,17 @@ test("merges the operator's closures in order, once each", () => {
 
 test('a year beyond the holiday package keeps the closures that follow from rules', () => {
   expect(closuresBetween('2099-01-01', '2099-12-31')).toEqual(['2099-05-01', '2099-12-31']);
-  expect(knowsHolidaysOn('2099-03-02')).toBe(false);
-  expect(knowsHolidaysOn('2026-03-02')).toBe(true);
+  expect(calendarWarning(Date.parse('2098-12-15'))).toContain('public holidays of 2099');
+  expect(calendarWarning(Date.parse('2026-12-15'))).toBeUndefined();
+});
+
+test.each([
+  ['2025-10-10T05:00:00+09:00', [], '2025-10-02'],
+  ['2025-10-10T05:00:00+09:00', ['2025-10-02'], '2025-10-01'],
+  ['2025-10-14T23:59:00+09:00', [], '2025-10-13'],
+  ['2025-10-15T00:00:00+09:00', [], '2025-10-14'],
+])('at %s, with closures %j, expects %s', (now, added, date) => {
+  expect(expectedDate(Date.parse(now), added)).toBe(date);
 });
 
 describeOnRealData('the calendar against the exchange', () => {

@@ -1,12 +1,17 @@
 import * as holidaysByYear from '@hyunbinseo/holidays-kr/all';
 
-import { isWeekend, previousTradingDay } from '@/domain/calendar';
+import { addDays, isWeekend, koreaDate, previousTradingDay } from '@/domain/calendar';
 
 const PUBLIC_HOLIDAYS = Object.values(holidaysByYear).flatMap((holidays) => Object.keys(holidays));
 
+/** Longer than any run of closed days. */
+const LOOK_BACK_DAYS = 60;
+
+const WARNING_DAYS = 30;
+
 const yearOf = (date: string): number => Number(date.slice(0, 4));
 
-/** Whether the holiday package covers a date's year. In any other year, public holidays are missing. */
+/** Whether the holiday package covers a date's year. Any other year has only the exchange's own closures. */
 export function knowsHolidaysOn(date: string): boolean {
   return PUBLIC_HOLIDAYS.some((holiday) => yearOf(holiday) === yearOf(date));
 }
@@ -22,4 +27,17 @@ export function closuresBetween(from: string, to: string, added: readonly string
   return [...new Set([...PUBLIC_HOLIDAYS, ...years.flatMap(exchangeClosures), ...added])]
     .filter((date) => date >= from && date <= to && !isWeekend(date))
     .sort();
+}
+
+/** The last trading day before the date in Korea at the instant `now`: the day that should be published. */
+export function expectedDate(now: number, added: readonly string[] = []): string {
+  const today = koreaDate(now);
+  return previousTradingDay(today, closuresBetween(addDays(today, -LOOK_BACK_DAYS), today, added));
+}
+
+/** A message from a month before the holiday package runs out. */
+export function calendarWarning(now: number): string | undefined {
+  const soon = addDays(koreaDate(now), WARNING_DAYS);
+  if (knowsHolidaysOn(soon)) return undefined;
+  return `The calendar lacks the public holidays of ${yearOf(soon)}. Update @hyunbinseo/holidays-kr and deploy, or add them as closures.`;
 }

@@ -1,0 +1,47 @@
+import { DAY_FIGURES, type DayFigure, type Market, type TradingDay } from '@/domain/market';
+import { marketsOf } from '@/server/checks';
+
+import { digestOf, packJson, unpackJson } from './documents';
+
+/** Well under Firestore's 1 MiB for a document. */
+export const DAY_PART_BYTES = 700_000;
+
+/** The document at `tradingDays/{date}`, which names the parts that hold the day's rows. */
+export interface StoredDay {
+  date: string;
+  markets: Market[];
+  stockCount: number;
+  digest: string;
+  parts: number;
+}
+
+type PlainDay = Omit<TradingDay, DayFigure> & Record<DayFigure, number[]>;
+
+function eachFigure<Column>(columnOf: (figure: DayFigure) => Column): Record<DayFigure, Column> {
+  return Object.fromEntries(DAY_FIGURES.map((figure) => [figure, columnOf(figure)])) as Record<
+    DayFigure,
+    Column
+  >;
+}
+
+export function packDay(day: TradingDay): { stored: StoredDay; parts: Buffer[] } {
+  const { date, codes, names, markets } = day;
+  const plain: PlainDay = { date, codes, names, markets, ...eachFigure((figure) => Array.from(day[figure])) };
+  const data = packJson(plain);
+  const parts = Array.from({ length: Math.ceil(data.length / DAY_PART_BYTES) }, (_, part) =>
+    data.subarray(part * DAY_PART_BYTES, (part + 1) * DAY_PART_BYTES),
+  );
+  const stored = {
+    date,
+    markets: marketsOf(day),
+    stockCount: codes.length,
+    digest: digestOf(plain),
+    parts: parts.length,
+  };
+  return { stored, parts };
+}
+
+export function unpackDay(parts: Buffer[]): TradingDay {
+  const plain = unpackJson<PlainDay>(Buffer.concat(parts));
+  return { ...plain, ...eachFigure((figure) => new Float64Array(plain[figure])) };
+}
