@@ -13,6 +13,7 @@ import { deserialize, serialize } from 'node:v8';
 
 import type { MarketHistory } from '@/domain/market';
 import type { Bars } from '@/engine/types';
+import { readHistory } from '@/server/files';
 import { stockHistories } from '@/server/scan/stockHistories';
 
 export interface ChartedStock {
@@ -26,7 +27,7 @@ export interface ChartedMarket {
   stocks: ChartedStock[];
 }
 
-export function chartMarket(history: MarketHistory): ChartedMarket {
+function chartMarket(history: MarketHistory): ChartedMarket {
   const names = new Map<string, string>();
   for (const day of history.days) day.codes.forEach((code, row) => names.set(code, day.names[row]));
   return {
@@ -40,7 +41,7 @@ export function chartMarket(history: MarketHistory): ChartedMarket {
 }
 
 /** Named after every file under `path` and its time of change, so that changed data is read afresh. */
-export function cacheFileOf(path: string): string {
+function cacheFileOf(path: string): string {
   const inside = statSync(path).isDirectory()
     ? readdirSync(path, { recursive: true, encoding: 'utf8' })
     : [''];
@@ -53,8 +54,7 @@ export async function loadMarket(path: string): Promise<ChartedMarket> {
   const cacheFile = cacheFileOf(path);
   if (existsSync(cacheFile)) return deserialize(readFileSync(cacheFile));
 
-  const { readHistory } = await import('@/server/files');
-  const market = chartMarket(await readHistory([path], {}));
+  const market = chartMarket(await readHistory([path]));
   const draft = `${cacheFile}.${process.pid}`;
   mkdirSync(dirname(cacheFile), { recursive: true });
   writeFileSync(draft, serialize(market));

@@ -3,9 +3,7 @@ import { mersenne } from 'pure-rand/generator/mersenne';
 
 import type { BarSpan } from '@/components/chart/geometry';
 import type { SignalKey } from '@/domain/signals';
-import { detectCandles } from '@/engine/candles';
-import { detectPatterns } from '@/engine/patterns';
-import { prepareSeries } from '@/engine/series';
+import { detectSignals } from '@/engine';
 import type { Detection, PatternState } from '@/engine/types';
 
 import type { ChartedMarket, ChartedStock } from './market';
@@ -57,8 +55,7 @@ function drawCells(
 }
 
 function wantedDetections({ bars }: ChartedStock, { types, states }: SampleRequest): Detection[] {
-  const series = prepareSeries(bars);
-  return [...detectPatterns(series), ...detectCandles(series)].filter(
+  return detectSignals(bars).filter(
     ({ type, pattern }) => types.includes(type) && states.includes(pattern?.state ?? 'completed'),
   );
 }
@@ -85,10 +82,10 @@ export function sampleStretches(market: ChartedMarket, request: SampleRequest): 
   const stretches = drawCells(market, request, (stock, isInPeriod) => {
     const cells: Cell[] = [];
     const newest = stock.bars.day.findLastIndex((_, bar) => isInPeriod(bar));
-    for (let last = newest; last >= STRETCH_BARS - 1 && isInPeriod(last); last -= STRETCH_BARS) {
+    for (let last = newest; last >= STRETCH_BARS - 1 && isInPeriod(last); last--) {
       cells.push({ stock, span: { first: last - STRETCH_BARS + 1, last }, detections: [] });
     }
-    return cells;
+    return shuffled(cells, request.seed + market.stocks.indexOf(stock)).slice(0, 1);
   });
   return stretches.map(({ stock, span }) => ({
     stock,

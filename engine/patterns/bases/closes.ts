@@ -1,0 +1,24 @@
+import type { BarPoint } from '@/domain/signals';
+import { exceeds, type Side } from '@/engine/series';
+
+/** The highest close of the bars `from`..`to`, both included. */
+export function highestClose({ close }: Side, from: number, to: number): number {
+  let highest = close[from];
+  for (let bar = from + 1; bar <= to; bar++) if (close[bar] > highest) highest = close[bar];
+  return highest;
+}
+
+/** The lowest close of the bars `from`..`to`, both included; the first of equals. */
+export function lowestClose({ close }: Side, from: number, to: number): BarPoint {
+  let best = from;
+  for (let bar = from + 1; bar <= to; bar++) if (exceeds(close[best], close[bar])) best = bar;
+  return { bar: best, price: close[best] };
+}
+
+/** The largest move, either way, from one close to the next within the bars `from`..`to`. */
+export function largestStep({ close }: Side, from: number, to: number): number {
+  let largest = 0;
+  for (let bar = from + 1; bar <= to; bar++)
+    largest = Math.max(largest, Math.abs(close[bar] - close[bar - 1]));
+  return largest;
+}

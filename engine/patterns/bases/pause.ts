@@ -1,0 +1,101 @@
+import type { BarPoint } from '@/domain/signals';
+import { lineThrough, oncePer, priceOn, type Line } from '@/engine/patterns/core';
+import { exceeds, type Side } from '@/engine/series';
+
+import { edgeAround, type Edge } from './edge';
+import { poleInto, type Pole } from './pole';
+import { tipOf } from './tips';
+
+export const PAUSE_RULE = {
+  minPauseDays: 4,
+  maxPauseDays: 15,
+  /** How much of the pole it may give back. */
+  maxRetracePct: 50,
+  /** The distance between its lines, halfway along, against the pole. */
+  maxWidthPct: 45,
+  /** How much of the room between the lines the candles must take up. */
+  minFillPct: 50,
+  /** It tapers when its latest width is at most this share of its first. */
+  maxTaperPct: 55,
+};
+
+/** How many points past a limit a pause may go once it is known, so that its reading does not flicker. */
+const SLACK = { width: 8, fill: 6, taper: 15 };
+
+/** A chartist draws through a stray wick: one longer than this share of the pole. */
+const WICK_SHARE = 0.15;
+
+/** The days after a pole, up to `lastBar`, between two lines. */
+export interface Pause {
+  pole: Pole;
+  top: BarPoint;
+  lastBar: number;
+  lowest: number;
+  upperEdge: Edge;
+  lowerEdge: Edge;
+  upper: Line;
+  lower: Line;
+  /** The distance between the lines at the pole's top, and on the last bar. */
+  mouth: number;
+  gap: number;
+  fillPct: number;
+  tapers: boolean;
+}
+
+/** The pause whose bars reach to `highs`, from the pole's top on, and to `lows`, from the bar after it. */
+function enclose(pole: Pole, highs: number[], lows: number[], before: Pause | undefined): Pause | undefined {
+  const { topBar, height } = pole;
+  const lastBar = topBar + lows.length;
+  const upperEdge = edgeAround(highs, topBar, 1);
+  const lowerEdge = edgeAround(lows, topBar + 1, -1);
+  const upper = lineThrough(upperEdge[0], upperEdge[1]);
+  const lower = lineThrough(lowerEdge[0], lowerEdge[1]);
+  const widthOn = (bar: number): number => priceOn(upper, bar) - priceOn(lower, bar);
+  const width = widthOn((topBar + 1 + lastBar) / 2);
+  const hasRoom = exceeds(priceOn(upper, lastBar + 1), priceOn(lower, lastBar + 1));
+  const maxWidthPct = PAUSE_RULE.maxWidthPct + (before ? SLACK.width : 0);
+  if (!hasRoom || exceeds(100 * width, maxWidthPct * height)) return undefined;
+
+  const filled = lows.reduce((sum, low, day) => sum + highs[day + 1] - low, 0);
+  const fillPct = (100 * filled) / (width * lows.length);
+  if (exceeds(PAUSE_RULE.minFillPct - (before ? SLACK.fill : 0), fillPct)) return undefined;
+  const top = { bar: topBar, price: highs[0] };
+  const lowest = Math.min(...lows);
+  const [mouth, gap] = [widthOn(topBar), widthOn(lastBar)];
+  const leeway = before ? SLACK.taper * (before.tapers ? 1 : -1) : 0;
+  const tapers = !exceeds(100 * gap, (PAUSE_RULE.maxTaperPct + leeway) * mouth);
+  return { pole, top, lastBar, lowest, upperEdge, lowerEdge, upper, lower, mouth, gap, fillPct, tapers };
+}
+
+export function deepestAllowed({ foot, height }: Pole): number {
+  return foot.price + height * (1 - PAUSE_RULE.maxRetracePct / 100);
+}
+
+/** The pause as it stands on each day, until price breaks out of it or gives back too much. */
+function followPause(side: Side, pole: Pole): Pause[] {
+  const { topBar, height } = pole;
+  const wick = WICK_SHARE * height;
+  const highs = [tipOf(side, topBar, 1, wick)];
+  const lows: number[] = [];
+  const pauses: Pause[] = [];
+  const finalBar = Math.min(topBar + PAUSE_RULE.maxPauseDays, side.close.length - 1);
+  for (let bar = topBar + 1; bar <= finalBar; bar++) {
+    const low = tipOf(side, bar, -1, wick);
+    if (exceeds(deepestAllowed(pole), low) || exceeds(side.close[bar], side.high[topBar])) break;
+    highs.push(tipOf(side, bar, 1, wick));
+    lows.push(low);
+    const pause = lows.length >= PAUSE_RULE.minPauseDays && enclose(pole, highs, lows, pauses.at(-1));
+    if (pause) pauses.push(pause);
+  }
+  return pauses;
+}
+
+export const pausesOf = oncePer((side: Side): Pause[] => {
+  const pauses: Pause[] = [];
+  for (const top of side.peaks) {
+    const pole = poleInto(side, top);
+    // A wick that tops a running pause is part of that pause.
+    if (pole && !pauses.some(({ lastBar }) => lastBar === top.bar)) pauses.push(...followPause(side, pole));
+  }
+  return pauses;
+});

@@ -1,0 +1,56 @@
+import { anchorAt, levelLine, mark, priceOn, SIZE_LIMITS, type Shape } from '@/engine/patterns/core';
+import { meanOver, percentMove, type Side } from '@/engine/series';
+
+import { deepestAllowed, PAUSE_RULE, type Pause } from './pause';
+import { POLE_RULE } from './pole';
+
+/** What flags and pennants share. The pause's length limits them, not the span of their turning points. */
+export const POLE_AND_PAUSE = {
+  ...SIZE_LIMITS,
+  minDays: 1,
+  ...POLE_RULE,
+  ...PAUSE_RULE,
+  /** A close this far under the pause, against the pole, ends it. A smaller slip only redraws the lines. */
+  maxSlipPct: 10,
+};
+
+/** How long the lines stand if they cannot be redrawn around a newer bar. */
+const LINGER_BARS = 2;
+
+/** A flag or pennant as it stands on one day. */
+export function pauseShape(side: Side, pause: Pause, symmetry: number): Shape {
+  const { pole, top, lastBar, lowest, upperEdge, lowerEdge, upper, lower, fillPct } = pause;
+  const { foot, height, range } = pole;
+  const trough = lowerEdge[1];
+  const slipped = Math.min(lowest, priceOn(lower, lastBar + 1)) - (POLE_AND_PAUSE.maxSlipPct / 100) * height;
+  const volumeShare =
+    meanOver(side.volume, top.bar + 1, lastBar) / meanOver(side.volume, foot.bar + 1, top.bar);
+  return {
+    seenAt: lastBar,
+    startBar: top.bar,
+    endBar: trough.bar,
+    anchors: [
+      anchorAt(foot, 'pole'),
+      anchorAt(top, 'peak'),
+      anchorAt(trough, 'trough'),
+      ...upperEdge.map((point) => anchorAt(point, 'upper')),
+      ...lowerEdge.map((point) => anchorAt(point, 'lower')),
+    ],
+    trigger: upper,
+    invalidation: levelLine({ bar: lastBar, price: Math.max(slipped, deepestAllowed(pole)) }),
+    height,
+    staleAfter: Math.min(lastBar + LINGER_BARS, top.bar + PAUSE_RULE.maxPauseDays + 1),
+    qualityParts: {
+      fit: mark(fillPct, 30, 85),
+      symmetry,
+      trend: mark(height / range, 1.5, 8),
+      volume: mark(volumeShare, 1.3, 0.2),
+    },
+    figures: {
+      polePct: percentMove(foot.price, foot.price + height),
+      poleDays: top.bar - foot.bar,
+      pauseDays: lastBar - top.bar,
+      retracePct: (100 * (foot.price + height - lowest)) / height,
+    },
+  };
+}

@@ -1,0 +1,75 @@
+import type { BarPoint } from '@/domain/signals';
+import { exceeds, percentMove, type Side, type Turn } from '@/engine/series';
+
+import { highestClose } from './closes';
+
+export const POLE_RULE = {
+  maxPoleDays: 12,
+  minPolePct: 8,
+  minPoleRanges: 3.3,
+  minPoleRangesADay: 0.6,
+  /** The largest dip on the way up, against the pole. */
+  maxPoleDipPct: 25,
+  /** How much of the pole must stand clear of the days before it. A rebound from a plunge is no pole. */
+  minClearPct: 33,
+};
+
+const DAYS_BEFORE = 8;
+/** A run that had this share of its height so many bars before its top had already stalled. */
+const STALL = { share: 0.8, bars: 5 };
+/** Added to a run's length when runs are compared, so that one tall candle does not hide those that led to it. */
+const GRACE_BARS = 3;
+
+/** Measured on closes, so that a long wick makes no pole. */
+export interface Pole {
+  foot: BarPoint;
+  topBar: number;
+  height: number;
+  /** The average range before the pole. */
+  range: number;
+}
+
+/** Where the strongest run to `crest` starts. */
+function footBarOf({ close }: Side, topBar: number, crest: number): number {
+  let footBar = topBar - 1;
+  let bestThrust = 0;
+  for (let days = 1; days <= POLE_RULE.maxPoleDays; days++) {
+    const thrust = (crest - close[topBar - days]) / Math.sqrt(days + GRACE_BARS);
+    if (!exceeds(thrust, bestThrust)) continue;
+    bestThrust = thrust;
+    footBar = topBar - days;
+  }
+  return footBar;
+}
+
+function largestDip({ close }: Side, from: number, to: number): number {
+  let highest = close[from];
+  let dip = 0;
+  for (let bar = from + 1; bar <= to; bar++) {
+    highest = Math.max(highest, close[bar]);
+    dip = Math.max(dip, highest - close[bar]);
+  }
+  return dip;
+}
+
+/** The steep, straight run that ends in `top`, if there is one. */
+export function poleInto(side: Side, { bar: topBar, reach }: Turn): Pole | undefined {
+  if (reach <= DAYS_BEFORE || topBar < POLE_RULE.maxPoleDays + DAYS_BEFORE) return undefined;
+  const crest = highestClose(side, topBar - 1, topBar);
+  const footBar = footBarOf(side, topBar, crest);
+  const price = side.close[footBar];
+  const height = crest - price;
+  const range = side.atr[footBar];
+  const leastRanges = Math.max(POLE_RULE.minPoleRanges, POLE_RULE.minPoleRangesADay * (topBar - footBar));
+  const fallsShort =
+    exceeds(leastRanges * range, height) ||
+    exceeds(POLE_RULE.minPolePct, percentMove(price, crest)) ||
+    exceeds(highestClose(side, footBar, topBar), crest) ||
+    exceeds(highestClose(side, footBar, topBar - STALL.bars), price + STALL.share * height) ||
+    exceeds(100 * largestDip(side, footBar, topBar - 1), POLE_RULE.maxPoleDipPct * height) ||
+    exceeds(
+      POLE_RULE.minClearPct * height,
+      100 * (crest - highestClose(side, footBar - DAYS_BEFORE, footBar)),
+    );
+  return fallsShort ? undefined : { foot: { bar: footBar, price }, topBar, height, range };
+}

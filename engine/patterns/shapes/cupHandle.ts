@@ -1,0 +1,100 @@
+import type { BarPoint } from '@/domain/signals';
+import { lowestClose } from '@/engine/patterns/bases/closes';
+import { CUP_RULE, cupEndingAt, type Cup } from '@/engine/patterns/bases/cup';
+import { trimmedTurn } from '@/engine/patterns/bases/tips';
+import {
+  anchorAt,
+  levelLine,
+  mark,
+  SIZE_LIMITS,
+  type PatternDetector,
+  type Shape,
+} from '@/engine/patterns/core';
+import { exceeds, meanOver, percentApart, type Side } from '@/engine/series';
+
+const RULE = {
+  ...SIZE_LIMITS,
+  ...CUP_RULE,
+  minHandleDays: 4,
+  /** Nor may the handle last more than half as long as the cup. */
+  maxHandleDays: 30,
+  /** The handle's depth against the cup's. */
+  minHandlePct: 18,
+  maxHandlePct: 50,
+};
+
+/** The handle's volume is compared with that of so many bars up to the right rim. */
+const RIM_BARS = 10;
+
+const handleLevel = ({ right, lowest }: Cup, pct: number): number =>
+  right.price - (pct / 100) * (right.price - lowest);
+
+function shapeOf(side: Side, cup: Cup, handle: BarPoint, seenAt: number, staleAfter: number): Shape {
+  const { left, right, bowl, lowest, depthPct, rimGapPct, leadPct } = cup;
+  const rimVolume = meanOver(side.volume, right.bar - RIM_BARS + 1, right.bar);
+  return {
+    seenAt,
+    startBar: left.bar,
+    endBar: handle.bar,
+    anchors: [
+      anchorAt(left, 'rim'),
+      anchorAt(bowl.bottom, 'bowl'),
+      anchorAt(right, 'rim'),
+      anchorAt(right, 'neckline'),
+      anchorAt(handle, 'handle'),
+    ],
+    trigger: levelLine(right),
+    invalidation: levelLine({ bar: right.bar, price: handleLevel(cup, RULE.maxHandlePct) }),
+    height: right.price - lowest,
+    staleAfter,
+    qualityParts: {
+      fit: mark(bowl.roundnessPct, 50, 92),
+      symmetry: mark(bowl.balancePct - rimGapPct, 0, 90),
+      trend: mark(leadPct, 0, 150),
+      volume: mark(meanOver(side.volume, right.bar + 1, seenAt) / rimVolume, 1.5, 0.4),
+    },
+    figures: {
+      cupDays: right.bar - left.bar,
+      heightPct: depthPct,
+      handlePct: percentApart(right.price, handle.price),
+      roundnessPct: bowl.roundnessPct,
+    },
+  };
+}
+
+/** A sighting for each new low of the handle. */
+function followHandle(side: Side, cup: Cup): Shape[] {
+  const { left, right } = cup;
+  const staleAfter = right.bar + Math.min(RULE.maxHandleDays, Math.floor((right.bar - left.bar) / 2));
+  const shapes: Shape[] = [];
+  for (let bar = right.bar + 1; bar <= Math.min(staleAfter, side.close.length - 1); bar++) {
+    if (
+      exceeds(side.close[bar], right.price) ||
+      exceeds(handleLevel(cup, RULE.maxHandlePct), side.close[bar])
+    )
+      break;
+    const handle = trimmedTurn(side, lowestClose(side, right.bar + 1, bar).bar, -1);
+    const isHandle =
+      bar - right.bar >= RULE.minHandleDays &&
+      handle.bar > right.bar + 1 &&
+      !exceeds(handle.price, handleLevel(cup, RULE.minHandlePct));
+    if (isHandle && handle.bar !== shapes.at(-1)?.endBar)
+      shapes.push(shapeOf(side, cup, handle, bar, staleAfter));
+  }
+  return shapes;
+}
+
+/** A rounded dip between two level rims, then a short pullback that stays in its upper half. */
+export const cupHandle: PatternDetector = {
+  upright: 'cup_handle',
+  mirrored: 'inverted_cup_handle',
+  thresholds: RULE,
+  find(side) {
+    const shapes: Shape[] = [];
+    for (let position = 0; position < side.peaks.length; position++) {
+      const cup = cupEndingAt(side, position);
+      if (cup) shapes.push(...followHandle(side, cup));
+    }
+    return shapes;
+  },
+};
