@@ -6,9 +6,10 @@ import { FONTS } from '@/constants/typography';
 import { prefsStore } from '@/services/prefs';
 import { savedScreensStore } from '@/services/savedScreens';
 import { queryStore } from '@/services/searchQuery';
+import { watchlistStore } from '@/services/watchlist';
 
 /** Every stored state; no screen may change one before it has been read. */
-const STORES = [prefsStore, queryStore, savedScreensStore];
+const STORES = [prefsStore, queryStore, savedScreensStore, watchlistStore];
 
 /** True once the fonts and the user's stored data are loaded. A font that fails leaves the system's. */
 export function useAppReady(): boolean {

@@ -1,0 +1,4 @@
+export * from './groups';
+export * from './items';
+export * from './model';
+export * from './views';
