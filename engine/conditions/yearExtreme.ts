@@ -1,4 +1,4 @@
-import { exceeds, percentMove, type Side } from '@/engine/series';
+import { exceeds, highestPoint, percentMove, type Side } from '@/engine/series';
 
 import type { Condition } from './condition';
 import { runsOf, type Zones, type ZoneSignals } from './zones';
@@ -20,14 +20,14 @@ function yearStarts(day: Int32Array): Int32Array {
   return starts;
 }
 
-function newHighs({ high, sign }: Side, starts: Int32Array): Zones {
+function newHighs(side: Side, starts: Int32Array): Zones {
+  const { high, sign } = side;
   const zones = new Int8Array(high.length);
-  // Earlier bars that no later one has topped, the highest first.
-  const unbeaten = new Int32Array(high.length);
-  for (let bar = 0, count = 0; bar < high.length; bar++) {
-    while (count > 0 && exceeds(high[bar], high[unbeaten[count - 1]])) count--;
-    if (starts[bar] >= 0 && (count === 0 || unbeaten[count - 1] < starts[bar])) zones[bar] = sign;
-    unbeaten[count++] = bar;
+  for (let bar = 0, top = 0; bar < high.length; bar++) {
+    if (top < starts[bar]) top = highestPoint(side, starts[bar], bar - 1).bar;
+    if (!exceeds(high[bar], high[top])) continue;
+    top = bar;
+    if (starts[bar] >= 0) zones[bar] = sign;
   }
   return zones;
 }
@@ -44,6 +44,7 @@ export const yearExtreme: Condition = {
       lower: 'low_52w',
       figuresAt: (bar) => ({ yearChangePct: percentMove(close[starts[bar]], close[bar]) }),
     };
-    return [upright, mirrored].flatMap((side) => runsOf(newHighs(side, starts), close, signals));
+    const [highs, lows] = [upright, mirrored].map((side) => runsOf(newHighs(side, starts), close, signals));
+    return highs.concat(lows);
   },
 };

@@ -14,11 +14,11 @@ export type Indicators = Record<
 
 /** Adjustment can leave equal prices a last digit apart, which RSI would take for a move. */
 function withoutNoise(closes: ArrayLike<number>): number[] {
-  const steady: number[] = [];
+  const steady = new Array<number>(closes.length);
   let previous = closes[0];
   for (let bar = 0; bar < closes.length; bar++) {
     if (exceeds(closes[bar], previous) || exceeds(previous, closes[bar])) previous = closes[bar];
-    steady.push(previous);
+    steady[bar] = previous;
   }
   return steady;
 }
