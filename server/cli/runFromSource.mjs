@@ -10,9 +10,9 @@ if (process.env.npm_lifecycle_event === 'neckline') process.chdir(process.env.IN
 
 // Each run has its own bundle, so it is never stale and runs cannot disturb each other.
 const bundle = join(import.meta.dirname, 'dist', `${randomUUID()}.cjs`);
+const removeBundle = () => rmSync(bundle, { force: true });
+process.once('exit', removeBundle);
 await bundleCommand(bundle);
-try {
-  createRequire(import.meta.url)(bundle);
-} finally {
-  rmSync(bundle);
-}
+createRequire(import.meta.url)(bundle);
+// An interrupt skips the exit event, and `--help` exits while loading.
+removeBundle();
