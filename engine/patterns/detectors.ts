@@ -1,9 +1,16 @@
 import type { PatternDetector } from './core';
+import { ascendingTriangle } from './shapes/ascendingTriangle';
 import { cupHandle } from './shapes/cupHandle';
 import { doubleBottom } from './shapes/doubleBottom';
+import { fallingWedge } from './shapes/fallingWedge';
 import { flag } from './shapes/flag';
+import { inverseHeadShoulders } from './shapes/inverseHeadShoulders';
 import { pennant } from './shapes/pennant';
+import { rectangle } from './shapes/rectangle';
+import { risingChannel } from './shapes/risingChannel';
 import { roundingBottom } from './shapes/roundingBottom';
+import { symmetricalTriangle } from './shapes/symmetricalTriangle';
+import { tripleBottom } from './shapes/tripleBottom';
 import { vcp } from './shapes/vcp';
 
 /**
@@ -12,7 +19,9 @@ import { vcp } from './shapes/vcp';
  */
 export const PATTERN_FAMILIES: readonly (readonly PatternDetector[])[] = [
   // Reversals at a neckline
-  [doubleBottom],
+  [inverseHeadShoulders, tripleBottom, doubleBottom],
+  // Swings between two lines
+  [rectangle, ascendingTriangle, symmetricalTriangle, fallingWedge, risingChannel],
   // Pauses after a pole
   [pennant, flag],
   // Bases. One stretch can be all three: a cup is a bowl, and its handle a contraction.

@@ -22,7 +22,7 @@ function isWellSized({ startBar, endBar, anchors }: Shape, { thresholds }: Patte
 export function detectFamily(family: readonly PatternDetector[], series: Series): Detection[] {
   const sightings: Sighting[] = [];
   function look(detector: PatternDetector, type: SignalKey, side: Side): void {
-    for (const shape of detector.find(side)) {
+    for (const shape of detector.find(side, series)) {
       if (side.readable[shape.startBar] && isWellSized(shape, detector))
         sightings.push({ type, side, shape });
     }

@@ -1,5 +1,5 @@
 import type { BarPoint } from '@/domain/signals';
-import { highestPoint, lowestPoint, type Side } from '@/engine/series';
+import { highestPoint, lowestPoint, meanOver, type Side } from '@/engine/series';
 
 const LEAD_BARS = { min: 15, max: 40 };
 
@@ -17,4 +17,9 @@ export function declineInto(side: Side, startBar: number, endBar: number): BarPo
 /** The low from which price rose into a pattern. */
 export function riseInto(side: Side, startBar: number, endBar: number): BarPoint {
   return lowestPoint(side, leadStart(side, startBar, endBar), startBar - 1);
+}
+
+/** Where price mostly was before a pattern, which one wick or one short bounce does not change. */
+export function meanCloseBefore(side: Side, startBar: number, endBar: number): number {
+  return meanOver(side.close, leadStart(side, startBar, endBar), startBar);
 }

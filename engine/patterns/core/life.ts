@@ -16,29 +16,32 @@ export interface Life extends Sighting {
   at: number;
   /** The last bar on which it is fresh and fits the chart. */
   deadline: number;
-  /** An either-way pattern that broke out against its lean. */
-  reversed: boolean;
 }
 
-/** Moves a forming pattern on by the close of `bar`. */
-function step(life: Life, bar: number): void {
-  const { side, shape } = life;
+/** Whether a pattern still means something on a bar, whatever the close. */
+function isCurrent({ side, shape, deadline }: Life, bar: number): boolean {
   const trigger = priceOn(shape.trigger, bar);
   const invalidation = priceOn(shape.invalidation, bar);
-  const holds =
-    bar <= life.deadline &&
+  return (
+    bar <= deadline &&
     side.readable[bar] === 1 &&
-    side.unbrokenFrom[bar] <= shape.startBar &&
     exceeds(trigger, invalidation) &&
-    exceeds(side.sign > 0 ? invalidation / trigger : trigger / invalidation, 0);
+    exceeds(side.sign > 0 ? invalidation / trigger : trigger / invalidation, 0)
+  );
+}
 
-  if (!holds) life.state = 'expired';
-  else if (exceeds(side.close[bar], trigger)) life.state = 'completed';
-  else if (exceeds(invalidation, side.close[bar])) {
-    life.reversed = SIGNAL_CATALOGUE[life.type].lean === 'either';
-    life.state = life.reversed ? 'completed' : 'invalidated';
+function stateAfter(life: Life, bar: number): PatternState {
+  if (!isCurrent(life, bar)) return 'expired';
+  const { trigger, invalidation, staleBelow } = life.shape;
+  const close = life.side.close[bar];
+  const previous = life.side.close[bar - 1];
+  // A sloping line can run into a price that stands still, which is no breakout.
+  if (exceeds(close, priceOn(trigger, bar))) return exceeds(close, previous) ? 'completed' : 'expired';
+  if (exceeds(priceOn(invalidation, bar), close)) {
+    if (SIGNAL_CATALOGUE[life.type].lean !== 'either') return 'invalidated';
+    return exceeds(previous, close) ? 'completed' : 'expired';
   }
-  if (isStanding(life)) life.at = bar;
+  return staleBelow && exceeds(priceOn(staleBelow, bar), close) ? 'expired' : 'forming';
 }
 
 /** Forming or completed, as opposed to dropped. */
@@ -46,8 +49,12 @@ export function isStanding({ state }: Life): boolean {
   return state === 'forming' || state === 'completed';
 }
 
+/** Moves a forming pattern on, close by close. */
 export function advance(life: Life, toBar: number): void {
-  while (life.state === 'forming' && life.at < toBar) step(life, life.at + 1);
+  while (life.state === 'forming' && life.at < toBar) {
+    life.state = stateAfter(life, life.at + 1);
+    if (isStanding(life)) life.at++;
+  }
 }
 
 /** Starts a life, unless price had left the shape before it could be known: a breakout is never backdated. */
@@ -62,7 +69,6 @@ export function beginLife({ type, side, shape }: Sighting): Life | undefined {
     since: shape.seenAt,
     at: Math.min(shape.endBar, shape.seenAt) - 1,
     deadline: Math.min(shape.staleAfter, firstBar + MAX_AGE_BARS),
-    reversed: false,
   };
   advance(life, shape.seenAt);
   return life.at === shape.seenAt ? life : undefined;

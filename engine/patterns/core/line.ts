@@ -20,3 +20,8 @@ export function lineThrough(first: BarPoint, second: BarPoint): Line {
 export function priceOn(line: Line, bar: number): number {
   return line.price + line.slope * (bar - line.bar);
 }
+
+/** The line that anchors of one role draw: level through one point, sloping through two. */
+export function lineOf(points: readonly BarPoint[]): Line {
+  return points.length > 1 ? lineThrough(points[0], points[1]) : levelLine(points[0]);
+}

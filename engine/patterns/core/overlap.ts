@@ -42,10 +42,10 @@ function admit(lives: Life[], newcomer: Life): void {
   const rivals = forming.filter(
     (life) => life !== own && (life.type === type || coincide(life.shape, shape)),
   );
-  if (rivals.some((life) => life.since === since)) return;
+  if (rivals.some((life) => life.shape.seenAt === since)) return;
 
   if (own) {
-    if (!outgrows(newcomer, own)) return;
+    if (own.shape.seenAt === since || !outgrows(newcomer, own)) return;
     Object.assign(own, newcomer, { since: own.since });
   } else {
     if (lives.some((life) => life.since === since && life.type === type)) return;

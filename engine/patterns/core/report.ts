@@ -11,7 +11,7 @@ function measuredMove(trigger: number, height: number, rises: boolean): number {
   return 2 * height > trigger ? trigger ** 2 / (4 * height) : trigger - height;
 }
 
-function failureBar({ side, at, reversed }: Life, level: number): number | undefined {
+function failureBar({ side, at }: Life, level: number, reversed: boolean): number | undefined {
   const { close } = side;
   for (let bar = at + 1; bar < close.length; bar++) {
     if (reversed ? exceeds(close[bar], level) : exceeds(level, close[bar])) return bar;
@@ -21,8 +21,10 @@ function failureBar({ side, at, reversed }: Life, level: number): number | undef
 
 /** A pattern's life in real prices. */
 export function reportLife(life: Life): Detection {
-  const { type, side, shape, state, since, at, reversed } = life;
+  const { type, side, shape, state, since, at } = life;
   const { sign } = side;
+  // An either-way pattern may have broken out against its lean.
+  const reversed = exceeds(priceOn(shape.invalidation, at), side.close[at]);
   const rises = sign > 0 !== reversed;
   const trigger = sign * priceOn(reversed ? shape.invalidation : shape.trigger, at);
   const invalidation = sign * priceOn(reversed ? shape.trigger : shape.invalidation, at);

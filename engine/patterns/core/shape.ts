@@ -1,5 +1,5 @@
 import type { AnchorRole, BarAnchor, BarPoint, QualityParts, SignalKey } from '@/domain/signals';
-import type { Side } from '@/engine/series';
+import type { Series, Side } from '@/engine/series';
 import type { Thresholds } from '@/engine/types';
 
 import type { Line } from './line';
@@ -26,6 +26,8 @@ export interface Shape {
   staleAfter: number;
   qualityParts: QualityParts;
   figures: Record<string, number>;
+  /** A close below this shows that it is getting nowhere, and it expires. */
+  staleBelow?: Line;
 }
 
 export interface PatternDetector {
@@ -34,7 +36,7 @@ export interface PatternDetector {
   mirrored?: SignalKey;
   thresholds: Thresholds & typeof SIZE_LIMITS;
   /** Every sighting over the stock's history. A later sighting of a forming pattern refits it. */
-  find(side: Side): Shape[];
+  find(side: Side, series: Series): Shape[];
 }
 
 /** A shape with the side that it was found on and the type that it has there. */

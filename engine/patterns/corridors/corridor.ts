@@ -1,0 +1,54 @@
+import type { BarPoint } from '@/domain/signals';
+import { SIZE_LIMITS } from '@/engine/patterns/core';
+
+export const CORRIDOR_RULE = {
+  ...SIZE_LIMITS,
+  minHeightRanges: 2,
+  minTouches: 4,
+  /** Beyond this length, two touches of each line are a coincidence. */
+  maxFourTouchDays: 40,
+  /** A turning point touches a line within this share of the distance between the lines. */
+  touchPct: 18,
+  /** Shares of the length: between each line's first and last touch, and for one crossing. */
+  minLineSpanPct: 42,
+  maxLegPct: 47,
+  /** Shares of the mean distance between the lines; the first two beyond the noise of daily bars. */
+  maxStrayPct: 15,
+  maxWickPct: 9,
+  maxOffCentrePct: 18,
+  /** The move into the first touch, against the swing that follows it. */
+  minLeadPct: 70,
+  /** How long it may wait for a breakout after its last touch: a share of its length, and a limit. */
+  maxWaitPct: 60,
+  maxWaitDays: 25,
+};
+export type CorridorRule = typeof CORRIDOR_RULE;
+
+/** Two trendlines between which price has swung from side to side. */
+export interface Corridor {
+  seenAt: number;
+  /** Alternately on one line and the other. */
+  touches: BarPoint[];
+  startsOnPeak: boolean;
+  /** The two extremes that each line passes through. */
+  upper: BarPoint[];
+  lower: BarPoint[];
+  /** How far each line climbs from the first touch to the last, in percent of their distance at the first. */
+  upperClimbPct: number;
+  lowerClimbPct: number;
+}
+
+const flip = ({ bar, price }: BarPoint): BarPoint => ({ bar, price: -price });
+
+/** The same corridor in the prices of the other side. */
+export function mirrorCorridor(corridor: Corridor): Corridor {
+  return {
+    seenAt: corridor.seenAt,
+    touches: corridor.touches.map(flip),
+    startsOnPeak: !corridor.startsOnPeak,
+    upper: corridor.lower.map(flip),
+    lower: corridor.upper.map(flip),
+    upperClimbPct: -corridor.lowerClimbPct,
+    lowerClimbPct: -corridor.upperClimbPct,
+  };
+}

@@ -1,0 +1,4 @@
+export { amongCorridors } from './among';
+export { CORRIDOR_RULE } from './corridor';
+export { withLevelLine } from './level';
+export { followsRise } from './trend';

@@ -1,0 +1,3 @@
+export * from './floors';
+export * from './rule';
+export * from './shape';

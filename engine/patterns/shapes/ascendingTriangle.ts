@@ -1,0 +1,17 @@
+import type { PatternDetector } from '@/engine/patterns/core';
+import { amongCorridors, CORRIDOR_RULE, withLevelLine } from '@/engine/patterns/corridors';
+import { exceeds } from '@/engine/series';
+
+const RULE = { ...CORRIDOR_RULE, levelPct: 15, minNarrowingPct: 40 };
+
+/** Highs at one level and higher lows on a line that climbs towards it. */
+export const ascendingTriangle: PatternDetector = {
+  upright: 'ascending_triangle',
+  mirrored: 'descending_triangle',
+  thresholds: RULE,
+  find: amongCorridors(RULE, {
+    slopes: (upper, lower) =>
+      !exceeds(Math.abs(upper), RULE.levelPct) && !exceeds(RULE.minNarrowingPct, lower),
+    refine: (side, corridor) => withLevelLine(side, corridor, 'upper', RULE.levelPct),
+  }),
+};

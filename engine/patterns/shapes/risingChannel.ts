@@ -1,0 +1,17 @@
+import type { PatternDetector } from '@/engine/patterns/core';
+import { amongCorridors, CORRIDOR_RULE } from '@/engine/patterns/corridors';
+import { exceeds } from '@/engine/series';
+
+const RULE = { ...CORRIDOR_RULE, minTouches: 5, minLeadPct: 50, minSlopePct: 60, maxWidthChangePct: 27 };
+
+/** Higher highs and higher lows between two near-parallel lines. It leans with its slope. */
+export const risingChannel: PatternDetector = {
+  upright: 'rising_channel',
+  mirrored: 'falling_channel',
+  thresholds: RULE,
+  find: amongCorridors(RULE, {
+    slopes: (upper, lower) =>
+      !exceeds(RULE.minSlopePct, Math.min(upper, lower)) &&
+      !exceeds(Math.abs(upper - lower), RULE.maxWidthChangePct),
+  }),
+};

@@ -1,0 +1,17 @@
+import type { PatternDetector } from '@/engine/patterns/core';
+import { amongCorridors, CORRIDOR_RULE, followsRise } from '@/engine/patterns/corridors';
+import { exceeds } from '@/engine/series';
+
+const RULE = { ...CORRIDOR_RULE, minSlopePct: 12, minNarrowingPct: 40 };
+
+/** Lower highs and higher lows between two converging lines. It leans with the trend that led into it. */
+export const symmetricalTriangle: PatternDetector = {
+  upright: 'symmetrical_triangle',
+  mirrored: 'symmetrical_triangle',
+  thresholds: RULE,
+  find: amongCorridors(RULE, {
+    slopes: (upper, lower) =>
+      exceeds(Math.min(-upper, lower), RULE.minSlopePct) && !exceeds(RULE.minNarrowingPct, lower - upper),
+    refine: (side, corridor) => (followsRise(side, corridor) ? corridor : undefined),
+  }),
+};
