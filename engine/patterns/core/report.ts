@@ -42,7 +42,7 @@ export function reportLife(life: Life): Detection {
   if (!isStanding(life)) pattern.droppedAt = at + 1;
   if (state === 'completed') {
     anchors.push({ bar: at, price: sign * side.close[at], role: 'breakout' });
-    const failedAt = failureBar(life, sign * invalidation);
+    const failedAt = failureBar(life, sign * invalidation, reversed);
     if (failedAt !== undefined) pattern.failedAt = failedAt;
   }
   return { type, direction: rises ? 'bull' : 'bear', since, at, anchors, figures: shape.figures, pattern };
