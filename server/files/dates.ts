@@ -22,6 +22,7 @@ const ORDERS = [
   'DD MMM YYYY',
   'DD MMM YY',
 ];
+const SHAPE_OF = new Map(ORDERS.map((order) => [order, order.replace('MMM', 'aaa').replace(/[YMD]/g, '0')]));
 const SPREADSHEET_EPOCH = '1899-12-30';
 const SPREADSHEET_SERIAL = /^[2-6]\d{4}(\.\d+)?$/;
 const INSTANT = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d[\d:.]*(Z|[+-]\d\d:?\d\d)$/;
@@ -50,9 +51,10 @@ function partsOf(spelling: string): string {
 function readingsOf(spelling: string, orders: readonly string[] = ORDERS): Map<string, string> {
   const parts = partsOf(spelling);
   const readings = new Map<string, string>();
-  for (const order of orders) {
-    const date = order.length === parts.length && dayjs(parts, order, true);
-    if (date && date.isValid()) readings.set(order, date.format('YYYY-MM-DD'));
+  const shape = parts.replace(/[a-z]/gi, 'a').replace(/\d/g, '0');
+  for (const order of orders.filter((candidate) => SHAPE_OF.get(candidate) === shape)) {
+    const date = dayjs(parts, order, true);
+    if (date.isValid()) readings.set(order, date.format('YYYY-MM-DD'));
   }
   return readings;
 }

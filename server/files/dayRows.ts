@@ -1,7 +1,6 @@
 import { DAY_FIGURES, type DayFigure, type Market } from '@/domain/market';
 
 import type { FileDay } from './downloads';
-import { LIMITS } from './limits';
 import type { Listing } from './listings';
 import { readFigure } from './numbers';
 
@@ -57,12 +56,8 @@ export class DayRows {
     return column;
   }
 
-  /** Rank and position share one number, which a typed array sorts without calling back. */
   private orderByCode(): number[] {
     const { listings } = this;
-    const keys = new Float64Array(listings.length);
-    for (let at = 0; at < keys.length; at++) keys[at] = listings[at].rank * LIMITS.rows + at;
-    keys.sort();
-    return listings.map((_, at) => (keys[at] - Math.floor(keys[at] / LIMITS.rows) * LIMITS.rows) | 0);
+    return listings.map((_, at) => at).sort((a, b) => listings[a].rank - listings[b].rank);
   }
 }

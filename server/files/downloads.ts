@@ -5,6 +5,8 @@ export interface ReadOptions {
   date?: string;
   /** The market of price and index files that do not name theirs. */
   market?: Market;
+  /** The bundle of `threads/readerThread.ts`. With it, many files are read on several cores. */
+  threadScript?: string;
   onProgress?: (filesRead: number, fileCount: number) => void;
   onWarning?: (message: string) => void;
 }
@@ -40,4 +42,12 @@ export interface Downloads {
   days: FileDay[];
   sectors: FileSectors[];
   indexPoints: FileIndexPoint[];
+}
+
+export function joinDownloads(parts: readonly Partial<Downloads>[]): Downloads {
+  return {
+    days: parts.flatMap(({ days = [] }) => days),
+    sectors: parts.flatMap(({ sectors = [] }) => sectors),
+    indexPoints: parts.flatMap(({ indexPoints = [] }) => indexPoints),
+  };
 }

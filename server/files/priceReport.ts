@@ -31,7 +31,7 @@ export function priceReport(table: Table, header: Header, context: ReadContext):
     const listing = context.readListing(cells[code], cells[name], market < 0 ? undefined : cells[market]);
     if (listing.market === 'KONEX') return;
     const dateCell = date < 0 ? '' : cells[date];
-    if (current?.dateCell !== dateCell) {
+    if (!current || current.dateCell !== dateCell) {
       current = { dateCell, rows: rowsByDateCell.get(dateCell) ?? new DayRows(positions) };
       rowsByDateCell.set(dateCell, current.rows);
     }

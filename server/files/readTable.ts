@@ -47,7 +47,7 @@ export function readTable(table: Table, context: ReadContext): Partial<Downloads
     if (filled.length === 0 || names.every((name, at) => name.trim() === (cells[at] ?? '').trim()))
       return false;
     if (!isRemark(filled)) return true;
-    context.onWarning?.(`${source}, row ${row}: passed over ${quoted(filled[0])}, a note or a total.`);
+    context.warn(`${source}, row ${row}: passed over ${quoted(filled[0])}, a note or a total.`);
     return false;
   }
 

@@ -18,8 +18,8 @@ export interface Table {
   forEachRow: (visit: (cells: string[], row: number) => void) => void;
 }
 
-/** What all the files of one command share. */
-export interface ReadContext extends ReadOptions {
+export interface ReadContext extends Pick<ReadOptions, 'date' | 'market'> {
+  warn: (message: string) => void;
   readListing: ListingReader;
 }
 

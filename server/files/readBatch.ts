@@ -1,0 +1,64 @@
+import { Refusal } from '@/server/refusal';
+
+import { loadBytes } from './bytes';
+import { type Downloads, joinDownloads, type ReadOptions } from './downloads';
+import { tablesOf } from './formats';
+import { listingReader } from './listings';
+import type { FilePage } from './pages';
+import { readTable } from './readTable';
+import { REPORTS_TO_DOWNLOAD } from './reports';
+import { type ReadContext, sourceOf } from './table';
+
+/** While one file is parsed, the thread pool reads and unzips the next few. */
+const READ_AHEAD = 4;
+
+/** Files for one thread to read, with the flags that bear on them. */
+export interface Batch extends Pick<ReadOptions, 'date' | 'market'> {
+  files: string[];
+}
+
+export interface FileContent extends Downloads {
+  pages: FilePage[];
+  warnings: string[];
+}
+
+async function readContent(
+  file: string,
+  bytes: Buffer,
+  shared: Omit<ReadContext, 'warn'>,
+): Promise<FileContent> {
+  const warnings: string[] = [];
+  const context = { ...shared, warn: (message: string): void => void warnings.push(message) };
+  const reports: Partial<Downloads>[] = [];
+  const pages: FilePage[] = [];
+  for (const table of await tablesOf(file, bytes)) {
+    const found = readTable(table, context);
+    reports.push(...found);
+    if (found.length === 0)
+      context.warn(`Skipped ${sourceOf(table)}: it has no header row with known column names.`);
+    if (table.page) pages.push({ ...table.page, file, date: found[0]?.days?.[0].date });
+  }
+  // Only a text file may be someone's notes.
+  if (reports.length === 0 && !/\.txt$/i.test(file)) {
+    throw new Refusal(
+      `${file} holds no prices, sectors or index: it is empty, or has no header row with known column names. ${REPORTS_TO_DOWNLOAD}`,
+    );
+  }
+  return { ...joinDownloads(reports), pages, warnings };
+}
+
+/** Each file's content, in order. */
+export async function* readBatch({ files, ...flags }: Batch): AsyncGenerator<FileContent> {
+  const shared = { ...flags, readListing: listingReader() };
+  const load = (file: string): Promise<Buffer> => {
+    const bytes = loadBytes(file);
+    // A failure is reported when its file's turn comes.
+    bytes.catch(() => undefined);
+    return bytes;
+  };
+  const loading = files.slice(0, READ_AHEAD).map(load);
+  for (const [at, file] of files.entries()) {
+    if (at + READ_AHEAD < files.length) loading.push(load(files[at + READ_AHEAD]));
+    yield readContent(file, await loading.shift()!, shared);
+  }
+}
