@@ -1,10 +1,10 @@
 import { Option, type Command } from 'commander';
 
-import type { Market, MarketHistory } from '@/domain/market';
+import { MARKETS, type Market, type MarketHistory } from '@/domain/market';
 import { parseDate, readHistory } from '@/server/files';
 import { scanWindow, type ScanOptions } from '@/server/scan';
 
-import { showFilesRead, warn } from './output';
+import { progress, warn } from './output';
 
 export interface FileFlags {
   date?: string;
@@ -19,12 +19,16 @@ export function fileCommand(program: Command, name: string): Command {
     .option('--date <date>', 'the day of a price file that does not state it', parseDate);
 }
 
+export function marketOption(): Option {
+  return new Option('--market <market>', 'the market of a file that does not state it').choices(MARKETS);
+}
+
 export function asOfOption(): Option {
   return new Option('--as-of <date>', 'ignore the days after this one').argParser(parseDate);
 }
 
 export function readMarket(paths: string[], { date, market }: FileFlags): Promise<MarketHistory> {
-  return readHistory(paths, { date, market, onProgress: showFilesRead, onWarning: warn });
+  return readHistory(paths, { date, market, onProgress: progress('Reading files'), onWarning: warn });
 }
 
 export async function readScanWindow(

@@ -1,6 +1,10 @@
 import { once } from 'node:events';
 import stringWidth from 'string-width';
 
+import { formatNumber } from '@/utils/format';
+
+const LOG_EVERY_MS = 3000;
+
 /** Writes a line of the result, and waits while a slow reader catches up. */
 export async function print(line: string): Promise<void> {
   if (!process.stdout.write(`${line}\n`)) await once(process.stdout, 'drain');
@@ -10,12 +14,19 @@ export function warn(message: string): void {
   console.error(`Warning: ${message}`);
 }
 
-/** Counts files on one line of a terminal; a log gets nothing. */
-export function showFilesRead(done: number, total: number): void {
-  if (!process.stderr.isTTY) return;
-  process.stderr.cursorTo(0);
-  process.stderr.clearLine(0);
-  if (done < total) process.stderr.write(`Reading files: ${done} of ${total}\r`);
+/** Counts on one line of a terminal. A log gets a line every few seconds, so short work leaves none. */
+export function progress(stage: string): (done: number, total: number) => void {
+  let loggedAt = Date.now();
+  return (done, total) => {
+    const line = `${stage}: ${formatNumber(done)} of ${formatNumber(total)}`;
+    if (process.stderr.isTTY) {
+      process.stderr.clearLine(0);
+      if (done < total) process.stderr.write(`${line}\r`);
+    } else if (Date.now() - loggedAt >= LOG_EVERY_MS) {
+      loggedAt = Date.now();
+      console.error(line);
+    }
+  };
 }
 
 export interface Column<Row> {

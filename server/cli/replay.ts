@@ -4,7 +4,7 @@ import { keysOfCategory, type SignalKey } from '@/domain/signals';
 import { replayPatterns, type ReplayedPattern } from '@/server/scan';
 import { formatNumber } from '@/utils/format';
 
-import { fileCommand, readMarket, type FileFlags } from './files';
+import { fileCommand, marketOption, readMarket, type FileFlags } from './files';
 import { formatTable, print, type Column } from './output';
 
 const OUTCOMES: ReplayedPattern['outcome'][] = ['completed', 'failed', 'invalidated', 'expired', 'forming'];
@@ -29,6 +29,7 @@ async function replay(paths: string[], flags: FileFlags & { json?: boolean }): P
 export function addReplayCommand(program: Command): void {
   fileCommand(program, 'replay')
     .description('follow every chart pattern seen on any day in exchange files')
+    .addOption(marketOption())
     .option('--json', 'print one JSON line for each pattern instead of counts')
     .action(replay);
 }

@@ -1,9 +1,8 @@
-import { Option, type Command } from 'commander';
+import type { Command } from 'commander';
 
-import { MARKETS } from '@/domain/market';
 import { scanMarket, stampNow, surveyMarket, writeSnapshotFiles, type ScanOptions } from '@/server/scan';
 
-import { asOfOption, fileCommand, readScanWindow, type FileFlags } from './files';
+import { asOfOption, fileCommand, marketOption, readScanWindow, type FileFlags } from './files';
 import { print } from './output';
 import { formatSummary } from './scanSummary';
 
@@ -30,9 +29,7 @@ async function scan(paths: string[], flags: ScanFlags): Promise<void> {
 export function addScanCommand(program: Command): void {
   fileCommand(program, 'scan')
     .description('detect patterns and indicator signals in exchange files')
-    .addOption(
-      new Option('--market <market>', 'the market of a file that does not state it').choices(MARKETS),
-    )
+    .addOption(marketOption())
     .addOption(asOfOption())
     .option('--out <folder>', 'also write the documents that the app reads, as JSON files')
     .option('--json', 'print { snapshot, stocks, signals, sectors, indices } instead of a summary')

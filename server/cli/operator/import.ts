@@ -1,12 +1,11 @@
 import { MARKETS } from '@/domain/market';
 import { marketsOf, type ImportPlan } from '@/server/checks';
 import type { FileFlags } from '@/server/cli/files';
-import { print, warn } from '@/server/cli/output';
+import { print, progress, warn } from '@/server/cli/output';
 import { readFiles } from '@/server/files';
 import { importDownloads } from '@/server/store';
 import { groupBy } from '@/utils/collections';
 
-import { progress } from './progress';
 import { inProject, type ProjectFlags } from './project';
 import { counted, describeDates } from './wording';
 
