@@ -43,7 +43,7 @@ export function restrictionsOf(query: SearchQuery): Restriction[] {
     key,
     lift: { conditions: query.conditions.filter((other) => other !== key) },
   }));
-  if (query.conditions.length > 0 && query.windowDays < WIDEST_WINDOW) {
+  if (query.conditions.length > 0) {
     restrictions.push({ kind: 'windowDays', lift: { windowDays: WIDEST_WINDOW } });
   }
   if (query.markets.length < MARKETS.length)

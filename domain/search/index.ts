@@ -1,5 +1,5 @@
 export * from './advice';
-export { matchedSignals, matchStocks } from './match';
+export { leadingSignal, matchedSignals, matchStocks } from './match';
 export { newToday } from './news';
 export * from './query';
 export { LARGE_CAP_FLOOR, MID_CAP_FLOOR, type GroupCodes } from './scope';

@@ -62,3 +62,8 @@ export function matchedSignals(index: SearchIndex, query: SearchQuery, code: str
     signalsOfStock(index, code, acceptedGroups(index, query, type)).slice(0, 1),
   );
 }
+
+/** The matched signal that a result is drawn with: its best chart pattern, or else the first. */
+export function leadingSignal(signals: SignalSummary[]): SignalSummary | undefined {
+  return [...signals].sort((a, b) => (b.quality ?? -1) - (a.quality ?? -1))[0];
+}

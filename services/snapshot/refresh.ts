@@ -58,7 +58,9 @@ async function load(header: SnapshotHeader): Promise<void> {
   await hold(header);
   try {
     const [search, overview, thumbnails] = packs.map((pack) => pack.json);
-    if (packs.some((pack) => pack.downloaded)) await cacheSnapshot(header, { search, overview, thumbnails });
+    const isCached =
+      (await cachedHeader())?.version === header.version && !packs.some((pack) => pack.downloaded);
+    if (!isCached) await cacheSnapshot(header, { search, overview, thumbnails });
     securedVersion = header.version;
   } catch {
     // A full disk: the snapshot works until the app closes, and the next check tries to store it again.
