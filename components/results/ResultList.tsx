@@ -1,0 +1,59 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+
+import { usePagePadding, usePullToRefresh } from '@/components/shell/Page';
+import type { Stock } from '@/domain/market';
+import type { SearchQuery } from '@/domain/search';
+import { useLastViewedResult } from '@/hooks/useSearch';
+
+import { ResultRow } from './ResultRow';
+
+interface Props {
+  results: Stock[];
+  query: SearchQuery;
+  fresh: Set<Stock>;
+  header: ReactElement;
+}
+
+const keyOf = (stock: Stock): string => stock.code;
+const FROM_THE_TOP = { disabled: true };
+
+export function ResultList({ results, query, fresh, header }: Props): ReactNode {
+  const list = useRef<FlashListRef<Stock>>(null);
+  const renderRow = useCallback<ListRenderItem<Stock>>(
+    ({ item }) => <ResultRow stock={item} query={query} isNew={fresh.has(item)} />,
+    [query, fresh],
+  );
+
+  useEffect(() => {
+    useLastViewedResult.setState({ code: null });
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
+  // The list stays where it was, unless the user stepped through charts to a stock that is out of sight.
+  useFocusEffect(
+    useCallback(() => {
+      const { code } = useLastViewedResult.getState();
+      const index = list.current?.props.data?.findIndex((stock) => stock.code === code) ?? -1;
+      if (!list.current || index < 0) return;
+      const { startIndex, endIndex } = list.current.computeVisibleIndices();
+      if (index < startIndex || index > endIndex)
+        void list.current.scrollToIndex({ index, viewPosition: 0.4 });
+    }, []),
+  );
+
+  return (
+    <FlashList
+      ref={list}
+      testID="results"
+      data={results}
+      keyExtractor={keyOf}
+      renderItem={renderRow}
+      ListHeaderComponent={header}
+      maintainVisibleContentPosition={FROM_THE_TOP}
+      contentContainerStyle={usePagePadding()}
+      refreshControl={usePullToRefresh()}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { memo, type ReactNode } from 'react';
+
+import { MiniChart } from '@/components/list/MiniChart';
+import { SignalBadges } from '@/components/list/SignalBadges';
+import { openChart, StockRow } from '@/components/list/StockRow';
+import { Badge } from '@/components/ui/Badge';
+import { flex, Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { StarButton } from '@/components/watchlist/StarButton';
+import { useText } from '@/contexts/LanguageContext';
+import { useTheme } from '@/contexts/ThemeContext';
+import type { Stock } from '@/domain/market';
+import { leadingSignal, matchedSignals, type SearchQuery } from '@/domain/search';
+import { useLastViewedResult } from '@/hooks/useSearch';
+import { useSnapshot } from '@/hooks/useSnapshot';
+import { formatWon } from '@/utils/format';
+
+interface Props {
+  stock: Stock;
+  query: SearchQuery;
+  isNew: boolean;
+}
+
+export const ResultRow = memo(function ResultRow({ stock, query, isNew }: Props): ReactNode {
+  const { t, language } = useText();
+  const { colors } = useTheme();
+  const viewedLast = useLastViewedResult(({ code }) => code === stock.code);
+  const signals = matchedSignals(useSnapshot().index, query, stock.code);
+  const leading = leadingSignal(signals);
+  const facts = [
+    leading?.quality !== undefined && t('results.quality', { value: leading.quality }),
+    t('results.traded', { value: formatWon(stock.tradedValue, language) }),
+  ];
+
+  return (
+    <StockRow
+      stock={stock}
+      mark={isNew && <Badge testID="new-mark" tone="accent" label={t('results.new')} />}
+      accessory={<StarButton code={stock.code} />}
+      style={viewedLast && { borderColor: colors.accent }}
+      onPress={() => openChart(stock.code, { signal: leading?.id, from: 'results' })}
+    >
+      <Row>
+        <Row wrap gap={4} style={flex.fill}>
+          <SignalBadges signals={signals} />
+          <Text variant="caption" tone="dim" style={{ width: '100%' }}>
+            {facts.filter(Boolean).join(' · ')}
+          </Text>
+        </Row>
+        <MiniChart code={stock.code} signal={leading} />
+      </Row>
+    </StockRow>
+  );
+});
