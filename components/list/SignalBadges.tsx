@@ -6,7 +6,7 @@ import { useText } from '@/contexts/LanguageContext';
 import type { SignalSummary } from '@/domain/snapshot';
 import { formatMonthDay } from '@/utils/format';
 
-const ARROWS = { bull: '▲', bear: '▼' } as const;
+export const ARROWS = { bull: '▲', bear: '▼' } as const;
 
 /** "Forming" or "Failed", and nothing for a signal that stands. */
 export function StatusTag({ signal }: { signal: Pick<SignalSummary, 'status' | 'failedOn'> }): ReactNode {
