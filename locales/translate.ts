@@ -27,3 +27,8 @@ export function translator(language: Language): Translate {
   const dictionary = DICTIONARIES[language];
   return (key, ...[values]) => (values ? fillSlots(dictionary[key], values) : dictionary[key]);
 }
+
+/** A message filled from a detector's thresholds, whose names the compiler does not know. */
+export function quoteThresholds(language: Language, key: TextKey, thresholds: Values): string {
+  return fillSlots(DICTIONARIES[language][key], thresholds);
+}
