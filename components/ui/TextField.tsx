@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { RADIUS, TOUCH_TARGET } from '@/constants/layout';
@@ -11,12 +11,13 @@ interface Props extends TextInputProps {
   label: string;
   invalid?: boolean;
   inSheet?: boolean;
+  ref?: Ref<TextInput>;
 }
 
 export function TextField({ label, invalid, inSheet, style, ...rest }: Props): ReactNode {
   const { colors, scheme } = useTheme();
   const styles = useStyles(makeStyles);
-  const Input = inSheet ? SheetInput : TextInput;
+  const Input: ComponentType<TextInputProps> = inSheet ? SheetInput : TextInput;
   return (
     <Input
       aria-label={label}
