@@ -28,7 +28,7 @@ export function SortMenu<Sort extends SearchSort>({ options, value, onChange }: 
     <>
       <Chip
         icon="swap-vertical"
-        label={labelOf(value)}
+        label={t(`sort.brief.${value as SearchSort}`)}
         aria-label={`${t('sort.title')}: ${labelOf(value)}`}
         style={flex.shrink}
         onPress={() => setOpen(true)}

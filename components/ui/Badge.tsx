@@ -18,7 +18,7 @@ export function Badge({ label, tone = 'muted', testID }: Props): ReactNode {
   const { colors } = useTheme();
   return (
     <View testID={testID} style={[styles.badge, tint(colors[tone])]}>
-      <Text variant="badge" tone={tone} numberOfLines={1}>
+      <Text variant="badge" tone={tone}>
         {label}
       </Text>
     </View>

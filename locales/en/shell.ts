@@ -3,7 +3,7 @@ import type { Translation } from '@/locales/types';
 
 export const shell = {
   'app.name': 'Neckline',
-  'app.tagline': 'KOSPI and KOSDAQ by chart pattern',
+  'app.tagline': 'Korean stocks by pattern',
 
   'tab.search': 'Search',
   'tab.market': 'Market',
@@ -36,6 +36,13 @@ export const shell = {
   'sort.value_desc': 'Most traded value',
   'sort.quality_desc': 'Best pattern quality',
   'sort.recent': 'Newest signal',
+  'sort.brief.cap_desc': 'Cap ↓',
+  'sort.brief.cap_asc': 'Cap ↑',
+  'sort.brief.chg_desc': 'Change ↓',
+  'sort.brief.chg_asc': 'Change ↑',
+  'sort.brief.value_desc': 'Traded',
+  'sort.brief.quality_desc': 'Quality',
+  'sort.brief.recent': 'Newest',
 
   'data.asOf': 'Data as of {date} close',
   'data.offline': 'Offline – data as of {date}',

@@ -1,6 +1,6 @@
 export const shell = {
   'app.name': '넥라인',
-  'app.tagline': '차트 패턴으로 찾는 코스피·코스닥',
+  'app.tagline': '차트 패턴으로 찾는 국내 주식',
 
   'tab.search': '조건검색',
   'tab.market': '시장',
@@ -33,6 +33,13 @@ export const shell = {
   'sort.value_desc': '거래대금 많은 순',
   'sort.quality_desc': '패턴 품질 높은 순',
   'sort.recent': '최근 신호 순',
+  'sort.brief.cap_desc': '시총 큰 순',
+  'sort.brief.cap_asc': '시총 작은 순',
+  'sort.brief.chg_desc': '상승률 순',
+  'sort.brief.chg_asc': '하락률 순',
+  'sort.brief.value_desc': '거래대금 순',
+  'sort.brief.quality_desc': '품질 순',
+  'sort.brief.recent': '최신 순',
 
   'data.asOf': '{date} 종가 기준',
   'data.offline': '오프라인 – {date} 기준 데이터',
