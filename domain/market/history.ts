@@ -25,6 +25,14 @@ export interface TradingDay extends Record<DayFigure, Float64Array> {
   markets: Market[];
 }
 
+/** A day's columns of figures, each made by `columnOf`. */
+export function dayFigures(
+  columnOf: (figure: DayFigure, position: number) => Float64Array,
+): Record<DayFigure, Float64Array> {
+  const columns = DAY_FIGURES.map((figure, position) => [figure, columnOf(figure, position)]);
+  return Object.fromEntries(columns);
+}
+
 /** All that a scan reads, whether it comes from files or from the store. */
 export interface MarketHistory {
   /** Consecutive trading days, oldest first. */
