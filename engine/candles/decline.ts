@@ -1,31 +1,39 @@
-import { exceeds, lowestPoint, percentMove, type Side } from '@/engine/series';
+import { lowestPoint, percentMove, tieMargin, type Side } from '@/engine/series';
 
-import { atLeast, atMost, bodyBottom } from './measure';
+import { atMost } from './measure';
 
-export const DECLINE = { trendDays: 10, minTrendRanges: 2.5, minTrendPct: 4 };
+export const DECLINE = { trendDays: 10, minTrendRanges: 1.7, minTrendPct: 3 };
 
-/** So much of the decline must come before the pattern's own candles. */
-const EARLIER_RANGES = 1.5;
+/** The decline must still be under way: so many average ranges of it fall within its last bars. */
+const RECENT = { bars: 5, ranges: 0.7 };
+/** How far above the decline's low a pattern may sit, in average ranges. */
+const LOW_TOLERANCE = 0.3;
 
-/**
- * How far price fell into the candles `first`..`last`, in percent, from its highest close of the days before to
- * their lowest body. Undefined unless that is a real decline and they make its low.
- */
+/** Whether any of the `bars` closes before `first` reached `level`. It runs on every bar, so it does not branch. */
+function reached({ close }: Side, first: number, bars: number, level: number): boolean {
+  const least = level - tieMargin(level);
+  let count = 0;
+  for (let bar = first - bars; bar < first - 1; bar++) count += Number(close[bar] >= least);
+  return count > 0;
+}
+
+/** Whether the closes before `first` make a decline. */
+export function followsDecline(side: Side, first: number): boolean {
+  const latest = side.close[first - 1];
+  const range = side.atr[first - 1];
+  return (
+    reached(side, first, DECLINE.trendDays, latest + DECLINE.minTrendRanges * range) &&
+    reached(side, first, RECENT.bars, latest + RECENT.ranges * range)
+  );
+}
+
+/** The size of that decline in percent, if it is large enough and the candles `first`..`last` lie at its low. */
 export function declineEndingIn(side: Side, first: number, last: number): number | undefined {
   const start = first - DECLINE.trendDays;
-  if (exceeds(lowestPoint(side, first, last).price, lowestPoint(side, start, first - 1).price))
-    return undefined;
-
+  const nearLow = lowestPoint(side, start, first - 1).price + LOW_TOLERANCE * side.atr[first - 1];
+  if (!atMost(lowestPoint(side, first, last).price, nearLow)) return undefined;
   let top = -Infinity;
   for (let bar = start; bar < first; bar++) top = Math.max(top, side.close[bar]);
-  let bottom = Infinity;
-  for (let bar = first; bar <= last; bar++) bottom = Math.min(bottom, bodyBottom(side, bar));
-
-  const range = side.atr[first - 1];
-  const fallPct = -percentMove(top, bottom);
-  const isDecline =
-    atMost(side.close[first - 1], top - EARLIER_RANGES * range) &&
-    atLeast(top - bottom, DECLINE.minTrendRanges * range) &&
-    atLeast(fallPct, DECLINE.minTrendPct);
-  return isDecline ? fallPct : undefined;
+  const fallPct = -percentMove(top, side.close[first - 1]);
+  return atMost(DECLINE.minTrendPct, fallPct) ? fallPct : undefined;
 }

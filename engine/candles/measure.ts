@@ -15,6 +15,14 @@ export const upperShadowPct = (side: Side, bar: number): number =>
 export const lowerShadowPct = (side: Side, bar: number): number =>
   (100 * (bodyBottom(side, bar) - side.low[bar])) / lengthOf(side, bar);
 
+/** Whether the bars `first`..`last` fall on consecutive trading days. */
+export const isUnbroken = ({ day }: Side, first: number, last: number): boolean =>
+  day[last] - day[first] === last - first;
+
+/** More body than shadow. */
+export const isSolid = (side: Side, bar: number): boolean =>
+  atLeast(2 * bodyOf(side, bar), lengthOf(side, bar));
+
 /** How much of the falling body of `fallen` the close of `bar` has won back, in percent. */
 export const regainedPct = (side: Side, fallen: number, bar: number): number =>
   (100 * (side.close[bar] - side.close[fallen])) / fallOf(side, fallen);

@@ -8,8 +8,6 @@ export interface CandleShape {
   mirrored: SignalKey;
   /** How many candles it takes. */
   bars: number;
-  /** Whether it counts only at the end of a decline. */
-  reverses: boolean;
   thresholds: Thresholds;
   /** Whether the candles that end on `bar` have the shape. Sizes are judged by the average range before them. */
   matches(side: Side, bar: number): boolean;

@@ -2,14 +2,13 @@ import { atLeast, atMost, bodyPct, lengthOf, lowerShadowPct, upperShadowPct } fr
 import type { CandleShape } from '@/engine/candles/shape';
 import { exceeds } from '@/engine/series';
 
-const RULE = { minLengthRanges: 0.8, minShadowMultiple: 2, maxOtherShadowPct: 12, minBodyPct: 8 };
+const RULE = { minLengthRanges: 0.7, minShadowMultiple: 2, maxOtherShadowPct: 15, minBodyPct: 8 };
 
 /** A small body on top of a long lower shadow. With less of a body it is a dragonfly doji. */
 export const hammer: CandleShape = {
   upright: 'hammer',
   mirrored: 'shooting_star',
   bars: 1,
-  reverses: true,
   thresholds: RULE,
   matches: (side, bar) =>
     atLeast(lengthOf(side, bar), RULE.minLengthRanges * side.atr[bar - 1]) &&

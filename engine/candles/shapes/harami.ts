@@ -1,15 +1,14 @@
-import { atLeast, atMost, bodyPct, fallOf, lengthOf, riseOf } from '@/engine/candles/measure';
+import { atLeast, atMost, fallOf, isSolid, lengthOf, riseOf } from '@/engine/candles/measure';
 import type { CandleShape } from '@/engine/candles/shape';
 import { exceeds } from '@/engine/series';
 
-const RULE = { minFirstBodyRanges: 1, maxInnerBodyPct: 50 };
+const RULE = { minFirstBodyRanges: 0.9, maxInnerBodyPct: 50 };
 
 /** A small rising candle whose body lies inside the long falling body before it. */
 export const harami: CandleShape = {
   upright: 'bullish_harami',
   mirrored: 'bearish_harami',
   bars: 2,
-  reverses: true,
   thresholds: RULE,
   matches: (side, bar) =>
     atLeast(fallOf(side, bar - 1), RULE.minFirstBodyRanges * side.atr[bar - 2]) &&
@@ -18,6 +17,6 @@ export const harami: CandleShape = {
     exceeds(side.open[bar - 1], side.close[bar]) &&
     atMost(100 * riseOf(side, bar), RULE.maxInnerBodyPct * fallOf(side, bar - 1)) &&
     atMost(lengthOf(side, bar), fallOf(side, bar - 1)) &&
-    atLeast(bodyPct(side, bar - 1), 50),
+    isSolid(side, bar - 1),
   figures: (side, bar) => ({ innerBodyPct: (100 * riseOf(side, bar)) / fallOf(side, bar - 1) }),
 };

@@ -2,14 +2,13 @@ import { atLeast, atMost, bodyPct, lengthOf, lowerShadowPct, upperShadowPct } fr
 import type { CandleShape } from '@/engine/candles/shape';
 import { exceeds } from '@/engine/series';
 
-const RULE = { minLengthRanges: 0.8, minShadowMultiple: 2, maxOtherShadowPct: 12, minBodyPct: 8 };
+const RULE = { minLengthRanges: 0.7, minShadowMultiple: 2, maxOtherShadowPct: 15, minBodyPct: 8 };
 
 /** A small body under a long upper shadow. Mirrored, it has a hammer's shape after a rise: the hanging man. */
 export const invertedHammer: CandleShape = {
   upright: 'inverted_hammer',
   mirrored: 'hanging_man',
   bars: 1,
-  reverses: true,
   thresholds: RULE,
   matches: (side, bar) =>
     atLeast(lengthOf(side, bar), RULE.minLengthRanges * side.atr[bar - 1]) &&

@@ -8,7 +8,6 @@ export const longCandle: CandleShape = {
   upright: 'long_bull_candle',
   mirrored: 'long_bear_candle',
   bars: 1,
-  reverses: false,
   thresholds: RULE,
   matches: (side, bar) =>
     atLeast(riseOf(side, bar), RULE.minBodyRanges * side.atr[bar - 1]) &&

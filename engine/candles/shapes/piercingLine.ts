@@ -1,4 +1,4 @@
-import { atLeast, atMost, bodyPct, fallOf, regainedPct } from '@/engine/candles/measure';
+import { atLeast, atMost, fallOf, isSolid, regainedPct } from '@/engine/candles/measure';
 import type { CandleShape } from '@/engine/candles/shape';
 import { exceeds } from '@/engine/series';
 
@@ -9,14 +9,13 @@ export const piercingLine: CandleShape = {
   upright: 'piercing_line',
   mirrored: 'dark_cloud_cover',
   bars: 2,
-  reverses: true,
   thresholds: RULE,
   matches: (side, bar) =>
     atLeast(fallOf(side, bar - 1), RULE.minFirstBodyRanges * side.atr[bar - 2]) &&
     exceeds(side.close[bar - 1], side.open[bar]) &&
     exceeds(regainedPct(side, bar - 1, bar), RULE.minRegainedPct) &&
     atMost(side.close[bar], side.open[bar - 1]) &&
-    atLeast(bodyPct(side, bar - 1), 50) &&
-    atLeast(bodyPct(side, bar), 50),
+    isSolid(side, bar - 1) &&
+    isSolid(side, bar),
   figures: (side, bar) => ({ regainedPct: regainedPct(side, bar - 1, bar) }),
 };

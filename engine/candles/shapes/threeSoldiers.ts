@@ -1,12 +1,20 @@
-import { atLeast, atMost, riseOf, upperShadowPct } from '@/engine/candles/measure';
+import { atLeast, atMost, isSolid, isUnbroken, riseOf, upperShadowPct } from '@/engine/candles/measure';
 import type { CandleShape } from '@/engine/candles/shape';
-import { exceeds, percentMove, type Side } from '@/engine/series';
+import { exceeds, meanOver, percentMove, type Side } from '@/engine/series';
 
-const RULE = { minBodyRanges: 0.5, maxShadowPct: 30, maxGapRanges: 0.15 };
+const RULE = {
+  trendDays: 10,
+  minMoveRanges: 1.5,
+  minBodyRanges: 0.4,
+  maxShadowPct: 35,
+  maxGapRanges: 0.2,
+  minBelowRanges: 0.25,
+};
 
 function isSoldier(side: Side, bar: number, range: number): boolean {
   return (
     atLeast(riseOf(side, bar), RULE.minBodyRanges * range) &&
+    isSolid(side, bar) &&
     atMost(upperShadowPct(side, bar), RULE.maxShadowPct)
   );
 }
@@ -19,22 +27,29 @@ function stepsUp({ open, close }: Side, bar: number, range: number): boolean {
   );
 }
 
-/** Three long rising candles, each opening within the last body and closing near its high. */
+/** Soldiers may set out a few days after a decline's low, so it is enough that price is still under its average. */
+function startsLow({ close }: Side, first: number, range: number): boolean {
+  const average = meanOver(close, first - RULE.trendDays, first - 1);
+  return atMost(close[first - 1], average - RULE.minBelowRanges * range);
+}
+
+function marches(side: Side, first: number, range: number): boolean {
+  for (let bar = first; bar < first + 3; bar++) {
+    if (!isSoldier(side, bar, range) || (bar > first && !stepsUp(side, bar, range))) return false;
+  }
+  return isUnbroken(side, first, first + 2) && startsLow(side, first, range);
+}
+
+/** From a low price, three long rising candles, each opening about within the last body and closing near its high. */
 export const threeSoldiers: CandleShape = {
   upright: 'three_white_soldiers',
   mirrored: 'three_black_crows',
   bars: 3,
-  reverses: false,
   thresholds: RULE,
   matches(side, bar) {
     const range = side.atr[bar - 3];
-    return (
-      isSoldier(side, bar, range) &&
-      isSoldier(side, bar - 1, range) &&
-      isSoldier(side, bar - 2, range) &&
-      stepsUp(side, bar, range) &&
-      stepsUp(side, bar - 1, range)
-    );
+    const move = side.close[bar] - side.open[bar - 2];
+    return atLeast(move, RULE.minMoveRanges * range) && marches(side, bar - 2, range);
   },
   figures: (side, bar) => ({ threeDayMovePct: percentMove(side.open[bar - 2], side.close[bar]) }),
 };

@@ -1,11 +1,12 @@
 import type { BarPoint } from '@/domain/signals';
 import { balance } from '@/engine/patterns/core';
-import { exceeds, type Side } from '@/engine/series';
+import { exceeds, meanOver, type Side } from '@/engine/series';
 
 import { highestClose, largestStep, lowestClose } from './closes';
 import { explainedPct } from './curve';
 
 export interface BowlRule {
+  minDepthRanges: number;
   /** The share of its days that close in its lowest third: 33% for a V, 58% for a parabola. */
   minFloorPct: number;
   /** How far up, against its depth, a rally between those days may close. A higher one makes a W. */
@@ -43,10 +44,24 @@ function floorBetween(
   return floor;
 }
 
-/** The bowl between two rims, if the closes make a U: not a V, a W, or a flat stretch between two spikes. */
-export function bowlBetween(side: Side, left: BarPoint, right: BarPoint, rule: BowlRule): Bowl | undefined {
+/** Whether three closes around the middle average in the lowest third. It rules out most stretches at once. */
+function liesLow({ close }: Side, left: BarPoint, lowest: BarPoint, right: BarPoint): boolean {
+  const middle = (left.bar + right.bar) >> 1;
+  const apart = Math.floor((right.bar - left.bar) / 7);
+  const level = (close[middle - apart] + close[middle] + close[middle + apart]) / 3;
+  return exceeds(lowest.price + ((left.price + right.price) / 2 - lowest.price) / 3, level);
+}
+
+/** The bowl around the lowest close between two rims, if it is a U: not a V, a W, or a lull between two spikes. */
+export function bowlBetween(
+  side: Side,
+  left: BarPoint,
+  lowest: BarPoint,
+  right: BarPoint,
+  rule: BowlRule,
+): Bowl | undefined {
+  if (!liesLow(side, left, lowest, right)) return undefined;
   const days = right.bar - left.bar;
-  const lowest = lowestClose(side, left.bar + 1, right.bar - 1);
   const brim = (highestClose(side, left.bar, lowest.bar) + highestClose(side, lowest.bar, right.bar)) / 2;
   const depth = brim - lowest.price;
   const floor = floorBetween(side, left, right, lowest.price + depth / 3);
@@ -56,6 +71,9 @@ export function bowlBetween(side: Side, left: BarPoint, right: BarPoint, rule: B
     exceeds(100 * (highestClose(side, floor.first, floor.last) - lowest.price), rule.maxHumpPct * depth) ||
     exceeds(100 * largestStep(side, left.bar, right.bar), rule.maxStepPct * depth);
   if (isMisshapen) return undefined;
+
+  const height = Math.max(left.price, right.price) - lowest.price;
+  if (exceeds(rule.minDepthRanges * meanOver(side.atr, left.bar, right.bar), height)) return undefined;
 
   const inset = Math.floor((floor.last - floor.first) / 3);
   const bottom = lowestClose(side, floor.first + inset, floor.last - inset);

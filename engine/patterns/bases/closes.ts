@@ -1,5 +1,5 @@
 import type { BarPoint } from '@/domain/signals';
-import { exceeds, type Side } from '@/engine/series';
+import { tieMargin, type Side } from '@/engine/series';
 
 /** The highest close of the bars `from`..`to`, both included. */
 export function highestClose({ close }: Side, from: number, to: number): number {
@@ -10,8 +10,9 @@ export function highestClose({ close }: Side, from: number, to: number): number 
 
 /** The lowest close of the bars `from`..`to`, both included; the first of equals. */
 export function lowestClose({ close }: Side, from: number, to: number): BarPoint {
+  const margin = tieMargin(close[from]);
   let best = from;
-  for (let bar = from + 1; bar <= to; bar++) if (exceeds(close[best], close[bar])) best = bar;
+  for (let bar = from + 1; bar <= to; bar++) if (close[bar] < close[best] - margin) best = bar;
   return { bar: best, price: close[best] };
 }
 

@@ -9,7 +9,7 @@ export const CONTRACTION_RULE = {
   maxShrinkPct: 75,
   /** How far under and over the base's first high a later one may be, against the first pullback. */
   maxShortfallPct: 35,
-  maxOvershootPct: 15,
+  maxOvershootPct: 25,
 };
 
 /** Shorter moves are noise, not swings. */

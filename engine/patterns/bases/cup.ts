@@ -1,6 +1,6 @@
 import type { BarPoint } from '@/domain/signals';
 import { riseInto } from '@/engine/patterns/core';
-import { exceeds, meanOver, percentApart, type Side } from '@/engine/series';
+import { exceeds, percentApart, type Side } from '@/engine/series';
 
 import { bowlBetween, type Bowl } from './bowl';
 import { lowestClose } from './closes';
@@ -16,7 +16,7 @@ export const CUP_RULE = {
   maxRimGapPct: 30,
   /** The rise into the left rim, against the depth. */
   minLeadPct: 33,
-  minFloorPct: 38,
+  minFloorPct: 36,
   maxHumpPct: 62,
   maxStepPct: 62,
   minWallPct: 6,
@@ -37,22 +37,19 @@ export interface Cup {
   leadPct: number;
 }
 
-function cupBetween(side: Side, left: BarPoint, right: BarPoint, lowest: number): Cup | undefined {
+function cupBetween(side: Side, left: BarPoint, lowest: BarPoint, right: BarPoint): Cup | undefined {
   const top = Math.max(left.price, right.price);
-  const depth = top - lowest;
-  const depthPct = percentApart(top, lowest);
+  const depth = top - lowest.price;
+  const depthPct = percentApart(top, lowest.price);
   const rimGapPct = (100 * Math.abs(left.price - right.price)) / depth;
-  const isMissized =
-    exceeds(rimGapPct, CUP_RULE.maxRimGapPct) ||
-    exceeds(CUP_RULE.minDepthPct, depthPct) ||
-    exceeds(depthPct, CUP_RULE.maxDepthPct) ||
-    exceeds(CUP_RULE.minDepthRanges * meanOver(side.atr, left.bar, right.bar), depth);
-  if (isMissized) return undefined;
+  const isMissized = exceeds(CUP_RULE.minDepthPct, depthPct) || exceeds(depthPct, CUP_RULE.maxDepthPct);
+  if (isMissized || exceeds(rimGapPct, CUP_RULE.maxRimGapPct)) return undefined;
 
+  const bowl = bowlBetween(side, left, lowest, right, CUP_RULE);
+  if (!bowl) return undefined;
   const leadPct = (100 * (left.price - riseInto(side, left.bar, right.bar).price)) / depth;
   if (exceeds(CUP_RULE.minLeadPct, leadPct)) return undefined;
-  const bowl = bowlBetween(side, left, right, CUP_RULE);
-  return bowl && { left, right, bowl, lowest, depthPct, rimGapPct, leadPct };
+  return { left, right, bowl, lowest: lowest.price, depthPct, rimGapPct, leadPct };
 }
 
 /** Of the cups whose right rim is the peak at `position`, the one with the most level rims. */
@@ -62,19 +59,23 @@ export function cupEndingAt(side: Side, position: number): Cup | undefined {
   const right = trimmedTurn(side, peaks[position].bar, 1);
   let best: Cup | undefined;
   let highestInside = -Infinity;
-  let lowest = Infinity;
+  let lowest = right;
+  let readFrom = right.bar;
   for (let earlier = position - 1; earlier >= 0; earlier--) {
-    const left = trimmedTurn(side, peaks[earlier].bar, 1);
-    const days = right.bar - left.bar;
-    if (days > CUP_RULE.maxCupDays) break;
-    lowest = Math.min(lowest, lowestClose(side, left.bar + 1, peaks[earlier + 1].bar).price);
+    const { bar, price, reach } = peaks[earlier];
+    if (right.bar - bar > CUP_RULE.maxCupDays) break;
+    if (!exceeds(price, highestInside)) continue;
+    const left = trimmedTurn(side, bar, 1);
     if (!exceeds(left.price, highestInside)) continue;
-    if (exceeds(100 * (left.price - right.price), CUP_RULE.maxRimGapPct * (left.price - lowest))) break;
     highestInside = left.price;
-    const cup =
-      days >= CUP_RULE.minCupDays &&
-      peaks[earlier].reach >= MIN_REACH.left &&
-      cupBetween(side, left, right, lowest);
+
+    const low = lowestClose(side, bar + 1, readFrom);
+    if (!exceeds(low.price, lowest.price)) lowest = low;
+    readFrom = bar;
+    const highestLeft = lowest.price + (right.price - lowest.price) / (1 - CUP_RULE.maxRimGapPct / 100);
+    if (exceeds(left.price, highestLeft)) break;
+    if (right.bar - bar < CUP_RULE.minCupDays || reach < MIN_REACH.left) continue;
+    const cup = cupBetween(side, left, lowest, right);
     if (cup && (!best || exceeds(best.rimGapPct, cup.rimGapPct))) best = cup;
   }
   return best;

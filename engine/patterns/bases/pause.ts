@@ -9,7 +9,7 @@ import { tipOf } from './tips';
 export const PAUSE_RULE = {
   minPauseDays: 4,
   maxPauseDays: 15,
-  /** How much of the pole it may give back. */
+  /** How much of the pole a close may give back. */
   maxRetracePct: 50,
   /** The distance between its lines, halfway along, against the pole. */
   maxWidthPct: 45,
@@ -61,7 +61,8 @@ function enclose(pole: Pole, highs: number[], lows: number[], before: Pause | un
   if (exceeds(PAUSE_RULE.minFillPct - (before ? SLACK.fill : 0), fillPct)) return undefined;
   const top = { bar: topBar, price: highs[0] };
   const lowest = Math.min(...lows);
-  const [mouth, gap] = [widthOn(topBar), widthOn(lastBar)];
+  const mouth = widthOn(topBar);
+  const gap = widthOn(lastBar);
   const leeway = before ? SLACK.taper * (before.tapers ? 1 : -1) : 0;
   const tapers = !exceeds(100 * gap, (PAUSE_RULE.maxTaperPct + leeway) * mouth);
   return { pole, top, lastBar, lowest, upperEdge, lowerEdge, upper, lower, mouth, gap, fillPct, tapers };
@@ -69,6 +70,10 @@ function enclose(pole: Pole, highs: number[], lows: number[], before: Pause | un
 
 export function deepestAllowed({ foot, height }: Pole): number {
   return foot.price + height * (1 - PAUSE_RULE.maxRetracePct / 100);
+}
+
+function breaksOut({ close }: Side, { upper }: Pause, bar: number): boolean {
+  return exceeds(close[bar], Math.max(priceOn(upper, bar), close[bar - 1]));
 }
 
 /** The pause as it stands on each day, until price breaks out of it or gives back too much. */
@@ -80,11 +85,13 @@ function followPause(side: Side, pole: Pole): Pause[] {
   const pauses: Pause[] = [];
   const finalBar = Math.min(topBar + PAUSE_RULE.maxPauseDays, side.close.length - 1);
   for (let bar = topBar + 1; bar <= finalBar; bar++) {
-    const low = tipOf(side, bar, -1, wick);
-    if (exceeds(deepestAllowed(pole), low) || exceeds(side.close[bar], side.high[topBar])) break;
+    const close = side.close[bar];
+    if (exceeds(deepestAllowed(pole), close) || exceeds(close, side.high[topBar])) break;
+    const before = pauses.at(-1);
+    if (before && breaksOut(side, before, bar)) break;
     highs.push(tipOf(side, bar, 1, wick));
-    lows.push(low);
-    const pause = lows.length >= PAUSE_RULE.minPauseDays && enclose(pole, highs, lows, pauses.at(-1));
+    lows.push(tipOf(side, bar, -1, wick));
+    const pause = lows.length >= PAUSE_RULE.minPauseDays && enclose(pole, highs, lows, before);
     if (pause) pauses.push(pause);
   }
   return pauses;

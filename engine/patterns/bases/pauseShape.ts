@@ -1,6 +1,7 @@
 import { anchorAt, levelLine, mark, priceOn, SIZE_LIMITS, type Shape } from '@/engine/patterns/core';
 import { meanOver, percentMove, type Side } from '@/engine/series';
 
+import { lowestClose } from './closes';
 import { deepestAllowed, PAUSE_RULE, type Pause } from './pause';
 import { POLE_RULE } from './pole';
 
@@ -50,7 +51,7 @@ export function pauseShape(side: Side, pause: Pause, symmetry: number): Shape {
       polePct: percentMove(foot.price, foot.price + height),
       poleDays: top.bar - foot.bar,
       pauseDays: lastBar - top.bar,
-      retracePct: (100 * (foot.price + height - lowest)) / height,
+      retracePct: (100 * (foot.price + height - lowestClose(side, top.bar, lastBar).price)) / height,
     },
   };
 }

@@ -5,9 +5,9 @@ import { highestClose } from './closes';
 
 export const POLE_RULE = {
   maxPoleDays: 12,
-  minPolePct: 8,
-  minPoleRanges: 3.3,
-  minPoleRangesADay: 0.6,
+  minPolePct: 7,
+  minPoleRanges: 3,
+  minPoleRangesADay: 0.5,
   /** The largest dip on the way up, against the pole. */
   maxPoleDipPct: 25,
   /** How much of the pole must stand clear of the days before it. A rebound from a plunge is no pole. */

@@ -3,8 +3,10 @@ import { bowlBetween } from '@/engine/patterns/bases/bowl';
 import { trimmedTurn } from '@/engine/patterns/bases/tips';
 import {
   anchorAt,
+  declineInto,
   levelLine,
   mark,
+  riseInto,
   SIZE_LIMITS,
   type PatternDetector,
   type Shape,
@@ -17,9 +19,9 @@ const RULE = {
   minHeightPct: 8,
   minDepthRanges: 4,
   /** How far back up to the left rim a close must come before the bowl counts. */
-  minRecoveryPct: 60,
+  minRecoveryPct: 50,
   /** A close back under this share of the depth ends it. */
-  relapsePct: 30,
+  relapsePct: 25,
   maxWaitDays: 15,
   minFloorPct: 40,
   maxHumpPct: 58,
@@ -30,18 +32,20 @@ const RULE = {
 };
 
 /** The bars before it that the left rim must top. */
-const MIN_REACH = 5;
+const MIN_REACH = 7;
+/** The bowl is measured afresh whenever its right wall has grown by this share of its depth. */
+const REFIT_STEP = 0.04;
 
-function shapeOf(side: Side, left: BarPoint, right: BarPoint, lowest: number): Shape | undefined {
+function shapeOf(side: Side, left: BarPoint, low: BarPoint, right: BarPoint): Shape | undefined {
+  const bowl = bowlBetween(side, left, low, right, RULE);
+  if (!bowl) return undefined;
+
+  const lowest = low.price;
   const height = left.price - lowest;
-  const bowl = bowlBetween(side, left, right, RULE);
-  if (!bowl || exceeds(RULE.minDepthRanges * meanOver(side.atr, left.bar, right.bar), height))
-    return undefined;
-
   const days = right.bar - left.bar;
   const third = Math.floor(days / 3);
   const middleVolume = meanOver(side.volume, left.bar + third, right.bar - third);
-  const recoveryPct = (100 * (right.price - lowest)) / height;
+  const leadIn = declineInto(side, left.bar, right.bar).price - riseInto(side, left.bar, right.bar).price;
   return {
     seenAt: right.bar,
     startBar: left.bar,
@@ -59,7 +63,7 @@ function shapeOf(side: Side, left: BarPoint, right: BarPoint, lowest: number): S
     qualityParts: {
       fit: mark(bowl.roundnessPct, 60, 94),
       symmetry: mark(bowl.balancePct, 20, 95),
-      trend: mark(recoveryPct, 30, 100),
+      trend: mark(leadIn / height, 0, 1.5),
       volume: mark(middleVolume / meanOver(side.volume, left.bar, right.bar), 1.5, 0.4),
     },
     figures: { days, heightPct: percentApart(left.price, lowest), roundnessPct: bowl.roundnessPct },
@@ -70,17 +74,22 @@ function shapeOf(side: Side, left: BarPoint, right: BarPoint, lowest: number): S
 function followRim(side: Side, left: BarPoint, shapes: Shape[]): void {
   const { close } = side;
   const finalBar = Math.min(left.bar + RULE.maxDays, close.length - 1);
+  let lowBar = left.bar;
   let lowest = Infinity;
   let toBeat = Infinity;
-  for (let bar = left.bar + 1; bar <= finalBar && !exceeds(close[bar], left.price); bar++) {
-    if (exceeds(lowest, close[bar])) {
-      lowest = close[bar];
+  for (let bar = left.bar + 1; bar <= finalBar; bar++) {
+    const price = close[bar];
+    if (exceeds(price, left.price)) return;
+    if (exceeds(lowest, price)) {
+      lowBar = bar;
+      lowest = price;
       toBeat = lowest + (RULE.minRecoveryPct / 100) * (left.price - lowest);
+    } else if (exceeds(price, toBeat)) {
+      toBeat = price + REFIT_STEP * (left.price - lowest);
+      const shape =
+        bar - left.bar >= RULE.minDays && shapeOf(side, left, { bar: lowBar, price: lowest }, { bar, price });
+      if (shape) shapes.push(shape);
     }
-    if (!exceeds(close[bar], toBeat)) continue;
-    toBeat = close[bar];
-    const shape = bar - left.bar >= RULE.minDays && shapeOf(side, left, { bar, price: toBeat }, lowest);
-    if (shape) shapes.push(shape);
   }
 }
 

@@ -6,6 +6,7 @@ import {
   pullbackFrom,
   type Pullback,
 } from '@/engine/patterns/bases/contractions';
+import { trimmedTurn } from '@/engine/patterns/bases/tips';
 import {
   anchorAt,
   levelLine,
@@ -32,7 +33,7 @@ const RULE = {
   trendDays: 50,
   minRisePct: 20,
   /** The first pullback against that rise. */
-  maxRetracePct: 62,
+  maxRetracePct: 67,
   minPullbacks: 2,
   minFirstPct: 8,
   maxFirstPct: 35,
@@ -102,12 +103,12 @@ function shapeOf(side: Side, lead: BarPoint, first: Pullback, trough: Turn): Sha
 /** Adds a sighting for each trough after `top` that ends a run of contractions, until price leaves the base. */
 function followBase(side: Side, top: Turn, shapes: Shape[]): void {
   const lead = lowestClose(side, top.bar - RULE.trendDays, top.bar - 1);
+  if (exceeds(RULE.minRisePct, percentMove(lead.price, trimmedTurn(side, top.bar, 1).price))) return;
   for (const trough of side.troughs) {
     if (trough.bar - top.bar < RULE.minDays) continue;
     if (trough.bar - top.bar > RULE.maxDays || exceeds(trough.price, top.price)) return;
     const first = pullbackFrom(side, top.bar, trough.bar);
     const isNoBase =
-      exceeds(RULE.minRisePct, percentMove(lead.price, first.high.price)) ||
       exceeds(depthPctOf(first), RULE.maxFirstPct) ||
       exceeds(100 * first.depth, RULE.maxRetracePct * (first.high.price - lead.price)) ||
       highestPoint(side, top.bar, first.low.bar).bar !== top.bar;
