@@ -20,6 +20,7 @@ export default defineConfig({
         test: {
           name: 'emulator',
           include: ['test/emulator/**/*.test.ts'],
+          globalSetup: 'test/emulator/support/globalSetup.ts',
           testTimeout: 300_000,
           hookTimeout: 300_000,
         },
