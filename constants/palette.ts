@@ -23,6 +23,12 @@ const dark = {
   fall: '#4D9FFF',
   attention: '#FF8C00',
   danger: '#E0A0A0',
+
+  /** Indicator lines, which also colour their legends. */
+  lineGold: '#D9C36A',
+  lineViolet: '#A98BF5',
+  linePink: '#F08CC8',
+  lineTeal: '#5CC2D6',
 };
 
 export type Palette = Record<keyof typeof dark, string>;
@@ -49,6 +55,11 @@ const light: Palette = {
   fall: '#195EC6',
   attention: '#9C4D00',
   danger: '#B3261E',
+
+  lineGold: '#857000',
+  lineViolet: '#7443D6',
+  linePink: '#B82C82',
+  lineTeal: '#0B7488',
 };
 
 export type ColorScheme = 'light' | 'dark';
