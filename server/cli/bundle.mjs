@@ -1,11 +1,19 @@
 import { build } from 'esbuild';
-import { join } from 'node:path';
+import { basename, dirname, resolve } from 'node:path';
 
-/** Bundles the command into one file. Firebase stays outside it, and is loaded only by commands that need it. */
+/**
+ * Bundles the command into `outfile`, a .cjs file, with the script of its reading threads beside it. Firebase
+ * stays outside, and is loaded only by the commands that need it.
+ */
 export async function bundleCommand(outfile) {
   await build({
-    entryPoints: [join(import.meta.dirname, 'main.ts')],
-    outfile,
+    absWorkingDir: dirname(import.meta.dirname),
+    entryPoints: {
+      [basename(outfile, '.cjs')]: 'cli/main.ts',
+      readerThread: 'files/threads/readerThread.ts',
+    },
+    outdir: dirname(resolve(outfile)),
+    outExtension: { '.js': '.cjs' },
     bundle: true,
     platform: 'node',
     target: 'node20',

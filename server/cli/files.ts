@@ -1,7 +1,8 @@
 import { Option, type Command } from 'commander';
+import { join } from 'node:path';
 
 import { MARKETS, type Market, type MarketHistory } from '@/domain/market';
-import { parseDate, readHistory } from '@/server/files';
+import { parseDate, readHistory, type ReadOptions } from '@/server/files';
 import { scanWindow, type ScanOptions } from '@/server/scan';
 
 import { progress, warn } from './output';
@@ -27,8 +28,13 @@ export function asOfOption(): Option {
   return new Option('--as-of <date>', 'ignore the days after this one').argParser(parseDate);
 }
 
-export function readMarket(paths: string[], { date, market }: FileFlags): Promise<MarketHistory> {
-  return readHistory(paths, { date, market, onProgress: progress('Reading files'), onWarning: warn });
+export function readOptions({ date, market }: FileFlags): ReadOptions {
+  const threadScript = join(__dirname, 'readerThread.cjs');
+  return { date, market, threadScript, onProgress: progress('Reading files'), onWarning: warn };
+}
+
+export function readMarket(paths: string[], flags: FileFlags): Promise<MarketHistory> {
+  return readHistory(paths, readOptions(flags));
 }
 
 export async function readScanWindow(

@@ -9,10 +9,8 @@ import { bundleCommand } from './bundle.mjs';
 if (process.env.npm_lifecycle_event === 'neckline') process.chdir(process.env.INIT_CWD);
 
 // Each run has its own bundle, so it is never stale and runs cannot disturb each other.
-const bundle = join(import.meta.dirname, 'dist', `${randomUUID()}.cjs`);
-const removeBundle = () => rmSync(bundle, { force: true });
-process.once('exit', removeBundle);
+const folder = join(import.meta.dirname, '../../.cache/command', randomUUID());
+process.once('exit', () => rmSync(folder, { recursive: true, force: true }));
+const bundle = join(folder, 'neckline.cjs');
 await bundleCommand(bundle);
 createRequire(import.meta.url)(bundle);
-// An interrupt skips the exit event, and `--help` exits while loading.
-removeBundle();

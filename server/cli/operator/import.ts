@@ -1,6 +1,6 @@
 import { MARKETS } from '@/domain/market';
 import { marketsOf, type ImportPlan } from '@/server/checks';
-import type { FileFlags } from '@/server/cli/files';
+import { readOptions, type FileFlags } from '@/server/cli/files';
 import { print, progress, warn } from '@/server/cli/output';
 import { readFiles } from '@/server/files';
 import { importDownloads } from '@/server/store';
@@ -29,14 +29,9 @@ function describePlan({ days, removedDates, sectors, indices }: ImportPlan, hasS
 }
 
 export function runImport(paths: string[], flags: ImportFlags): Promise<void> {
-  const { date, market, replace, dryRun } = flags;
+  const { market, replace, dryRun } = flags;
   return inProject(flags, async (firestore) => {
-    const downloads = await readFiles(paths, {
-      date,
-      market,
-      onProgress: progress('Reading files'),
-      onWarning: warn,
-    });
+    const downloads = await readFiles(paths, readOptions(flags));
     const plan = await importDownloads(firestore, downloads, {
       now: Date.now(),
       market,
