@@ -44,7 +44,7 @@ export function AddToGroupSheet({ code, onClose }: { code: string; onClose: () =
         <GroupChoice key={group.id} group={group} code={code} />
       ))}
       <View style={styles.form}>
-        <NewGroupForm label={t('watch.newGroup')} onCreated={(groupId) => addStock({ groupId, code })} />
+        <NewGroupForm label={t('watch.newGroup')} onCreated={({ id }) => addStock({ groupId: id, code })} />
       </View>
     </Sheet>
   );

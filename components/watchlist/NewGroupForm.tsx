@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { NameForm } from '@/components/ui/NameForm';
 import { Notice } from '@/components/ui/Notice';
 import { useText } from '@/contexts/LanguageContext';
-import { hasRoomForGroup, MAX_GROUPS, takenNames } from '@/domain/watchlist';
+import { hasRoomForGroup, MAX_GROUPS, takenNames, type WatchGroup } from '@/domain/watchlist';
 import { createGroup, useWatchGroups } from '@/hooks/useWatchlist';
 
 interface Props {
   label: string;
   autoFocus?: boolean;
-  onCreated: (groupId: string) => void;
+  onCreated: (group: Pick<WatchGroup, 'id' | 'name'>) => void;
 }
 
 export function NewGroupForm({ onCreated, ...rest }: Props): ReactNode {
@@ -25,7 +25,7 @@ export function NewGroupForm({ onCreated, ...rest }: Props): ReactNode {
       placeholder={t('watch.nameExample')}
       submitLabel={t('watch.create')}
       takenNames={takenNames(groups)}
-      onSubmit={(name) => onCreated(createGroup(name))}
+      onSubmit={(name) => onCreated({ id: createGroup(name), name })}
       {...rest}
     />
   );

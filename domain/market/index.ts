@@ -1,3 +1,4 @@
 export * from './history';
+export * from './moves';
 export * from './series';
 export * from './stock';

@@ -1,4 +1,5 @@
 export * from './groups';
 export * from './items';
 export * from './model';
+export * from './news';
 export * from './views';

@@ -23,6 +23,8 @@ export const groupCodes = memoize(
     ),
 );
 
+/** Every watched code once, group after group. */
 export const watchedCodes = memoize(
-  ({ items }: Watchlist): ReadonlySet<string> => new Set(items.map(({ code }) => code)),
+  (watchlist: Watchlist): ReadonlySet<string> =>
+    new Set([...groupCodes(watchlist).values()].flatMap((codes) => [...codes])),
 );

@@ -1,1 +1,22 @@
-export const market = {} as const;
+export const market = {
+  'market.period': '기간',
+  'market.period.1': '1개월',
+  'market.period.3': '3개월',
+  'market.period.6': '6개월',
+  'market.period.12': '1년',
+  'market.since': '{date} 대비',
+  'market.indexAsOf': '{date} 기준',
+  'market.indexMissing': '지수 데이터가 아직 없습니다.',
+  'market.rising': '상승 {count}',
+  'market.flat': '보합 {count}',
+  'market.falling': '하락 {count}',
+  'market.breadthOn': '{date} 등락 종목 수',
+
+  'market.sectors': '업종',
+  'market.byChange': '등락률 순',
+  'market.sector': '업종',
+  'market.sectorChange': '전일 대비 · 시가총액 가중',
+  'market.unclassified': '업종 정보가 없는 종목을 모았습니다.',
+  'market.noSector': '이 업종을 찾을 수 없습니다',
+  'market.allSectors': '전체 업종 보기',
+} as const;

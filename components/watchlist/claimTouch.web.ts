@@ -1,0 +1,11 @@
+/** Keeps the browser from scrolling, clicking or opening its own menu for the touch that is down. */
+export function claimTouch(): void {
+  const claim = new AbortController();
+  const options = { capture: true, passive: false, signal: claim.signal };
+  for (const type of ['touchmove', 'contextmenu']) {
+    document.addEventListener(type, (event) => event.cancelable && event.preventDefault(), options);
+  }
+  document.addEventListener('click', (event) => event.stopPropagation(), options);
+  for (const type of ['pointerdown', 'keydown'])
+    document.addEventListener(type, () => claim.abort(), options);
+}

@@ -1,0 +1,2 @@
+export { lookUpStocks } from './lookUp';
+export { lookupIndexOf } from './lookupIndex';
