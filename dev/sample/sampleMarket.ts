@@ -1,5 +1,5 @@
 import { addDays, koreaDate, previousTradingDay } from '@/domain/calendar';
-import { DAY_FIGURES, type DayFigure, type MarketHistory, MARKETS, type TradingDay } from '@/domain/market';
+import { dayFigures, type MarketHistory, MARKETS, type TradingDay } from '@/domain/market';
 import type { SignalKey } from '@/domain/signals';
 import { closuresBetween } from '@/server/calendar';
 
@@ -40,8 +40,7 @@ function tradingDates(count: number, lastDay: string): string[] {
 }
 
 function blankDay(date: string, rowCount: number): TradingDay {
-  const figures = Object.fromEntries(DAY_FIGURES.map((figure) => [figure, new Float64Array(rowCount)]));
-  return { date, codes: [], names: [], markets: [], ...(figures as Record<DayFigure, Float64Array>) };
+  return { date, codes: [], names: [], markets: [], ...dayFigures(() => new Float64Array(rowCount)) };
 }
 
 /** An invented market. Its prices depend only on the seed and the two sizes. */

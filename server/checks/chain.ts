@@ -48,6 +48,19 @@ function checkNotCutShort(short: SourcedDay, whole: SourcedDay, absent: number, 
   );
 }
 
+/** A workbook keeps 0010E0 as the number 10, which reads back as 000010. Only another day can show that. */
+function checkCodesKept(day: SourcedDay, neighbour: SourcedDay): void {
+  const { codes, names } = neighbour.day;
+  codes.forEach((code, at) => {
+    if (!code.endsWith('E0') || day.day.codes.includes(code)) return;
+    const misread = `00${code.slice(0, 4)}`;
+    if (day.day.names[day.day.codes.indexOf(misread)] !== names[at]) return;
+    throw new Refusal(
+      `${describeDay(day)} has ${names[at]} as ${misread}, but ${describeDay(neighbour)} as ${code}: a spreadsheet turned the code into a number. Use the file as it was downloaded.`,
+    );
+  });
+}
+
 /** Neighbouring days list nearly the same stocks, and the later day's base prices are the earlier day's closes. */
 export function checkChain(earlier: SourcedDay, later: SourcedDay, closures: readonly string[] = []): void {
   const markets = marketsOf(later.day);
@@ -70,4 +83,8 @@ export function checkChain(earlier: SourcedDay, later: SourcedDay, closures: rea
     markets.reduce((sum, market) => sum + overlaps[market][count], 0);
   checkNotCutShort(later, earlier, total('gone'), total('common'));
   checkNotCutShort(earlier, later, total('arrived'), total('common'));
+  if (total('gone') > 0 && total('arrived') > 0) {
+    checkCodesKept(later, earlier);
+    checkCodesKept(earlier, later);
+  }
 }

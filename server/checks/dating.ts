@@ -1,9 +1,13 @@
+import { basename } from 'node:path';
+
 import { nextTradingDay } from '@/domain/calendar';
 import type { TradingDay } from '@/domain/market';
 import type { FileDay } from '@/server/files';
 import { Refusal } from '@/server/refusal';
 
 import { describeDay, type SourcedDay } from './plan';
+
+const PORTAL_NAME = /^data_\d{4}_\d{8}/;
 
 /**
  * A file downloaded a day late chains perfectly under the wrong date; only the calendar shows it. The
@@ -32,6 +36,17 @@ export function checkAgainstCalendar(
     warnings.push(`${doubt} If the calendar is right, rename the file.`);
   });
   return warnings;
+}
+
+/** A warning when the only evidence of a date is a name that the portal gave after the day of the download. */
+export function unconfirmedDates(history: readonly SourcedDay[], read: readonly FileDay[]): string[] {
+  if (history.length > 1) return [];
+  return read
+    .filter(({ file, datedByName }) => datedByName && PORTAL_NAME.test(basename(file)))
+    .map(
+      ({ file, date }) =>
+        `${file} is taken to hold ${date}, the day it was downloaded. If it holds another day, give that day with --date.`,
+    );
 }
 
 /** The dates of stored days that stand on a closure, and whose prices have been read under another date. */

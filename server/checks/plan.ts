@@ -7,8 +7,6 @@ export interface PlanOptions {
   replace?: boolean;
   /** The market of files with no market column. It also lets that market alone pass as half a day. */
   market?: Market;
-  /** Refuses half a day whatever `market` says. */
-  wholeDaysOnly?: boolean;
   /** Weekdays without trading. With them, dates taken from file names are held against the calendar. */
   closures?: readonly string[];
 }

@@ -1,4 +1,4 @@
-import { type MarketHistory, MARKETS, type TradingDay } from '@/domain/market';
+import { type Market, type MarketHistory, MARKETS, type TradingDay } from '@/domain/market';
 import type { Downloads } from '@/server/files';
 import { Refusal } from '@/server/refusal';
 import { compareText, groupBy } from '@/utils/collections';
@@ -6,7 +6,7 @@ import { compareText, groupBy } from '@/utils/collections';
 import { checkBars } from './bars';
 import { checkChain } from './chain';
 import { dateFault } from './clock';
-import { checkAgainstCalendar, misdatedStoredDays } from './dating';
+import { checkAgainstCalendar, misdatedStoredDays, unconfirmedDates } from './dating';
 import { planIndices } from './indices';
 import { inferMarkets, knownMarkets } from './markets';
 import { joinParts, layOverStored } from './mergeDays';
@@ -47,14 +47,12 @@ function planDays(downloads: Downloads, stored: readonly TradingDay[], options: 
     .sort(byDate);
 }
 
-function checkBothMarkets(planned: PlannedDay, { market, wholeDaysOnly }: PlanOptions): void {
-  const missing = MARKETS.find((other) => !planned.day.markets.includes(other));
-  if (!missing || (market && market !== missing && !wholeDaysOnly)) return;
-  const otherwise = wholeDaysOnly
-    ? ''
-    : ` To store this half by itself, import it with --market ${planned.day.markets[0]}.`;
+function checkBothMarkets(planned: PlannedDay, meantAlone?: Market): void {
+  const [only] = planned.day.markets;
+  const missing = MARKETS.find((market) => !planned.day.markets.includes(market));
+  if (!missing || only === meantAlone) return;
   throw new Refusal(
-    `${describeDay(planned)} is half a day: the ${missing} market is missing. Give that day's ${missing} file along with it.${otherwise}`,
+    `${describeDay(planned)} is half a day: the ${missing} market is missing. Give that day's ${missing} file along with it or, to take this half by itself, add --market ${only}.`,
   );
 }
 
@@ -66,7 +64,7 @@ export function planImport(downloads: Downloads, stored: MarketHistory, options:
   const { closures, replace } = options;
   const days = planDays(downloads, stored.days, options);
   const changed = days.filter(({ outcome }) => outcome !== 'unchanged');
-  for (const day of changed) checkBothMarkets(day, options);
+  for (const day of changed) checkBothMarkets(day, options.market);
 
   const changedDays = changed.map(({ day }) => day);
   const changedDates = new Set(changedDays.map(({ date }) => date));
@@ -79,10 +77,11 @@ export function planImport(downloads: Downloads, stored: MarketHistory, options:
   });
 
   const changedParts = downloads.days.filter(({ date }) => changedDates.has(date));
+  const doubts = closures ? checkAgainstCalendar(history, changedParts, closures) : [];
   return {
     days,
     removedDates,
-    warnings: closures ? checkAgainstCalendar(history, changedParts, closures) : [],
+    warnings: [...doubts, ...unconfirmedDates(history, changedParts)],
     sectors: planSectors(downloads.sectors, stored.sectorOf),
     indices: planIndices(downloads.indexPoints, stored.indices, options),
   };

@@ -1,4 +1,4 @@
-import { DAY_FIGURES, type DayFigure, type Market, MARKETS, type TradingDay } from '@/domain/market';
+import { DAY_FIGURES, dayFigures, type Market, MARKETS, type TradingDay } from '@/domain/market';
 import { compareText } from '@/utils/collections';
 
 /** One stock's row of a day. */
@@ -28,15 +28,11 @@ export function differenceBetween(a: Row, b: Row): string | undefined {
 
 export function dayOfRows(date: string, unordered: readonly Row[]): TradingDay {
   const rows = unordered.toSorted((a, b) => compareText(a.code, b.code));
-  const figures = DAY_FIGURES.map((figure) => [
-    figure,
-    new Float64Array(rows.map(({ day, at }) => day[figure][at])),
-  ]);
   return {
     date,
     codes: rows.map(({ code }) => code),
     names: rows.map(({ day, at }) => day.names[at]),
     markets: rows.map(({ market }) => market),
-    ...(Object.fromEntries(figures) as Record<DayFigure, Float64Array>),
+    ...dayFigures((figure) => new Float64Array(rows.map(({ day, at }) => day[figure][at]))),
   };
 }

@@ -1,13 +1,14 @@
 import { Refusal } from '@/server/refusal';
 
-import { loadBytes } from './bytes';
 import { type Downloads, joinDownloads, type ReadOptions } from './downloads';
-import { tablesOf } from './formats';
-import { listingReader } from './listings';
+import { loadBytes } from './formats/bytes';
+import { tablesOf } from './formats/tablesOf';
 import type { FilePage } from './pages';
-import { readTable } from './readTable';
-import { REPORTS_TO_DOWNLOAD } from './reports';
-import { type ReadContext, sourceOf } from './table';
+import { listingReader } from './reports/listings';
+import { readTable } from './reports/readTable';
+import type { ReadContext } from './reports/report';
+import { REPORTS_TO_DOWNLOAD } from './reports/reportsOf';
+import { sourceOf } from './table';
 
 /** While one file is parsed, the thread pool reads and unzips the next few. */
 const READ_AHEAD = 4;

@@ -1,6 +1,6 @@
 import { Refusal } from '@/server/refusal';
 
-import { parseDate } from './dates';
+import { parseDate } from './cells/dates';
 import { type Downloads, type FileDay, joinDownloads, type ReadOptions } from './downloads';
 import { listFiles } from './listFiles';
 import { checkPages } from './pages';

@@ -1,6 +1,6 @@
-import type { MarketHistory } from '@/domain/market';
+import { type MarketHistory, MARKETS } from '@/domain/market';
 import { closuresBetween, knowsHolidaysOn } from '@/server/calendar';
-import { planImport } from '@/server/checks';
+import { marketsOf, planImport } from '@/server/checks';
 import { Refusal } from '@/server/refusal';
 
 import type { ReadOptions } from './downloads';
@@ -27,10 +27,13 @@ export async function readHistory(
   const span = [dates[0], dates[dates.length - 1]] as const;
   const closures = span.every(knowsHolidaysOn) ? closuresBetween(...span) : undefined;
   const nothingStored: MarketHistory = { days: [], sectorOf: new Map(), indices: [] };
-  const plan = planImport(downloads, nothingStored, { market, now, closures, wholeDaysOnly: true });
+  const plan = planImport(downloads, nothingStored, { market, now, closures });
   for (const warning of plan.warnings) onWarning?.(warning);
+  const days = plan.days.map(({ day }) => day);
+  const half = days.find((day) => marketsOf(day).length < MARKETS.length);
+  if (half) onWarning?.(`${half.date} is half a day: from it on, only ${market} is covered.`);
   return {
-    days: plan.days.map(({ day }) => day),
+    days,
     sectorOf: plan.sectors.sectorOf,
     indices: plan.indices.map(({ series }) => series),
   };

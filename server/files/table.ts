@@ -1,6 +1,3 @@
-import type { Downloads, ReadOptions } from './downloads';
-import type { ListingReader } from './listings';
-
 /** Where a reply from data.go.kr stands among the pages of its request. */
 export interface Page {
   number: number;
@@ -16,17 +13,6 @@ export interface Table {
   page?: Page;
   /** Rows are numbered as an editor or a spreadsheet shows them. */
   forEachRow: (visit: (cells: string[], row: number) => void) => void;
-}
-
-export interface ReadContext extends Pick<ReadOptions, 'date' | 'market'> {
-  warn: (message: string) => void;
-  readListing: ListingReader;
-}
-
-/** Takes the rows of one kind of report. A `Refusal` from `add` is given its file and row by the caller. */
-export interface ReportReader {
-  add: (cells: string[], row: number) => void;
-  finish: () => Partial<Downloads>;
 }
 
 /** How messages name a table. */

@@ -4,7 +4,7 @@ import customParseFormat from 'dayjs/plugin/customParseFormat.js';
 import { addDays, koreaDate } from '@/domain/calendar';
 import { Refusal } from '@/server/refusal';
 
-import { quoted } from './cells';
+import { quoted } from './labels';
 
 dayjs.extend(customParseFormat);
 
@@ -25,6 +25,8 @@ const ORDERS = [
 const SHAPE_OF = new Map(ORDERS.map((order) => [order, order.replace('MMM', 'aaa').replace(/[YMD]/g, '0')]));
 const SPREADSHEET_EPOCH = '1899-12-30';
 const SPREADSHEET_SERIAL = /^[2-6]\d{4}(\.\d+)?$/;
+/** 20260528 as 20,260,528, 20260528.0 or 2.0260528E+07. */
+const FORMATTED_AS_NUMBER = /^(\d\d[, ]?\d{3}[, ]?\d{3}(\.0+)?|\d\.\d{7}E\+0?7)$/i;
 const INSTANT = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d[\d:.]*(Z|[+-]\d\d:?\d\d)$/;
 const TIME_OF_DAY = /[T\s]+(오전|오후)?\s*\d{1,2}:\d\d.*$/;
 const WEEKDAY = /\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*/i;
@@ -34,7 +36,7 @@ function partsOf(spelling: string): string {
   let text = spelling.normalize('NFKC').trim();
   if (SPREADSHEET_SERIAL.test(text)) text = addDays(SPREADSHEET_EPOCH, parseInt(text));
   else if (INSTANT.test(text)) text = koreaDate(Date.parse(text));
-  else if (/^[\d,]{8,10}(\.0+)?$/.test(text)) text = text.replace(/,|\.0+/g, '');
+  else if (FORMATTED_AS_NUMBER.test(text)) text = String(Number(text.replace(/[, ]/g, '')));
   const parts = text
     .replace(TIME_OF_DAY, '')
     .replace(WEEKDAY, '')

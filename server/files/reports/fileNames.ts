@@ -1,9 +1,8 @@
 import { basename } from 'node:path';
 
 import { type Market, MARKETS } from '@/domain/market';
-
-import { possibleDates } from './dates';
-import type { Table } from './table';
+import { possibleDates } from '@/server/files/cells/dates';
+import type { Table } from '@/server/files/table';
 
 /** The surest spelling first, so that a time or a serial number is not taken for a second date. */
 const DATE_SPELLINGS = [

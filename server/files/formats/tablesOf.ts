@@ -1,9 +1,9 @@
+import type { Table } from '@/server/files/table';
 import { Refusal } from '@/server/refusal';
 
 import { hasSignature } from './bytes';
 import { csvTable } from './csv';
 import { jsonTable } from './json';
-import type { Table } from './table';
 import { textPieces } from './text';
 import { workbookTables } from './xlsx';
 

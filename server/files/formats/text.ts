@@ -11,8 +11,12 @@ const PIECE_BYTES = 32 * 1024;
 export function* textPieces(bytes: Buffer): Generator<string> {
   const encoding = analyse(bytes.subarray(0, SAMPLE_BYTES)).find(({ name }) => KOREAN_ENCODING.test(name));
   const decoder = getDecoder(encoding?.name ?? 'UTF-8');
-  for (let start = 0, end = 0; start < bytes.length; start = end) {
-    end = bytes.indexOf('\n', start + PIECE_BYTES) + 1 || bytes.length;
-    yield decoder.write(bytes.subarray(start, end));
+  let unfinished = '';
+  for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
+    const text = unfinished + decoder.write(bytes.subarray(start, start + PIECE_BYTES));
+    const isLast = start + PIECE_BYTES >= bytes.length;
+    const end = (!isLast && text.lastIndexOf('\n') + 1) || text.length;
+    unfinished = text.slice(end);
+    yield text.slice(0, end);
   }
 }

@@ -1,13 +1,14 @@
 import { DAY_FIGURES } from '@/domain/market';
+import { parseDates } from '@/server/files/cells/dates';
+import type { Header } from '@/server/files/columns';
+import type { FileDay } from '@/server/files/downloads';
+import { sourceOf, type Table } from '@/server/files/table';
 import { Refusal } from '@/server/refusal';
 
 import { fillBlanks, noPrices } from './blanks';
-import type { Header } from './columns';
-import { parseDates } from './dates';
 import { DayRows } from './dayRows';
-import type { FileDay } from './downloads';
 import { datesInName } from './fileNames';
-import { type ReadContext, type ReportReader, sourceOf, type Table } from './table';
+import type { ReadContext, ReportReader } from './report';
 
 function dateFromName(table: Table): string {
   const dates = datesInName(table);

@@ -1,7 +1,7 @@
+import { isHeader } from '@/server/files/columns';
+import { LIMITS, pastLimit } from '@/server/files/limits';
+import type { Table } from '@/server/files/table';
 import { Refusal } from '@/server/refusal';
-
-import { isHeader } from './columns';
-import type { Table } from './table';
 
 type Fields = Record<string, unknown>;
 
@@ -43,6 +43,7 @@ export function jsonTable(file: string, text: string): Table {
 
   const names = new Set<string>();
   for (const record of records) for (const name in record) names.add(name);
+  if (names.size > LIMITS.columns) throw pastLimit(file, 'columns');
   const header = [...names];
   const totalCount = Number(envelope.totalCount);
   return {

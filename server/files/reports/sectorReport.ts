@@ -1,22 +1,23 @@
 import type { Market } from '@/domain/market';
+import { readCode, readMarket, readName } from '@/server/files/cells/labels';
+import type { Header } from '@/server/files/columns';
+import { sourceOf, type Table } from '@/server/files/table';
 import { Refusal } from '@/server/refusal';
 
-import { readCode, readMarket, readName } from './cells';
-import type { Header } from './columns';
 import { datesInName } from './fileNames';
-import { type ReportReader, sourceOf, type Table } from './table';
+import type { ReportReader } from './report';
 
 const UNCLASSIFIED = /^[\s-]*$/;
 
 /** Each stock's 업종. */
 export function sectorReport(table: Table, header: Header): ReportReader {
-  const { code = -1, name = -1, market = -1, sector = -1 } = header;
+  const { code = -1, market = -1, sector = -1 } = header;
   const sectorOf = new Map<string, string>();
   const marketOf = new Map<string, Market>();
 
   return {
     add(cells) {
-      const stock = readCode(cells[code], cells[name] ?? '');
+      const stock = readCode(cells[code]);
       const stockMarket = market < 0 ? undefined : readMarket(cells[market]);
       if (stockMarket === 'KONEX') return;
       if (stockMarket) marketOf.set(stock, stockMarket);

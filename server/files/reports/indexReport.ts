@@ -1,13 +1,14 @@
+import { parseDates } from '@/server/files/cells/dates';
+import { marketNamed } from '@/server/files/cells/labels';
+import { readNumber } from '@/server/files/cells/numbers';
+import type { Header } from '@/server/files/columns';
+import type { FileIndexPoint } from '@/server/files/downloads';
+import { sourceOf, type Table } from '@/server/files/table';
 import { Refusal } from '@/server/refusal';
 
 import { noPrices } from './blanks';
-import { marketNamed } from './cells';
-import type { Header } from './columns';
-import { parseDates } from './dates';
-import type { FileIndexPoint } from './downloads';
 import { indexInName } from './fileNames';
-import { readNumber } from './numbers';
-import { type ReadContext, type ReportReader, sourceOf, type Table } from './table';
+import type { ReadContext, ReportReader } from './report';
 
 /** One index's history, or many indices of which only 코스피 and 코스닥 count. */
 export function indexReport(table: Table, header: Header, context: ReadContext): ReportReader {

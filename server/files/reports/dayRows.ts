@@ -1,11 +1,11 @@
-import { DAY_FIGURES, type DayFigure, type Market } from '@/domain/market';
+import { DAY_FIGURES, dayFigures, type Market } from '@/domain/market';
+import { readFigure, TO_RECOMPUTE } from '@/server/files/cells/numbers';
+import type { FileDay } from '@/server/files/downloads';
 
-import type { FileDay } from './downloads';
 import type { Listing } from './listings';
-import { readFigure } from './numbers';
 
 const WIDTH = DAY_FIGURES.length;
-const FIRST_CAPACITY = 64;
+const FIRST_CAPACITY = 8;
 
 /** Gathers one day's rows in file order, without an object for each. */
 export class DayRows {
@@ -29,7 +29,8 @@ export class DayRows {
     }
     const { figures, positions } = this;
     for (let at = 0; at < WIDTH; at++) {
-      figures[start + at] = positions[at] < 0 ? NaN : readFigure(cells[positions[at]], DAY_FIGURES[at]);
+      figures[start + at] =
+        positions[at] < 0 ? TO_RECOMPUTE : readFigure(cells[positions[at]], DAY_FIGURES[at]);
     }
     this.listings.push(listing);
     this.rows.push(row);
@@ -39,13 +40,12 @@ export class DayRows {
   toColumns(): Omit<FileDay, 'file' | 'date' | 'datedByName'> {
     const order = this.orderByCode();
     const listings = order.map((from) => this.listings[from]);
-    const figures = DAY_FIGURES.map((figure, offset) => [figure, this.column(order, offset)]);
     return {
       rows: new Int32Array(order.map((from) => this.rows[from])),
       codes: listings.map(({ code }) => code),
       names: listings.map(({ name }) => name),
       markets: listings[0].market && listings.map(({ market }) => market as Market),
-      ...(Object.fromEntries(figures) as Record<DayFigure, Float64Array>),
+      ...dayFigures((_, offset) => this.column(order, offset)),
     };
   }
 

@@ -2,10 +2,9 @@ import { readFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
 
+import { LIMITS, pastLimit } from '@/server/files/limits';
+import { unopenable } from '@/server/files/listFiles';
 import { Refusal } from '@/server/refusal';
-
-import { LIMITS, pastLimit } from './limits';
-import { unopenable } from './listFiles';
 
 const SIGNATURES = { gzip: '1f8b', zip: '504b0304', xls: 'd0cf11e0' };
 /** Room for a whole day, so that the thread pool unzips one without waiting for the busy main thread. */

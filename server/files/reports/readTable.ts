@@ -1,22 +1,25 @@
+import { quoted } from '@/server/files/cells/labels';
+import { HEADER_SEARCH_ROWS, headerOf, isHeader, repeatedColumn } from '@/server/files/columns';
+import type { Downloads } from '@/server/files/downloads';
+import { LIMITS, pastLimit } from '@/server/files/limits';
+import { sourceOf, type Table } from '@/server/files/table';
 import { Refusal } from '@/server/refusal';
 
 import { noPrices } from './blanks';
-import { quoted } from './cells';
-import { HEADER_SEARCH_ROWS, headerOf, isHeader, repeatedColumn } from './columns';
-import type { Downloads } from './downloads';
-import { LIMITS, pastLimit } from './limits';
-import { reportsOf } from './reports';
-import { type ReadContext, type ReportReader, sourceOf, type Table } from './table';
+import type { ReadContext, ReportReader } from './report';
+import { reportsOf } from './reportsOf';
 
 const TOTAL = /^(합\s*계|총\s*계|소\s*계|평\s*균|((grand |sub)?totals?|sum|average)\b)/i;
+const UNIT = /^([([]\D+[)\]]|원|주|%|KRW)$/;
 
 function startsWithDigit(cell: string): boolean {
   const character = cell.charCodeAt(0);
   return character >= 48 && character <= 57;
 }
 
-/** A note under the table, or a row of totals. */
+/** A note, a row of units or a row of totals. */
 function isRemark(filled: readonly string[]): boolean {
+  if (filled.every((cell) => UNIT.test(cell))) return true;
   return TOTAL.test(filled[0]) || (filled.length === 1 && !/^\d\w*$/.test(filled[0]));
 }
 
@@ -47,7 +50,7 @@ export function readTable(table: Table, context: ReadContext): Partial<Downloads
     if (filled.length === 0 || names.every((name, at) => name.trim() === (cells[at] ?? '').trim()))
       return false;
     if (!isRemark(filled)) return true;
-    context.warn(`${source}, row ${row}: passed over ${quoted(filled[0])}, a note or a total.`);
+    context.warn(`${source}, row ${row}: passed over ${quoted(filled[0])}, which is not a row of data.`);
     return false;
   }
 

@@ -1,7 +1,7 @@
+import { TO_RECOMPUTE } from '@/server/files/cells/numbers';
+import { type Column, labelOf } from '@/server/files/columns';
+import type { FileDay } from '@/server/files/downloads';
 import { Refusal } from '@/server/refusal';
-
-import { type Column, labelOf } from './columns';
-import type { FileDay } from './downloads';
 
 /** Sources write these as 0, a dash or nothing for a stock that did not trade. */
 const TRADING_FIGURES = ['open', 'high', 'low', 'change', 'volume', 'tradedValue'] as const;
@@ -14,11 +14,11 @@ export function noPrices(file: string, date?: string): Refusal {
 
 /** True of 193908000000 for 193908072315: a figure that once passed through 1.93908E+11. */
 function isRoundingOf(figure: number, exact: number): boolean {
-  const digits = figure.toExponential().replace(/\D|(?<=e.*)\d/g, '').length;
+  const digits = String(Math.abs(figure)).replace(/0+$/, '').length;
   return digits > 0 && Number(exact.toPrecision(digits)) === figure;
 }
 
-/** Recomputes the figures that are blank or have lost digits, and refuses those that cannot be. */
+/** Fills in an untraded stock's blanks and the figures that follow from others, and refuses any other blank. */
 export function fillBlanks(day: FileDay): void {
   const { open, high, low, close, change, volume, tradedValue, listedShares, marketCap } = day;
   const blank = (at: number, column: Column): Refusal =>
@@ -36,16 +36,11 @@ export function fillBlanks(day: FileDay): void {
         day[figure][at] = 0;
       }
     }
-    if (Number.isNaN(listedShares[at])) {
-      listedShares[at] = marketCap[at] / close[at];
-      if (!Number.isInteger(listedShares[at])) throw blank(at, 'listedShares');
-    }
+    if (Number.isNaN(marketCap[at])) throw blank(at, 'marketCap');
+    if (listedShares[at] === TO_RECOMPUTE) listedShares[at] = marketCap[at] / close[at];
+    if (!Number.isInteger(listedShares[at])) throw blank(at, 'listedShares');
+    const cap = marketCap[at];
     const exactCap = close[at] * listedShares[at];
-    if (
-      marketCap[at] !== exactCap &&
-      (Number.isNaN(marketCap[at]) || isRoundingOf(marketCap[at], exactCap))
-    ) {
-      marketCap[at] = exactCap;
-    }
+    if (cap !== exactCap && (cap === TO_RECOMPUTE || isRoundingOf(cap, exactCap))) marketCap[at] = exactCap;
   }
 }

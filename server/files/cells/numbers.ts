@@ -1,7 +1,10 @@
+import { type Column, labelOf } from '@/server/files/columns';
 import { Refusal } from '@/server/refusal';
 
-import { quoted } from './cells';
-import { type Column, labelOf } from './columns';
+import { quoted } from './labels';
+
+/** Stands for a market cap or a count of shares that is to be worked out from the other and the close. */
+export const TO_RECOMPUTE = Infinity;
 
 const ZERO = 48;
 const MINUS = 45;
@@ -19,7 +22,7 @@ function bare(cell: string): string {
     .normalize('NFKC')
     .replace(/[\s'’"=₩원주▲△]|KRW/g, '')
     .replace(/^[−–—▼▽]/, '-')
-    .replace(/^\((.+)\)$/, '-$1');
+    .replace(/^\((.+)\)$|^(\d.*)-$/, '-$1$2');
 }
 
 /** True of 1.94E+11, whose last nine digits are unknown. */
@@ -47,7 +50,7 @@ export function readNumber(cell: string, column: Column): number {
 
 function readFormattedFigure(cell: string, column: Column): number {
   const text = bare(cell);
-  if ((column === 'marketCap' || column === 'listedShares') && hasLostDigits(text)) return NaN;
+  if ((column === 'marketCap' || column === 'listedShares') && hasLostDigits(text)) return TO_RECOMPUTE;
   if (GROUPED_BY_POINTS.test(text)) {
     throw new Refusal(
       `${labelOf(column)} ${quoted(cell)} is ambiguous: its point could mark decimals or thousands. Save the file with plain numbers.`,
@@ -61,7 +64,7 @@ function readFormattedFigure(cell: string, column: Column): number {
 }
 
 /**
- * Whole won or shares. NaN if the cell is blank, or if a figure that others can replace has lost digits.
+ * Whole won or shares. NaN if the cell is blank; `TO_RECOMPUTE` if its lost digits can be recovered.
  * Plain digits, which nearly every cell holds, are added up without making a string.
  */
 export function readFigure(cell: string, column: Column): number {

@@ -1,10 +1,11 @@
+import { type Column, type Header, labelOf } from '@/server/files/columns';
+import { sourceOf, type Table } from '@/server/files/table';
 import { Refusal } from '@/server/refusal';
 
-import { type Column, type Header, labelOf } from './columns';
 import { indexReport } from './indexReport';
 import { priceReport } from './priceReport';
+import type { ReadContext, ReportReader } from './report';
 import { sectorReport } from './sectorReport';
-import { type ReadContext, type ReportReader, sourceOf, type Table } from './table';
 
 const PRICE_COLUMNS: Column[] = [
   'code',

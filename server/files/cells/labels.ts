@@ -1,7 +1,6 @@
 import { type Market, STOCK_CODE } from '@/domain/market';
+import { type Column, labelOf } from '@/server/files/columns';
 import { Refusal } from '@/server/refusal';
-
-import { type Column, labelOf } from './columns';
 
 const QUOTE_LENGTH = 40;
 const MAX_NAME_LENGTH = 100;
@@ -16,7 +15,7 @@ export function quoted(cell: string): string {
 export function readName(cell: string, column: Column): string {
   const name = cell
     .normalize('NFC')
-    .replace(/\p{Cf}/gu, '')
+    .replace(/[\u00AD\u200B\u200E\u200F\u2060\uFEFF]/g, '')
     .replace(/\s+/g, ' ')
     .trim();
   if (name === '')
@@ -29,30 +28,23 @@ export function readName(cell: string, column: Column): string {
   return name;
 }
 
-/**
- * A spreadsheet reads 0001E0 as the number 1, just as it reads 000001. It shows the first as 1.00E+00.
- * Where only the number is left, the name tells: no code but a preferred share's ends in 1 to 9.
- */
-function restoreCode(text: string, name: string): string {
+/** A spreadsheet shows 005930 as 5930, and 0001E0, which it takes for a power of ten, as 1.00E+00. */
+function restoreCode(text: string): string {
+  const [, digits, decimals = '', exponent] = /^(\d+)(?:\.(\d+))?(?:E\+(\d+))?$/.exec(text) ?? [];
   const value = Number(text);
-  if (!Number.isInteger(value) || value === 0) return text;
-  const isScientific = text.includes('E');
-  const isCommonShare = name.trim() !== '' && !name.normalize('NFC').includes('우');
-  if (value < 10_000 && (isScientific || (isCommonShare && value % 10 !== 0))) {
-    return `${String(value).padStart(4, '0')}E0`;
-  }
-  return isScientific ? text : String(value).padStart(6, '0');
+  if (!digits || !Number.isInteger(value) || value === 0) return text;
+  if (exponent === undefined) return String(value).padStart(6, '0');
+  return Number(exponent) > decimals.length ? text : `${String(value).padStart(4, '0')}E0`;
 }
 
 /** A code, also from `A005930`, `="005930"`, or the number that a spreadsheet made of it. */
-export function readCode(cell: string, name: string): string {
+export function readCode(cell: string): string {
   const text = cell
     .normalize('NFKC')
     .toUpperCase()
     .replace(/[\s\p{Cf}'"=,]/gu, '')
     .replace(/^A(?=.{6}$)/, '');
-  if (STOCK_CODE.test(text)) return text;
-  const code = /^\d+(\.\d+)?(E\+\d+)?$/.test(text) ? restoreCode(text, name) : text;
+  const code = STOCK_CODE.test(text) ? text : restoreCode(text);
   if (STOCK_CODE.test(code)) return code;
   throw new Refusal(
     `${labelOf('code')} ${quoted(cell)} is not six digits or capital letters. Correct it, or download the file again.`,
@@ -61,18 +53,21 @@ export function readCode(cell: string, name: string): string {
 
 const MARKET_NAMES: [RegExp, Market | 'KONEX'][] = [
   [/^(KOSPI|STK|코스피|유가증권(시장)?)$/i, 'KOSPI'],
-  [/^(KOSDAQ(GLOBAL)?|KSQ|코스닥(글로벌|시장)?)$/i, 'KOSDAQ'],
+  [/^(KOSDAQ|KSQ|코스닥(시장)?)$/i, 'KOSDAQ'],
   [/^(KONEX|KNX|코넥스(시장)?)$/i, 'KONEX'],
 ];
 
+const compact = (cell: string): string => cell.normalize('NFKC').replace(/[\s\p{Cf}]/gu, '');
+
 /** The market that a cell names, which is also the name of that market's own index. */
 export function marketNamed(cell: string): Market | 'KONEX' | undefined {
-  const text = cell.normalize('NFKC').replace(/[\s\p{Cf}]/gu, '');
+  const text = compact(cell);
   return MARKET_NAMES.find(([pattern]) => pattern.test(text))?.[1];
 }
 
+/** A stock's market. KOSDAQ GLOBAL is a segment of KOSDAQ, though it has an index of its own. */
 export function readMarket(cell: string): Market | 'KONEX' {
-  const market = marketNamed(cell);
+  const market = marketNamed(compact(cell).replace(/(GLOBAL|글로벌)$/i, ''));
   if (market) return market;
   throw new Refusal(
     `${labelOf('market')} ${quoted(cell)} is not KOSPI, KOSDAQ or KONEX. Correct it, or download the file again.`,

@@ -1,6 +1,5 @@
 import type { Market } from '@/domain/market';
-
-import { readCode, readMarket, readName } from './cells';
+import { readCode, readMarket, readName } from '@/server/files/cells/labels';
 
 /** Who a row of prices is about. */
 export interface Listing {
@@ -23,7 +22,7 @@ function listingOf(views: KnownListing['cells']): KnownListing {
   // A cell may be a view into its file's text, and would keep all of it in memory.
   const cells = structuredClone(views);
   const [codeCell, nameCell, marketCell] = cells;
-  const code = readCode(codeCell, nameCell);
+  const code = readCode(codeCell);
   const name = readName(nameCell, 'name');
   const market = marketCell === undefined ? undefined : readMarket(marketCell);
   return { code, name, market, rank: parseInt(code, 36), cells, follower: undefined };

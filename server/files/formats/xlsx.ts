@@ -1,29 +1,9 @@
-import { Unzip, UnzipInflate } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
 
+import type { Table } from '@/server/files/table';
 import { Refusal } from '@/server/refusal';
 
-import { LIMITS, pastLimit } from './limits';
-import type { Table } from './table';
-
-const STEP_BYTES = 16 * 1024;
-
-/** Unzips a little at a time and keeps nothing, since the sizes that an archive declares may be false. */
-function checkUnzippedSize(file: string, bytes: Buffer): void {
-  let size = 0;
-  const archive = new Unzip((entry) => {
-    entry.ondata = (error, data) => {
-      if (error) throw error;
-      size += data.length;
-    };
-    entry.start();
-  });
-  archive.register(UnzipInflate);
-  for (let start = 0; start < bytes.length; start += STEP_BYTES) {
-    archive.push(bytes.subarray(start, start + STEP_BYTES), start + STEP_BYTES >= bytes.length);
-    if (size > LIMITS.unzippedBytes) throw pastLimit(file, 'unzippedBytes');
-  }
-}
+import { checkWorkbookLimits } from './workbookLimits';
 
 function cellOf(value: unknown): string {
   return value instanceof Date ? value.toISOString().slice(0, 10) : String(value ?? '');
@@ -32,7 +12,7 @@ function cellOf(value: unknown): string {
 /** A table for each sheet that holds anything. */
 export async function workbookTables(file: string, bytes: Buffer): Promise<Table[]> {
   try {
-    checkUnzippedSize(file, bytes);
+    checkWorkbookLimits(file, bytes);
     const sheets = (await readWorkbook(bytes)).filter(({ data }) => data.length > 0);
     return sheets.map(({ sheet, data }) => ({
       file,

@@ -1,0 +1,14 @@
+import type { Downloads, ReadOptions } from '@/server/files/downloads';
+
+import type { ListingReader } from './listings';
+
+export interface ReadContext extends Pick<ReadOptions, 'date' | 'market'> {
+  warn: (message: string) => void;
+  readListing: ListingReader;
+}
+
+/** Takes the rows of one kind of report. A `Refusal` from `add` is given its file and row by the caller. */
+export interface ReportReader {
+  add: (cells: string[], row: number) => void;
+  finish: () => Partial<Downloads>;
+}
