@@ -24,6 +24,9 @@ const dark = {
   attention: '#FF8C00',
   danger: '#E0A0A0',
 
+  /** Candles are not text, so they can be more saturated than `rise` and `fall`. */
+  candleRise: '#F4555A',
+  candleFall: '#3F8FF5',
   /** Indicator lines, which also colour their legends. */
   lineGold: '#D9C36A',
   lineViolet: '#A98BF5',
@@ -56,6 +59,8 @@ const light: Palette = {
   attention: '#9C4D00',
   danger: '#B3261E',
 
+  candleRise: '#E5303E',
+  candleFall: '#2272E8',
   lineGold: '#857000',
   lineViolet: '#7443D6',
   linePink: '#B82C82',

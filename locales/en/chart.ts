@@ -19,7 +19,7 @@ export const chart = {
   'chart.expand': 'Full-screen chart',
   'chart.collapse': 'Leave full screen',
   'chart.adjusted': 'Adjusted prices (수정주가)',
-  'chart.daily': 'Daily candles',
+  'chart.hint': 'Touch and hold the chart to read a day’s prices.',
   'chart.forming': 'Forming – not confirmed',
   'chart.completedOn': 'Completed {date}',
   'chart.failedOn': 'Failed {date}',
@@ -32,9 +32,9 @@ export const chart = {
   'chart.level.invalidation': 'Invalidation',
   'chart.level.measuredMove': 'Measured move',
   'chart.why': 'Why it matched',
-  'chart.fromClose': '{percent} from close',
-  'chart.aboveTrigger': 'The last close is {percent}% above the trigger.',
-  'chart.belowTrigger': 'The last close is {percent}% below the trigger.',
+  'chart.fromClose': 'Close {percent}',
+  'chart.triggerAbove': 'The trigger is {percent}% above the last close.',
+  'chart.triggerBelow': 'The trigger is {percent}% below the last close.',
   'chart.atTrigger': 'The last close is at the trigger.',
   'chart.story.forming.bull': 'It completes on a close above the trigger, and may fail first.',
   'chart.story.forming.bear': 'It completes on a close below the trigger, and may fail first.',
@@ -47,7 +47,7 @@ export const chart = {
   'chart.quality.symmetry': 'Symmetry',
   'chart.quality.trend': 'Prior trend',
   'chart.quality.volume': 'Volume',
-  'chart.readRule': 'The rule and its track record',
+  'chart.readRule': 'Diagram and track record',
 
   'chart.signals': 'Signals of the last {days} trading days',
   'chart.noSignals': 'No signal was detected in this period.',
@@ -56,9 +56,8 @@ export const chart = {
   'chart.disclaimer': 'Detections are mechanical and may be wrong. This is not investment advice.',
 
   'chart.compare': 'Against its sector and market',
-  'chart.comparePeriod': 'Period compared',
   'chart.compareBase': 'Change since the {date} close',
-  'chart.compareUntil': 'to {date}',
+  'chart.compareNone': 'This period has too few trading days to compare.',
   'chart.marketCap': 'Market cap {value}',
   'chart.openSector': 'Sector: {name}',
 
@@ -72,5 +71,6 @@ export const chart = {
   'chart.missing.title': 'No data',
   'chart.missing.message':
     'This stock is not in the data of {date}. It may have been delisted, or the code may be wrong.',
-  'chart.bare': 'This chart runs to the {date} close. Refresh the data to see its signals.',
+  'chart.bare':
+    'This chart runs to {date}; the price above is from {priceDate}. Refresh the data to see its signals.',
 } satisfies Translation<typeof source>;

@@ -16,7 +16,7 @@ export const chart = {
   'chart.expand': '차트 크게 보기',
   'chart.collapse': '크게 보기 닫기',
   'chart.adjusted': '수정주가',
-  'chart.daily': '일봉',
+  'chart.hint': '차트를 길게 누르면 그날의 시세가 보입니다.',
   'chart.forming': '형성 중 – 미확정',
   'chart.completedOn': '{date} 완성',
   'chart.failedOn': '{date} 실패',
@@ -29,9 +29,9 @@ export const chart = {
   'chart.level.invalidation': '무효 기준',
   'chart.level.measuredMove': '패턴 목표치',
   'chart.why': '포착 근거',
-  'chart.fromClose': '종가 대비 {percent}',
-  'chart.aboveTrigger': '최근 종가는 완성 기준보다 {percent}% 높습니다.',
-  'chart.belowTrigger': '최근 종가는 완성 기준보다 {percent}% 낮습니다.',
+  'chart.fromClose': '종가 {percent}',
+  'chart.triggerAbove': '완성 기준은 최근 종가보다 {percent}% 위에 있습니다.',
+  'chart.triggerBelow': '완성 기준은 최근 종가보다 {percent}% 아래에 있습니다.',
   'chart.atTrigger': '최근 종가는 완성 기준에 닿아 있습니다.',
   'chart.story.forming.bull': '종가가 완성 기준을 넘어야 완성되며, 그 전에 무효가 될 수 있습니다.',
   'chart.story.forming.bear': '종가가 완성 기준 아래로 내려가야 완성되며, 그 전에 무효가 될 수 있습니다.',
@@ -44,7 +44,7 @@ export const chart = {
   'chart.quality.symmetry': '균형',
   'chart.quality.trend': '선행 추세',
   'chart.quality.volume': '거래량',
-  'chart.readRule': '탐지 규칙과 과거 기록',
+  'chart.readRule': '그림 설명과 과거 기록',
 
   'chart.signals': '최근 {days}거래일의 신호',
   'chart.noSignals': '이 기간에 포착된 신호가 없습니다.',
@@ -53,9 +53,8 @@ export const chart = {
   'chart.disclaimer': '신호는 기계적으로 판정한 것이라 틀릴 수 있으며, 투자 권유가 아닙니다.',
 
   'chart.compare': '업종·지수와 비교',
-  'chart.comparePeriod': '비교 기간',
   'chart.compareBase': '{date} 종가 대비 등락률',
-  'chart.compareUntil': '{date}까지',
+  'chart.compareNone': '이 기간에는 비교할 거래일이 부족합니다.',
   'chart.marketCap': '시총 {value}',
   'chart.openSector': '업종: {name}',
 
@@ -68,5 +67,5 @@ export const chart = {
   'chart.noCandles.message': '데이터가 있는 기간에 이 종목은 거래되지 않았습니다.',
   'chart.missing.title': '데이터 없음',
   'chart.missing.message': '{date} 데이터에 없는 종목입니다. 상장폐지되었거나 코드가 다를 수 있습니다.',
-  'chart.bare': '{date} 종가까지의 차트입니다. 신호는 데이터를 새로 고치면 표시됩니다.',
+  'chart.bare': '차트는 {date}, 위의 가격은 {priceDate} 기준입니다. 신호는 데이터를 새로 고치면 표시됩니다.',
 } as const;

@@ -28,10 +28,10 @@ export function zoomViewport(viewport: Viewport, count: number, focus: number, t
   return clampViewport({ count: shown, end: viewport.end + (shown - viewport.count) * (1 - focus) }, total);
 }
 
-/** The latest 120 bars, or as many more as bring `firstBar` into view. */
-export function viewportReaching(firstBar: number, total: number): Viewport {
+/** The latest `count` bars, or as many more as bring `firstBar` into view. */
+export function viewportReaching(firstBar: number, total: number, count = DEFAULT_BARS): Viewport {
   const needed = Math.ceil((total - firstBar) * (1 + LEAD_IN_SHARE));
-  return clampViewport({ end: total, count: Math.max(DEFAULT_BARS, needed) }, total);
+  return clampViewport({ end: total, count: Math.max(count, needed) }, total);
 }
 
 /** The bars that are at least partly in view. */

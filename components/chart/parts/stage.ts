@@ -50,7 +50,12 @@ export function useLabelSize(): LabelSize {
 /** The width of a label with its padding. Separators are narrow and Hangul is wide. */
 export function labelWidth(text: string, digitWidth: number): number {
   const count = (characters: RegExp): number => text.match(characters)?.length ?? 0;
-  return Math.ceil((text.length - 0.5 * count(/[,. ]/g) + 0.5 * count(/[가-힣%M]/g)) * digitWidth) + 10;
+  return (
+    Math.ceil(
+      (text.length - 0.5 * count(/[,. il]/g) - 0.08 * count(/[a-z]/g) + 0.5 * count(/[가-힣%M]/g)) *
+        digitWidth,
+    ) + 10
+  );
 }
 
 export function timelineOf(

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
+
+import { daysPath, overlayPaths, type BarSpan, type Frame } from '@/components/chart/geometry';
+import { LivePath } from '@/components/chart/parts/LivePath';
+import { useTheme } from '@/contexts/ThemeContext';
+import type { Outline } from '@/domain/signals';
+
+import { STATE_TONES, type SignalState } from './focus';
+
+interface Props {
+  frame: DerivedValue<Frame>;
+  outline: Outline;
+  state: SignalState;
+}
+
+/** A signal's drawing: dashed while it is forming, and grey once it has failed. */
+export function Overlay({ frame, outline, state }: Props): ReactNode {
+  const { colors } = useTheme();
+  const paths = useDerivedValue(() => overlayPaths(outline, frame.get()));
+  const color = colors[STATE_TONES[state]];
+  const line = { stroke: color, strokeDasharray: state === 'forming' ? '5 3' : undefined };
+  const outlineWidth = outline.lines.length > 0 ? 1.4 : 2;
+  return (
+    <>
+      <LivePath paths={paths} name="outline" strokeWidth={outlineWidth} {...line} />
+      <LivePath paths={paths} name="lines" strokeWidth={2} {...line} />
+      <LivePath paths={paths} name="turningPoints" fill={colors.card} stroke={color} strokeWidth={1.5} />
+      <LivePath
+        paths={paths}
+        name="breakout"
+        fill={color}
+        fillOpacity={0.25}
+        stroke={color}
+        strokeWidth={2}
+      />
+    </>
+  );
+}
+
+/** Shades a signal's days from the top of a pane to its foot. */
+export function Shade({
+  frame,
+  days,
+  height,
+}: Pick<Props, 'frame'> & { days: BarSpan; height: number }): ReactNode {
+  const paths = useDerivedValue(() => ({ days: daysPath(days, frame.get(), 0, height) }));
+  return <LivePath paths={paths} name="days" fill={useTheme().colors.accent} fillOpacity={0.11} />;
+}

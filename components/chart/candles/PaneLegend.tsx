@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { usePointedBar } from '@/components/chart/parts/Crosshair';
+import type { Stage } from '@/components/chart/parts/stage';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/constants/layout';
+
+export interface LegendItem {
+  label: string;
+  color: string;
+  values?: number[];
+}
+
+interface Props {
+  cursor: Stage['cursor'];
+  items: LegendItem[];
+  format: (value: number) => string;
+}
+
+/** Names a pane's lines, with their values under the crosshair or on the latest day. */
+export function PaneLegend({ cursor, items, format }: Props): ReactNode {
+  const bar = usePointedBar(cursor) ?? -1;
+  return (
+    <Row style={styles.legend}>
+      {items.map(({ label, color, values }) => {
+        const value = values?.at(bar) ?? NaN;
+        return (
+          <Text key={label} variant="caption" style={{ color }}>
+            {Number.isNaN(value) ? label : `${label} ${format(value)}`}
+          </Text>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { position: 'absolute', top: 2, left: SPACE.gutter, pointerEvents: 'none' },
+});

@@ -1,0 +1,64 @@
+import { clearestPlace, type Box } from './labels';
+import { MARKER_SIZE, type Marker } from './markers';
+import type { Ohlc } from './paths';
+import { project, type Frame } from './scale';
+
+/** Words on the price pane: over or under a candle's end, or else anywhere along a level. */
+export interface Note {
+  price: number;
+  candle?: { bar: number; side: 'over' | 'under' };
+  width: number;
+}
+
+export interface NoteRoom {
+  width: number;
+  noteHeight: number;
+  /** What the legend covers. */
+  legend: Box;
+}
+
+const EDGE = 8;
+const STEP = 24;
+const BESIDE = 3;
+
+function placesFor({ price, candle, width }: Note, frame: Frame, room: NoteRoom): Box[] {
+  'worklet';
+  const height = room.noteHeight;
+  const y = project(frame.y, price);
+  const lefts: number[] = [];
+  let top = y - height / 2;
+  if (candle) {
+    const x = project(frame.x, candle.bar);
+    lefts.push(x - width / 2, x - BESIDE, x - width + BESIDE, x - width - MARKER_SIZE / 2);
+    top = candle.side === 'over' ? y - height - BESIDE : y + BESIDE;
+  } else {
+    for (let left = EDGE; left < room.width; left += STEP) lefts.push(left);
+  }
+  return lefts
+    .filter((left) => left >= 0 && left + width <= room.width)
+    .map((left) => ({ left, top, width, height }));
+}
+
+/** A box for each note, clear of the legend, the markers and the notes before it; null where there is no room. */
+export function layOutNotes(
+  notes: readonly Note[],
+  markers: readonly Marker[],
+  bars: Ohlc,
+  frame: Frame,
+  room: NoteRoom,
+): (Box | null)[] {
+  'worklet';
+  const half = MARKER_SIZE / 2;
+  const taken = markers.map(({ x, y }) => ({
+    left: x - half,
+    top: y - half,
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+  }));
+  taken.push(room.legend);
+  return notes.map((note) => {
+    const place = clearestPlace(placesFor(note, frame, room), taken, bars, frame);
+    if (place) taken.push(place);
+    return place;
+  });
+}

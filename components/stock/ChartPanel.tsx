@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { chartHeight } from '@/components/chart/candles/CandleChart';
+import { Divider } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { flex, Row } from '@/components/ui/Row';
+import { SPACE } from '@/constants/layout';
+import { useText } from '@/contexts/LanguageContext';
+import { useStyles, type Theme } from '@/contexts/ThemeContext';
+import { clamp } from '@/utils/numbers';
+
+import { ChartCanvas } from './ChartCanvas';
+import { ChartCaption, StudyChips, ZoomButtons } from './ChartControls';
+import { ChartHeadline } from './ChartHeadline';
+import type { StockChart } from './useStockChart';
+
+/** The chart and its controls on the page. It runs over the gutters, since candles need every point of width. */
+export function ChartPanel({ chart, onExpand }: { chart: StockChart; onExpand: () => void }): ReactNode {
+  const { t } = useText();
+  const styles = useStyles(makeStyles);
+  const priceHeight = clamp(Math.round(useWindowDimensions().height * 0.36), 240, 380);
+  return (
+    <View style={styles.panel}>
+      <Row style={styles.headline}>
+        <ChartHeadline chart={chart} />
+      </Row>
+      <ChartCanvas chart={chart} style={{ height: chartHeight(priceHeight, chart.studies.shown) }} />
+      <Divider />
+      <View style={styles.controls}>
+        <Row gap={0}>
+          <View style={flex.fill}>
+            <StudyChips chart={chart} />
+          </View>
+          <IconButton icon="expand" label={t('chart.expand')} onPress={onExpand} />
+        </Row>
+        <Row spread>
+          <ChartCaption date={chart.data.date} />
+          <ZoomButtons chart={chart} />
+        </Row>
+      </View>
+    </View>
+  );
+}
+
+const makeStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    panel: {
+      marginHorizontal: -SPACE.gutter,
+      backgroundColor: colors.card,
+      borderColor: colors.border,
+      borderTopWidth: 1,
+      borderBottomWidth: 1,
+    },
+    headline: { paddingHorizontal: SPACE.gutter },
+    controls: { paddingTop: 6, paddingLeft: SPACE.gutter, paddingRight: 4 },
+  });

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { flex, Row } from '@/components/ui/Row';
+import { SPACE } from '@/constants/layout';
+
+import { ChartCanvas } from './ChartCanvas';
+import { StudyChips, ZoomButtons } from './ChartControls';
+import { ChartHeadline } from './ChartHeadline';
+import type { StockChart } from './useStockChart';
+
+/** On a narrower screen the buttons would take a row from the chart; pinching still zooms. */
+const WIDTH_FOR_ZOOM_BUTTONS = 780;
+
+export function FullScreenChart({ chart }: { chart: StockChart }): ReactNode {
+  const hasRoom = useWindowDimensions().width >= WIDTH_FOR_ZOOM_BUTTONS;
+  return (
+    <>
+      <Row wrap gap={0} style={styles.headline}>
+        <ChartHeadline chart={chart} />
+        {hasRoom && <ZoomButtons chart={chart} />}
+        <StudyChips chart={chart} />
+      </Row>
+      <ChartCanvas chart={chart} style={flex.fill} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ headline: { paddingLeft: SPACE.gutter, paddingRight: 8 } });
