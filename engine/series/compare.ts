@@ -8,6 +8,11 @@ export function exceeds(a: number, b: number): boolean {
   return a > b && a - b > NOISE * (1 + Math.min(Math.abs(a), Math.abs(b)));
 }
 
+/** How far two prices near this one can differ and still be a tie; for loops too hot to call `exceeds`. */
+export function tieMargin(price: number): number {
+  return NOISE * Math.abs(price);
+}
+
 /** The distance between two prices of either side, in percent of the higher real price. */
 export function percentApart(a: number, b: number): number {
   return (100 * Math.abs(a - b)) / Math.max(Math.abs(a), Math.abs(b));

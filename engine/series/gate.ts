@@ -1,6 +1,6 @@
 import type { Bars } from '@/engine/types';
 
-import { exceeds, percentMove } from './compare';
+import { exceeds } from './compare';
 
 const GATE = {
   maxHaltDays: 10,
@@ -34,7 +34,7 @@ export function gateOf(bars: Bars, atr: Float64Array): Gate {
   for (let bar = 1; bar < close.length; bar++) {
     const breaks =
       day[bar] - day[bar - 1] - 1 > GATE.maxHaltDays ||
-      exceeds(Math.abs(percentMove(close[bar - 1], close[bar])), GATE.maxMovePct);
+      exceeds(100 * Math.abs(close[bar] - close[bar - 1]), GATE.maxMovePct * close[bar - 1]);
     unbrokenFrom[bar] = breaks ? bar : unbrokenFrom[bar - 1];
 
     const before = bar - GATE.windowBars;
@@ -43,7 +43,7 @@ export function gateOf(bars: Bars, atr: Float64Array): Gate {
       before >= unbrokenFrom[bar] &&
         day[bar] - day[before] - GATE.windowBars <= GATE.maxHaltDays &&
         coarseBars <= GATE.maxCoarseBars &&
-        exceeds(100 * atr[bar], GATE.minRangePct * close[bar]),
+        !exceeds(GATE.minRangePct * close[bar], 100 * atr[bar]),
     );
   }
   return { unbrokenFrom, readable };

@@ -1,19 +1,21 @@
 import type { BarPoint } from '@/domain/signals';
 
-import { exceeds } from './compare';
+import { tieMargin } from './compare';
 import type { Side } from './series';
 
 /** The highest high of the bars `from`..`to`, both included; the first of equals. */
 export function highestPoint({ high }: Side, from: number, to: number): BarPoint {
   let best = from;
-  for (let bar = from + 1; bar <= to; bar++) if (exceeds(high[bar], high[best])) best = bar;
+  const margin = tieMargin(high[from]);
+  for (let bar = from + 1; bar <= to; bar++) if (high[bar] > high[best] + margin) best = bar;
   return { bar: best, price: high[best] };
 }
 
 /** The lowest low of the bars `from`..`to`, both included; the first of equals. */
 export function lowestPoint({ low }: Side, from: number, to: number): BarPoint {
   let best = from;
-  for (let bar = from + 1; bar <= to; bar++) if (exceeds(low[best], low[bar])) best = bar;
+  const margin = tieMargin(low[from]);
+  for (let bar = from + 1; bar <= to; bar++) if (low[bar] < low[best] - margin) best = bar;
   return { bar: best, price: low[best] };
 }
 

@@ -1,6 +1,6 @@
 import type { BarPoint } from '@/domain/signals';
 
-import { exceeds } from './compare';
+import { exceeds, tieMargin } from './compare';
 
 /** The finest scale: a turning point is the extreme of this many bars on either side. */
 const TURN_BARS = 2;
@@ -20,16 +20,22 @@ export function findTroughs(low: Float64Array, close: Float64Array, atr: Float64
   const troughs: Turn[] = [];
   for (let bar = TURN_BARS; bar < low.length - 1; bar++) {
     const price = low[bar];
-    if (!exceeds(low[bar - 1], price) || exceeds(price, low[bar + 1])) continue;
+    const margin = tieMargin(price);
+    // One test for all three neighbours: the outcome is too random for three branches to be cheap.
+    const isLowest =
+      Number(low[bar - 2] > price + margin) &
+      Number(low[bar - 1] > price + margin) &
+      Number(low[bar + 1] >= price - margin);
+    if (!isLowest) continue;
 
     const isSwift = exceeds(close[bar + 1], price + SWIFT_TURN_RANGES * atr[bar]);
     const confirmedAt = bar + (isSwift ? 1 : TURN_BARS);
-    if (confirmedAt >= low.length || exceeds(price, low[confirmedAt])) continue;
+    if (confirmedAt >= low.length || low[confirmedAt] < price - margin) continue;
 
     const limit = Math.min(bar, MAX_REACH);
-    let reach = 1;
-    while (reach < limit && exceeds(low[bar - reach - 1], price)) reach++;
-    if (reach >= TURN_BARS) troughs.push({ bar, price, confirmedAt, reach });
+    let reach = TURN_BARS;
+    while (reach < limit && low[bar - reach - 1] > price + margin) reach++;
+    troughs.push({ bar, price, confirmedAt, reach });
   }
   return troughs;
 }

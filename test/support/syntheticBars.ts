@@ -42,12 +42,17 @@ export function barsAlong(corners, { seed = 1, noise = 0.01 } = {}) {
   return barsAround(closes, noise, random);
 }
 
-/** A walk from 10,000 with daily moves of about `noise`, on whole multiples of `tick` if one is given. */
-export function randomWalk(length, { seed = 1, noise = 0.02, tick = 0 } = {}) {
+/**
+ * A walk from 10,000 with daily moves of about `noise`, on whole multiples of `tick` if one is given. On the
+ * share `shocks` of its days, the move and the volume are four times as large.
+ */
+export function randomWalk(length, { seed = 1, noise = 0.02, tick = 0, shocks = 0 } = {}) {
   const random = seededRandom(seed);
+  const sizes = Array.from({ length }, () => (shocks && random() < shocks ? 4 : 1));
   let close = 10_000;
-  const closes = Array.from({ length }, () => (close *= Math.exp(2.5 * noise * (random() - random()))));
+  const closes = sizes.map((size) => (close *= Math.exp(2.5 * size * noise * (random() - random()))));
   const bars = barsAround(closes, noise, random);
+  bars.volume = bars.volume.map((shares, bar) => shares * sizes[bar]);
   return tick ? mapPrices(bars, (price) => Math.max(1, Math.round(price / tick)) * tick) : bars;
 }
 

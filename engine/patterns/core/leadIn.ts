@@ -1,10 +1,10 @@
 import type { BarPoint } from '@/domain/signals';
-import { highestPoint, lowestPoint, meanOver, type Side } from '@/engine/series';
+import { highestPoint, lowestPoint, type Side } from '@/engine/series';
 
 const LEAD_BARS = { min: 15, max: 40 };
 
 /** The move into a pattern is sought over as many bars as the pattern spans, within limits. */
-function leadStart(side: Side, startBar: number, endBar: number): number {
+export function leadStart(side: Side, startBar: number, endBar: number): number {
   const bars = Math.min(LEAD_BARS.max, Math.max(LEAD_BARS.min, endBar - startBar));
   return Math.max(side.unbrokenFrom[startBar], startBar - bars);
 }
@@ -17,9 +17,4 @@ export function declineInto(side: Side, startBar: number, endBar: number): BarPo
 /** The low from which price rose into a pattern. */
 export function riseInto(side: Side, startBar: number, endBar: number): BarPoint {
   return lowestPoint(side, leadStart(side, startBar, endBar), startBar - 1);
-}
-
-/** Where price mostly was before a pattern, which one wick or one short bounce does not change. */
-export function meanCloseBefore(side: Side, startBar: number, endBar: number): number {
-  return meanOver(side.close, leadStart(side, startBar, endBar), startBar);
 }

@@ -5,6 +5,8 @@ import type { Shape, Sighting } from './shape';
 const SHOWN_BARS = 10;
 /** A pattern this many times as long as one inside it belongs to another scale of the chart. */
 const OTHER_SCALE = 3;
+/** A sighting shorter than this share of a forming pattern is a detail inside it. */
+const MIN_REFIT_SHARE = 0.75;
 
 const spanOf = (shape: Shape): number => shape.endBar - shape.startBar;
 const sharedBars = (a: Shape, b: Shape): number =>
@@ -23,12 +25,7 @@ function blocks(earlier: Life, { type, shape }: Life): boolean {
 
   const shorter = Math.min(spanOf(earlier.shape), spanOf(shape));
   const isSameScale = spanOf(shape) < OTHER_SCALE * shorter;
-  return isShown || (isSameScale && 2 * sharedBars(earlier.shape, shape) >= shorter);
-}
-
-/** A newcomer takes over from a forming pattern unless it is only a detail inside it. */
-function outgrows({ shape }: Life, forming: Life): boolean {
-  return coincide(shape, forming.shape) || spanOf(shape) >= spanOf(forming.shape);
+  return isShown || (isSameScale && 3 * sharedBars(earlier.shape, shape) >= shorter);
 }
 
 function admit(lives: Life[], newcomer: Life): void {
@@ -45,7 +42,8 @@ function admit(lives: Life[], newcomer: Life): void {
   if (rivals.some((life) => life.shape.seenAt === since)) return;
 
   if (own) {
-    if (own.shape.seenAt === since || !outgrows(newcomer, own)) return;
+    const isDetail = spanOf(shape) < MIN_REFIT_SHARE * spanOf(own.shape);
+    if (own.shape.seenAt === since || isDetail) return;
     Object.assign(own, newcomer, { since: own.since });
   } else {
     if (lives.some((life) => life.since === since && life.type === type)) return;

@@ -39,11 +39,8 @@ export function meanStray({ close }: Side, points: readonly BarPoint[]): number 
   return sum / (points[points.length - 1].bar - points[0].bar);
 }
 
-/**
- * How far a zigzag's turning points stand out from the closes around them, on average. Where that is much of its
- * height, the shape is only drawn by stray wicks.
- */
-export function meanWick({ close }: Side, points: readonly BarPoint[]): number {
+/** How far a zigzag's turning points stand out from the closes around them, on average. */
+function meanWick({ close }: Side, points: readonly BarPoint[]): number {
   const lastBar = points[points.length - 1].bar + 1;
   let sum = 0;
   for (const { bar, price } of points) {
@@ -54,4 +51,16 @@ export function meanWick({ close }: Side, points: readonly BarPoint[]): number {
     sum += nearest;
   }
   return sum / points.length;
+}
+
+/** Whether a zigzag is only drawn by stray wicks. Daily noise excuses no more than `maxPct` over again. */
+export function isDrawnByWicks(
+  side: Side,
+  points: readonly BarPoint[],
+  maxPct: number,
+  height: number,
+  range: number,
+): boolean {
+  const wick = meanWick(side, points);
+  return isBeyondNoise(wick, maxPct, height, range) || exceeds(100 * wick, 2 * maxPct * height);
 }

@@ -1,9 +1,20 @@
-import type { BarAnchor } from '@/domain/signals';
+import type { AnchorRole, BarAnchor } from '@/domain/signals';
 import { exceeds } from '@/engine/series';
 import type { Detection, PatternLife } from '@/engine/types';
 
 import { isStanding, type Life } from './life';
 import { priceOn } from './line';
+
+const MIRRORED_ROLES: Partial<Record<AnchorRole, AnchorRole>> = {
+  peak: 'trough',
+  trough: 'peak',
+  upper: 'lower',
+  lower: 'upper',
+};
+
+function mirrorAnchor({ bar, price, role }: BarAnchor): BarAnchor {
+  return { bar, price: -price, role: MIRRORED_ROLES[role] ?? role };
+}
 
 /** One height beyond the trigger. A fall of over half the price is taken in proportion, so it stays above zero. */
 function measuredMove(trigger: number, height: number, rises: boolean): number {
@@ -28,9 +39,9 @@ export function reportLife(life: Life): Detection {
   const rises = sign > 0 !== reversed;
   const trigger = sign * priceOn(reversed ? shape.invalidation : shape.trigger, at);
   const invalidation = sign * priceOn(reversed ? shape.trigger : shape.invalidation, at);
-  const anchors = shape.anchors
-    .map(({ bar, price, role }): BarAnchor => ({ bar, price: sign * price, role }))
-    .sort((a, b) => a.bar - b.bar);
+  const anchors = (sign > 0 ? [...shape.anchors] : shape.anchors.map(mirrorAnchor)).sort(
+    (a, b) => a.bar - b.bar,
+  );
   const pattern: PatternLife = {
     state,
     startBar: shape.startBar,

@@ -1,4 +1,9 @@
-import { exceeds, type Turn } from '@/engine/series';
+import { exceeds, type Side, type Turn } from '@/engine/series';
+
+import { CORRIDOR_RULE } from './corridor';
+
+/** A line may cut this many average ranges off a wick between its two ends. */
+const MAX_CUT_RANGES = 0.8;
 
 /** The convex hull over a growing run of peaks, or under one of troughs. Each of its edges is a trendline. */
 export class Envelope {
@@ -11,7 +16,10 @@ export class Envelope {
   private size = 0;
 
   /** `outward` is 1 for peaks and -1 for troughs. */
-  constructor(private readonly outward: 1 | -1) {}
+  constructor(
+    private readonly side: Side,
+    private readonly outward: 1 | -1,
+  ) {}
 
   clear(): void {
     this.size = 0;
@@ -23,7 +31,7 @@ export class Envelope {
       const near = corners[this.size - 1];
       const far = corners[this.size - 2];
       const chord = far.price + ((turn.price - far.price) * (near.bar - far.bar)) / (turn.bar - far.bar);
-      if (exceeds(outward * near.price, outward * chord)) break;
+      if (exceeds(outward * near.price, outward * chord) && !this.onlyClips(near, chord)) break;
       this.size--;
     }
     corners[this.size++] = turn;
@@ -43,5 +51,18 @@ export class Envelope {
 
   priceAt(bar: number): number {
     return this.from.price + this.slope * (bar - this.from.bar);
+  }
+
+  private onlyClips({ bar, price }: Turn, line: number): boolean {
+    const { outward } = this;
+    const { close, atr } = this.side;
+    const outermostClose = Math.max(outward * close[bar - 1], outward * close[bar], outward * close[bar + 1]);
+    return exceeds(
+      outward * line,
+      Math.max(
+        outermostClose - CORRIDOR_RULE.maxPokeRanges * atr[bar],
+        outward * price - MAX_CUT_RANGES * atr[bar],
+      ),
+    );
   }
 }

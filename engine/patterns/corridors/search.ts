@@ -4,8 +4,8 @@ import { exceeds, type Side, type Turn } from '@/engine/series';
 import { CORRIDOR_RULE, type Corridor } from './corridor';
 import { CorridorFit } from './fit';
 
-/** A turning point opens or closes a corridor up to this many times as long as the stretch that it outdoes. */
-const SPAN_PER_REACH = { first: 4, last: 15 };
+/** A turning point counts in a corridor up to this many times as long as the stretch that it outdoes. */
+const SPAN_PER_REACH = { first: 4, later: 14 };
 /** A later peak this many average ranges above the first ends the search. */
 const OVERSHOOT_RANGES = 0.8;
 
@@ -13,9 +13,10 @@ const OVERSHOOT_RANGES = 0.8;
  * Every corridor that starts on its highest peak, or one nearly as high. Those that climb, or start on a trough,
  * are found on the other side.
  */
-export const corridorsFromPeaks = oncePer(({ peaks, troughs, atr, readable }: Side): Corridor[] => {
+export const corridorsFromPeaks = oncePer((side: Side): Corridor[] => {
+  const { peaks, troughs, atr, readable } = side;
   const corridors: Corridor[] = [];
-  const fit = new CorridorFit();
+  const fit = new CorridorFit(side);
   let firstTrough = 0;
   for (let start = 0; start < peaks.length; start++) {
     const first = peaks[start];
@@ -33,9 +34,9 @@ export const corridorsFromPeaks = oncePer(({ peaks, troughs, atr, readable }: Si
       const turn = isPeak ? peaks[peak++] : troughs[trough++];
       const days = turn.bar - first.bar;
       if (days > maxDays || exceeds(turn.price, ceiling)) break;
+      if (days > SPAN_PER_REACH.later * turn.reach) continue;
       fit.add(turn, isPeak);
-      const corridor =
-        days >= CORRIDOR_RULE.minDays && days <= SPAN_PER_REACH.last * turn.reach && fit.corridor();
+      const corridor = days >= CORRIDOR_RULE.minDays && fit.corridor();
       if (corridor) corridors.push(corridor);
     }
   }

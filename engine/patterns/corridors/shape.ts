@@ -3,10 +3,10 @@ import {
   anchorAt,
   fadingVolumeMark,
   isBeyondNoise,
+  isDrawnByWicks,
   lineOf,
   mark,
   meanStray,
-  meanWick,
   priceOn,
   type Line,
   type Shape,
@@ -17,13 +17,15 @@ import { CORRIDOR_RULE, type Corridor, type CorridorRule } from './corridor';
 import { leadOf } from './trend';
 
 /** Lines closer than this share of their first distance have met, and a close outside them means nothing. */
-const APEX_SHARE = 0.15;
+const APEX_SHARE = 0.1;
 
-function holdsEveryClose({ close }: Side, upper: Line, lower: Line, from: number, to: number): boolean {
+/** How far outside the lines the closes of the bars `from`..`to` reach. */
+function largestPoke({ close }: Side, upper: Line, lower: Line, from: number, to: number): number {
+  let largest = 0;
   for (let bar = from; bar <= to; bar++) {
-    if (exceeds(close[bar], priceOn(upper, bar)) || exceeds(priceOn(lower, bar), close[bar])) return false;
+    largest = Math.max(largest, close[bar] - priceOn(upper, bar), priceOn(lower, bar) - close[bar]);
   }
-  return true;
+  return largest;
 }
 
 /** The mean length of a crossing as a share of the longest. */
@@ -53,10 +55,11 @@ export function corridorShape(side: Side, corridor: Corridor, rule: CorridorRule
   if (exceeds(100 * Math.abs(offCentre), rule.maxOffCentrePct * width)) return undefined;
   const range = meanOver(side.atr, startBar, endBar);
   if (exceeds(rule.minHeightRanges * range, widthAt(startBar))) return undefined;
-  if (isBeyondNoise(meanWick(side, touches), rule.maxWickPct, width, range)) return undefined;
+  if (isDrawnByWicks(side, touches, rule.maxWickPct, width, range)) return undefined;
   const stray = meanStray(side, touches);
   if (isBeyondNoise(stray, rule.maxStrayPct, width, range)) return undefined;
-  if (!holdsEveryClose(side, upper, lower, startBar, endBar)) return undefined;
+  if (exceeds(largestPoke(side, upper, lower, startBar, endBar), rule.maxPokeRanges * range))
+    return undefined;
 
   let staleAfter = endBar + Math.min(rule.maxWaitDays, Math.ceil((rule.maxWaitPct * days) / 100));
   while (exceeds(APEX_SHARE * widthAt(startBar), widthAt(staleAfter))) staleAfter--;
@@ -73,7 +76,7 @@ export function corridorShape(side: Side, corridor: Corridor, rule: CorridorRule
     endBar,
     anchors,
     trigger: upper,
-    invalidation: lower,
+    invalidation: { bar: lower.bar, price: lower.price - rule.slipRanges * range, slope: lower.slope },
     height,
     staleAfter,
     qualityParts: {

@@ -2,30 +2,21 @@ import type { AnchorRole, BarPoint } from '@/domain/signals';
 import {
   anchorAt,
   balance,
-  declineInto,
   fadingVolumeMark,
   isBeyondNoise,
+  isDrawnByWicks,
   largestSetback,
+  leadStart,
   levelLine,
   lineOf,
   lineThrough,
   mark,
-  meanCloseBefore,
   meanStray,
-  meanWick,
   priceOn,
   reboundBar,
   type Shape,
 } from '@/engine/patterns/core';
-import {
-  exceeds,
-  highestPoint,
-  meanOver,
-  percentApart,
-  percentMove,
-  type Side,
-  type Turn,
-} from '@/engine/series';
+import { exceeds, meanOver, percentApart, percentMove, type Side, type Turn } from '@/engine/series';
 
 import { areLevel, higherOf, type ReversalRule } from './rule';
 
@@ -44,12 +35,13 @@ export interface Reversal {
   height: number;
 }
 
-/** The high from which price fell to the first low without having been lower on the way. */
-function leadOf(side: Side, first: Turn, last: Turn): BarPoint {
-  const lead = declineInto(side, first.bar, last.bar);
-  return first.bar - lead.bar <= first.reach
-    ? lead
-    : highestPoint(side, first.bar - first.reach, first.bar - 1);
+/** The highest close from which price fell to the first low without having been lower on the way. */
+function leadOf({ close }: Side, first: Turn, from: number): BarPoint {
+  let best = first.bar - 1;
+  for (let bar = best - 1; bar >= Math.max(from, first.bar - first.reach); bar--) {
+    if (exceeds(close[bar], close[best])) best = bar;
+  }
+  return { bar: best, price: close[best] };
 }
 
 function figuresOf(
@@ -70,12 +62,13 @@ function figuresOf(
 export function reversalShape(side: Side, reversal: Reversal, rule: ReversalRule): Shape | undefined {
   const { first, between, last, roles, neckline, support, height } = reversal;
   const rally = higherOf(between[0], between[between.length - 1]).price - first.price;
-  const approach = meanCloseBefore(side, first.bar, last.bar) - first.price;
+  const leadFrom = leadStart(side, first.bar, last.bar);
+  const approach = meanOver(side.close, leadFrom, first.bar) - first.price;
   if (exceeds(rule.minApproachPct * rally, 100 * approach)) return undefined;
   const range = meanOver(side.atr, first.bar, last.bar);
-  if (exceeds(rule.minHeightRanges * range, height) || !areLevel(first, last, range, height))
+  if (exceeds(rule.minHeightRanges * range, height) || !areLevel(first, last, range, height, rule))
     return undefined;
-  const lead = leadOf(side, first, last);
+  const lead = leadOf(side, first, leadFrom);
   const decline = lead.price - first.price;
   if (exceeds(rally, decline + rule.leadSlackRanges * range)) return undefined;
 
@@ -91,7 +84,7 @@ export function reversalShape(side: Side, reversal: Reversal, rule: ReversalRule
   const stray = meanStray(side, points);
   if (
     isBeyondNoise(stray, rule.maxStrayPct, height, range) ||
-    isBeyondNoise(meanWick(side, points), rule.maxWickPct, height, range) ||
+    isDrawnByWicks(side, points, rule.maxWickPct, height, range) ||
     isBeyondNoise(largestSetback(side, points), rule.maxSetbackPct, height, range)
   ) {
     return undefined;

@@ -5,10 +5,11 @@ import { exceeds } from '@/engine/series';
 const RULE = {
   ...CORRIDOR_RULE,
   minTouches: 5,
-  minLeadPct: 50,
-  minSlopePct: 22,
+  minLeadPct: 40,
+  minSlopePct: 20,
   maxSlopePct: 150,
   minNarrowingPct: 38,
+  slipRanges: 0.4,
 };
 
 /** Two falling lines that converge, because the highs fall faster than the lows. */

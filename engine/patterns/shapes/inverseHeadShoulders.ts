@@ -6,6 +6,7 @@ const RULE = {
   ...REVERSAL_RULE,
   maxSpacingRatio: 2.5,
   /** Shares of the height from the head to the line through both peaks. */
+  levelHeightPct: 22,
   minHeadPct: 12,
   minShoulderPct: 30,
   maxNeckTiltPct: 45,
@@ -15,13 +16,15 @@ const RULE = {
 const ROLES = ['shoulder', 'peak', 'head', 'peak', 'shoulder'] as const;
 /** A shoulder narrower than this share of the pattern is a ripple on the head. */
 const SPAN_PER_REACH = 7;
+const MIN_HEAD_RANGES = 0.3;
 
 function shapeOf(side: Side, first: Turn, head: Turn, last: Turn): Shape | undefined {
   const minWidth = Math.round((last.bar - first.bar) / SPAN_PER_REACH);
   if (lowestPoint(side, first.bar, first.bar + minWidth).bar !== first.bar) return undefined;
   const left = highestPoint(side, first.bar + 1, head.bar - 1);
   const right = highestPoint(side, head.bar + 1, last.bar - 1);
-  if (last.bar - right.bar > last.reach + 1) return undefined;
+  const innerLeg = Math.min(left.bar - first.bar, last.bar - right.bar);
+  if (innerLeg < minWidth / 3 || last.bar - right.bar > last.reach + 1) return undefined;
 
   const throughPeaks = lineThrough(left, right);
   const height = priceOn(throughPeaks, head.bar) - head.price;
@@ -51,16 +54,17 @@ function find(side: Side): Shape[] {
   for (let to = 2; to < troughs.length; to++) {
     const last = troughs[to];
     const earliest = last.bar - Math.min(RULE.maxDays, SPAN_PER_REACH * last.reach);
+    const shallowestHead = last.price - MIN_HEAD_RANGES * atr[last.bar];
     let head = troughs[to - 1];
     for (let from = to - 2; from >= 0 && troughs[from].bar >= earliest; from--) {
       const first = troughs[from];
       const days = last.bar - first.bar;
       if (!exceeds(first.price, head.price)) head = first;
       else if (
+        !exceeds(Math.abs(first.price - last.price), widestLevelRanges(days) * atr[last.bar]) &&
+        exceeds(shallowestHead, head.price) &&
         days >= RULE.minDays &&
         days <= SPAN_PER_REACH * first.reach &&
-        exceeds(last.price, head.price) &&
-        !exceeds(Math.abs(first.price - last.price), widestLevelRanges(days) * atr[last.bar]) &&
         !exceeds(1, RULE.maxSpacingRatio * balance(head.bar - first.bar, last.bar - head.bar))
       ) {
         const shape = shapeOf(side, first, head, last);

@@ -8,7 +8,7 @@ const RULE = {
   levelPct: 20,
   maxSlopePct: 22,
   maxOffCentrePct: 14,
-  maxWickPct: 7,
+  maxWickPct: 9,
 };
 
 /** Highs at one level and lows at another. It leans with the trend that led into it. */

@@ -6,6 +6,7 @@ import {
   lowerOf,
   REVERSAL_RULE,
   reversalShape,
+  widestLevelRanges,
   type Floor,
 } from '@/engine/patterns/reversals';
 import { exceeds, highestPoint, type Side, type Turn } from '@/engine/series';
@@ -13,11 +14,11 @@ import { exceeds, highestPoint, type Side, type Turn } from '@/engine/series';
 const RULE = {
   ...REVERSAL_RULE,
   maxSpacingRatio: 2.5,
-  minRallyPct: 60,
-  leadSlackRanges: 0,
+  minRallyPct: 64,
+  levelHeightPct: 15,
+  leadSlackRanges: 0.2,
   minApproachPct: 55,
   maxStrayPct: 11,
-  maxWickPct: 6,
 };
 const ROLES = ['trough', 'peak', 'trough', 'peak', 'trough'] as const;
 
@@ -37,7 +38,8 @@ function shapeOf(side: Side, floor: Floor): Shape | undefined {
   const first = side.troughs[floor.from];
   const last = side.troughs[floor.to];
   const middle = middleOf(side, floor);
-  if (!middle) return undefined;
+  const tolerance = widestLevelRanges(last.bar - first.bar) * side.atr[last.bar];
+  if (!middle || exceeds(middle.price, lowerOf(first, last).price + tolerance)) return undefined;
 
   const left = highestPoint(side, first.bar + 1, middle.bar - 1);
   const right = highestPoint(side, middle.bar + 1, last.bar - 1);
@@ -45,7 +47,7 @@ function shapeOf(side: Side, floor: Floor): Shape | undefined {
   const support = lowerOf(lowerOf(first, middle), last);
   const highestLow = higherOf(higherOf(first, middle), last);
   const height = neck.price - support.price;
-  if (!areLevel(support, highestLow, side.atr[last.bar], height)) return undefined;
+  if (!areLevel(support, highestLow, side.atr[last.bar], height, RULE)) return undefined;
   if (exceeds((RULE.minRallyPct / 100) * height, lowerOf(left, right).price - highestLow.price))
     return undefined;
   for (let position = floor.from + 1; position < floor.to; position++) {
