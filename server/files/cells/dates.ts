@@ -41,7 +41,7 @@ function partsOf(spelling: string): string {
     .replace(TIME_OF_DAY, '')
     .replace(WEEKDAY, '')
     .replace(/^\W*(\d{4})(\d\d)(\d\d)\W*$/, '$1 $2 $3')
-    .match(/\d+|[a-z]{3,}/gi);
+    .match(/\d+|[a-z]+/gi);
   return (parts ?? [])
     .map((part) =>
       /\d/.test(part) ? part.padStart(2, '0') : part[0].toUpperCase() + part.slice(1, 3).toLowerCase(),
