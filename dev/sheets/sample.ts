@@ -91,7 +91,7 @@ export function sampleStretches(market: ChartedMarket, request: SampleRequest): 
     stock,
     span,
     detections: wantedDetections(stock, request).filter(
-      ({ at, pattern }) => (pattern?.startBar ?? at) >= span.first && at <= span.last,
+      ({ since, pattern }) => (pattern?.startBar ?? since) >= span.first && since <= span.last,
     ),
   }));
 }

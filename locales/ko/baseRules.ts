@@ -19,7 +19,7 @@ export const baseRules = {
   'rule.rounding_top':
     '상승이 서서히 잦아들다가 하락으로 바뀌며 둥근 지붕을 그리는 모양으로, 흔히 고점을 지난 신호로 봅니다.\n기간은 {minDays}~{maxDays}거래일, 높이는 {minHeightPct}% 이상이고, 뾰족한 산보다 곡선에 가까워야 합니다.\n종가가 높이의 {minRecoveryPct}% 넘게 내려온 때부터 형성 중으로 표시합니다.\n종가가 지붕의 왼쪽 저점 아래에서 마감하면 완성됩니다.\n종가가 지붕의 위쪽 {relapsePct}% 구간으로 다시 올라가거나, {maxWaitDays}거래일 동안 곡선이 더 이어지지 않으면 제외합니다.',
   'rule.vcp':
-    '상승 뒤 비슷한 고점에서 조정이 되풀이되며 그 폭과 거래량이 줄어드는 모양으로, 흔히 매물이 소화되는 신호로 봅니다.\n{trendDays}거래일 안에 {minRisePct}% 이상 오른 뒤, {minDays}~{maxDays}거래일 동안 조정이 {minPullbacks}번 이상 나옵니다.\n첫 조정은 {minFirstPct}~{maxFirstPct}%, 마지막 조정은 {maxLastPct}% 이하이고, 각 조정의 폭은 직전 조정의 {maxShrinkPct}% 이하입니다.\n종가가 마지막 조정이 시작된 고점 위에서 마감하면 완성됩니다.\n종가가 마지막 저점을 뚜렷이 밑돌거나 {maxWaitDays}거래일 안에 돌파하지 못하면 제외합니다.',
+    '상승 뒤 비슷한 고점에서 조정이 되풀이되며 그 폭과 거래량이 줄어드는 모양으로, 흔히 매물이 소화되는 신호로 봅니다.\n{trendDays}거래일 안에 {minRisePct}% 이상 오른 뒤, {minDays}~{maxDays}거래일 동안 조정이 {minPullbacks}번 이상 나옵니다.\n첫 조정은 {minFirstPct}~{maxFirstPct}%, 마지막 조정은 {maxLastPct}% 이하이고, 각 조정의 폭은 직전 조정의 {maxShrinkPct}% 이하입니다.\n종가가 마지막 조정이 시작된 고점 위에서 마감하면 완성됩니다.\n종가가 마지막 저점을 뚜렷이 밑돌면 제외하며, 길어도 {maxWaitDays}거래일까지만 기다립니다.',
 
   'figure.polePct': '깃대 {value}%',
   'figure.poleDays': '깃대 {value}거래일',

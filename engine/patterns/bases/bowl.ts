@@ -20,6 +20,9 @@ export interface BowlRule {
   minRoundnessPct: number;
 }
 
+/** The middle of a bowl must come within this share of its depth of the lowest close. */
+const MAX_BOTTOM_SHARE = 0.2;
+
 export interface Bowl {
   /** The lowest close of its middle part, through which its curve is drawn. */
   bottom: BarPoint;
@@ -78,7 +81,9 @@ export function bowlBetween(
   const inset = Math.floor((floor.last - floor.first) / 3);
   const bottom = lowestClose(side, floor.first + inset, floor.last - inset);
   const balancePct = 100 * balance(bottom.bar - left.bar, right.bar - bottom.bar);
-  if (exceeds(rule.minBalancePct, balancePct)) return undefined;
+  const isLopsided =
+    exceeds(rule.minBalancePct, balancePct) || exceeds(bottom.price, lowest.price + MAX_BOTTOM_SHARE * depth);
+  if (isLopsided) return undefined;
 
   const roundnessPct = explainedPct(side, 'U', left, bottom, right);
   const isRound =

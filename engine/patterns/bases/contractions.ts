@@ -41,17 +41,34 @@ function contracts({ high, low, depth }: Pullback, before: Pullback, first: Pull
   );
 }
 
+/** The bar, of `from`..`to`, whose high starts the deepest fall to a later low. */
+function startOfDeepestFall({ high, low }: Side, from: number, to: number): number {
+  let highBar = from;
+  let startBar = from;
+  let deepest = 0;
+  for (let bar = from + 1; bar <= to; bar++) {
+    if (exceeds(high[highBar] - deepest, low[bar])) {
+      deepest = high[highBar] - low[bar];
+      startBar = highBar;
+    }
+    if (exceeds(high[bar], high[highBar])) highBar = bar;
+  }
+  return startBar;
+}
+
 /**
- * Splits the bars from `first` to the low at `lastBar` into pullbacks, each from the highest high after the low of
- * the one before. Undefined unless every one of them contracts.
+ * Splits the bars from `first` to the low at `lastBar` into pullbacks; undefined unless every one contracts. Each
+ * is the deepest fall after the one before or, if that is only a dip low in the base, the fall from the highest high.
  */
 export function contractionsTo(side: Side, first: Pullback, lastBar: number): Pullback[] | undefined {
   const pullbacks = [first];
   for (let before = first; before.low.bar < lastBar; before = pullbacks[pullbacks.length - 1]) {
-    const highBar = highestPoint(side, before.low.bar + 1, lastBar).bar;
-    if (highBar === lastBar) return undefined;
-    const next = pullbackFrom(side, highBar, lastBar);
-    if (!contracts(next, before, first)) return undefined;
+    const from = before.low.bar + 1;
+    const next = [startOfDeepestFall(side, from, lastBar), highestPoint(side, from, lastBar).bar]
+      .filter((highBar) => highBar < lastBar)
+      .map((highBar) => pullbackFrom(side, highBar, lastBar))
+      .find((pullback) => contracts(pullback, before, first));
+    if (!next) return undefined;
     pullbacks.push(next);
   }
   return pullbacks;

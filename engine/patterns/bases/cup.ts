@@ -12,13 +12,14 @@ export const CUP_RULE = {
   minDepthPct: 8,
   maxDepthPct: 50,
   minDepthRanges: 3.5,
-  /** The difference between the rims, against the depth. */
-  maxRimGapPct: 30,
+  /** How far the right rim may stop short of the left, and pass it, against the depth. */
+  maxShortfallPct: 30,
+  maxOvershootPct: 28,
   /** The rise into the left rim, against the depth. */
   minLeadPct: 33,
-  minFloorPct: 36,
+  minFloorPct: 37,
   maxHumpPct: 62,
-  maxStepPct: 62,
+  maxStepPct: 58,
   minWallPct: 6,
   minBalancePct: 36,
   minRoundnessPct: 68,
@@ -43,7 +44,8 @@ function cupBetween(side: Side, left: BarPoint, lowest: BarPoint, right: BarPoin
   const depthPct = percentApart(top, lowest.price);
   const rimGapPct = (100 * Math.abs(left.price - right.price)) / depth;
   const isMissized = exceeds(CUP_RULE.minDepthPct, depthPct) || exceeds(depthPct, CUP_RULE.maxDepthPct);
-  if (isMissized || exceeds(rimGapPct, CUP_RULE.maxRimGapPct)) return undefined;
+  const maxGapPct = left.price > right.price ? CUP_RULE.maxShortfallPct : CUP_RULE.maxOvershootPct;
+  if (isMissized || exceeds(rimGapPct, maxGapPct)) return undefined;
 
   const bowl = bowlBetween(side, left, lowest, right, CUP_RULE);
   if (!bowl) return undefined;
@@ -72,7 +74,7 @@ export function cupEndingAt(side: Side, position: number): Cup | undefined {
     const low = lowestClose(side, bar + 1, readFrom);
     if (!exceeds(low.price, lowest.price)) lowest = low;
     readFrom = bar;
-    const highestLeft = lowest.price + (right.price - lowest.price) / (1 - CUP_RULE.maxRimGapPct / 100);
+    const highestLeft = lowest.price + (right.price - lowest.price) / (1 - CUP_RULE.maxShortfallPct / 100);
     if (exceeds(left.price, highestLeft)) break;
     if (right.bar - bar < CUP_RULE.minCupDays || reach < MIN_REACH.left) continue;
     const cup = cupBetween(side, left, lowest, right);

@@ -20,10 +20,12 @@ export const PAUSE_RULE = {
 };
 
 /** How many points past a limit a pause may go once it is known, so that its reading does not flicker. */
-const SLACK = { width: 8, fill: 6, taper: 15 };
+const SLACK = { width: 8, fill: 6, taper: 10 };
 
 /** A chartist draws through a stray wick: one longer than this share of the pole. */
 const WICK_SHARE = 0.15;
+/** A level pause may close this share of the pole above its top. Any more, and the pole is still growing. */
+const OVERRUN_SHARE = 0.04;
 
 /** The days after a pole, up to `lastBar`, between two lines. */
 export interface Pause {
@@ -86,7 +88,7 @@ function followPause(side: Side, pole: Pole): Pause[] {
   const finalBar = Math.min(topBar + PAUSE_RULE.maxPauseDays, side.close.length - 1);
   for (let bar = topBar + 1; bar <= finalBar; bar++) {
     const close = side.close[bar];
-    if (exceeds(deepestAllowed(pole), close) || exceeds(close, side.high[topBar])) break;
+    if (exceeds(deepestAllowed(pole), close) || exceeds(close, highs[0] + OVERRUN_SHARE * height)) break;
     const before = pauses.at(-1);
     if (before && breaksOut(side, before, bar)) break;
     highs.push(tipOf(side, bar, 1, wick));

@@ -16,7 +16,7 @@ export const POLE_RULE = {
 
 const DAYS_BEFORE = 8;
 /** A run that had this share of its height so many bars before its top had already stalled. */
-const STALL = { share: 0.8, bars: 5 };
+const STALL = { share: 0.82, bars: 4 };
 /** Added to a run's length when runs are compared, so that one tall candle does not hide those that led to it. */
 const GRACE_BARS = 3;
 
@@ -29,12 +29,14 @@ export interface Pole {
   range: number;
 }
 
-/** Where the strongest run to `crest` starts. */
-function footBarOf({ close }: Side, topBar: number, crest: number): number {
-  let footBar = topBar - 1;
+/** Where the strongest of the steep runs to `crest` starts; `topBar` if none is steep. */
+function footBarOf({ close, atr }: Side, topBar: number, crest: number): number {
+  let footBar = topBar;
   let bestThrust = 0;
   for (let days = 1; days <= POLE_RULE.maxPoleDays; days++) {
-    const thrust = (crest - close[topBar - days]) / Math.sqrt(days + GRACE_BARS);
+    const rise = crest - close[topBar - days];
+    if (exceeds(POLE_RULE.minPoleRangesADay * days * atr[topBar - days], rise)) continue;
+    const thrust = rise / Math.sqrt(days + GRACE_BARS);
     if (!exceeds(thrust, bestThrust)) continue;
     bestThrust = thrust;
     footBar = topBar - days;
@@ -60,9 +62,9 @@ export function poleInto(side: Side, { bar: topBar, reach }: Turn): Pole | undef
   const price = side.close[footBar];
   const height = crest - price;
   const range = side.atr[footBar];
-  const leastRanges = Math.max(POLE_RULE.minPoleRanges, POLE_RULE.minPoleRangesADay * (topBar - footBar));
   const fallsShort =
-    exceeds(leastRanges * range, height) ||
+    footBar === topBar ||
+    exceeds(POLE_RULE.minPoleRanges * range, height) ||
     exceeds(POLE_RULE.minPolePct, percentMove(price, crest)) ||
     exceeds(highestClose(side, footBar, topBar), crest) ||
     exceeds(highestClose(side, footBar, topBar - STALL.bars), price + STALL.share * height) ||

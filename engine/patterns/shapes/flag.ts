@@ -9,14 +9,17 @@ const RULE = {
   maxFlarePct: 170,
   /** How far it may drift the pole's way, against the pole. */
   maxDriftPct: 3,
+  /** How fast it may lean the other way, against the pole. A faster fall is a reversal. */
+  maxLeanPctADay: 10,
 };
 
 function isFlag({ pole, lastBar, upper, lower, mouth, gap, tapers }: Pause): boolean {
-  const drift = ((upper.slope + lower.slope) / 2) * (lastBar - pole.topBar);
+  const climbPctADay = (100 * (upper.slope + lower.slope)) / 2 / pole.height;
   return (
     !tapers &&
     !exceeds(100 * gap, RULE.maxFlarePct * mouth) &&
-    !exceeds(100 * drift, RULE.maxDriftPct * pole.height)
+    !exceeds(climbPctADay * (lastBar - pole.topBar), RULE.maxDriftPct) &&
+    !exceeds(-climbPctADay, RULE.maxLeanPctADay)
   );
 }
 

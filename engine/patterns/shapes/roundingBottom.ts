@@ -25,10 +25,10 @@ const RULE = {
   maxWaitDays: 15,
   minFloorPct: 40,
   maxHumpPct: 58,
-  maxStepPct: 45,
-  minWallPct: 8,
+  maxStepPct: 40,
+  minWallPct: 10,
   minBalancePct: 40,
-  minRoundnessPct: 75,
+  minRoundnessPct: 78,
 };
 
 /** The bars before it that the left rim must top. */

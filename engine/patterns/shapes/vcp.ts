@@ -45,7 +45,8 @@ const RULE = {
   /** Against the first pullback: the largest one-day move, and how far a close may slip under the last low. */
   maxStepPct: 65,
   maxSlipPct: 10,
-  maxWaitDays: 15,
+  /** Long enough for another pullback, though never longer than the base so far. */
+  maxWaitDays: 40,
 };
 
 const depthPctOf = ({ high, low }: Pullback): number => percentApart(high.price, low.price);
@@ -84,7 +85,7 @@ function shapeOf(side: Side, lead: BarPoint, first: Pullback, trough: Turn): Sha
       price: last.low.price - (RULE.maxSlipPct / 100) * first.depth,
     }),
     height: first.depth,
-    staleAfter: trough.bar + RULE.maxWaitDays,
+    staleAfter: trough.bar + Math.min(RULE.maxWaitDays, trough.bar - startBar),
     qualityParts: {
       fit: mark(lastSharePct, 85, 25),
       symmetry: mark(Math.abs(last.high.price - first.high.price) / first.depth, 0.5, 0),
