@@ -6,6 +6,8 @@ import { AppProviders } from '@/components/shell/AppProviders';
 import { Splash } from '@/components/shell/Splash';
 import { useAppReady } from '@/hooks/useAppReady';
 
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
+
 void preventAutoHideAsync();
 
 export default function RootLayout(): ReactNode {

@@ -6,6 +6,10 @@ import { useSnapshotState, type HeldSnapshot } from '@/services/snapshot/refresh
 
 export { useSnapshotState } from '@/services/snapshot/refresh';
 
+export function useHasSnapshot(): boolean {
+  return useSnapshotState((state) => state.held !== null);
+}
+
 /** The snapshot on screen. This and the hooks below work only inside a `SnapshotGate`. */
 export function useSnapshot(): HeldSnapshot {
   const held = useSnapshotState((state) => state.held);

@@ -28,7 +28,7 @@ function extent(values: number[]): Extent {
 }
 
 function place(pane: Pane, box: Box, across?: Extent): Pane {
-  const points = pane.marks.flatMap((mark) => mark.points);
+  const points = pane.marks.flatMap((mark) => mark.points).concat(pane.room ?? []);
   const xScale = valueScale(across ?? extent(points.map(([x]) => x)), box.right, box.left);
   const yScale = valueScale(extent(points.map(([, y]) => y)), box.top, box.bottom);
   const position = ([x, y]: Point): Point => [project(xScale, x), project(yScale, y)];
@@ -57,7 +57,7 @@ export function layOutFull(diagram: Diagram): { panes: PlacedPane[]; height: num
 export function layOutThumbnail(diagram: Diagram): Pane['marks'] {
   const { width, height, margin, gap } = THUMBNAIL;
   const panes = diagram
-    .map(({ marks }) => ({ marks: marks.filter((mark) => !mark.detail), labels: [] }))
+    .map((pane) => ({ ...pane, marks: pane.marks.filter((mark) => !mark.detail) }))
     .filter(({ marks }) => marks.length > 0);
   const pitch = (height - 2 * margin + gap) / panes.length;
   return panes.flatMap((pane, at) => {

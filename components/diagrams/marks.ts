@@ -40,11 +40,12 @@ export interface Label {
   ink: Ink;
 }
 
-/** A pane is scaled to fit its marks. */
+/** A pane is scaled to fit its marks, and any further points in `room`. */
 export interface Pane {
   title?: Word;
   marks: Mark[];
   labels: Label[];
+  room?: Curve;
 }
 
 /** A price pane, perhaps over an indicator's. */

@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 
+import { Welcome } from '@/components/settings/Welcome';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { Toasts } from './Toasts';
@@ -30,6 +31,7 @@ export function AppNavigator(): ReactNode {
     <ThemeProvider value={navigatorTheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <Stack screenOptions={{ headerShown: false }} screenLayout={withSheets} />
+      <Welcome />
       <Toasts />
     </ThemeProvider>
   );

@@ -6,8 +6,8 @@ import { tint } from '@/constants/palette';
 import { useStyles, type Theme } from '@/contexts/ThemeContext';
 
 interface Props extends ViewProps {
-  /** `flush` has no padding, for rows that reach the edges; `summary` is the tinted panel. */
-  variant?: 'plain' | 'hero' | 'flush' | 'summary';
+  /** `flush` has no padding, for rows that reach the edges; `summary` is tinted; `inset` lies in a card. */
+  variant?: 'plain' | 'hero' | 'flush' | 'summary' | 'inset';
 }
 
 export function Card({ variant = 'plain', style, ...rest }: Props): ReactNode {
@@ -30,6 +30,7 @@ const makeStyles = ({ colors }: Theme) =>
     },
     plain: { padding: SPACE.cardPadding, gap: 10 },
     hero: { padding: SPACE.heroPadding, gap: 12, borderRadius: RADIUS.hero },
+    inset: { backgroundColor: colors.inset, borderRadius: RADIUS.track },
     flush: { overflow: 'hidden' },
     summary: {
       padding: SPACE.cardPadding,

@@ -73,6 +73,12 @@ export function isRuledOut({ direction }: SearchQuery, key: SignalKey): boolean 
   return direction !== 'both' && !directionsOf(key).includes(direction);
 }
 
+/** The query with one more condition. All else stays, but for a direction that would rule it out. */
+export function withCondition(query: SearchQuery, key: SignalKey): SearchQuery {
+  const direction = isRuledOut(query, key) ? 'both' : query.direction;
+  return { ...query, direction, conditions: [...new Set([...query.conditions, key])] };
+}
+
 const NEVER_ON_ONE_DAY: [SignalKey, SignalKey][] = [
   ['rsi_oversold', 'rsi_overbought'],
   ['macd_golden_cross', 'macd_dead_cross'],

@@ -8,3 +8,4 @@ export * from './packs';
 export * from './searchIndex';
 export { makeThumbnail, THUMBNAIL_GRID, type Thumbnail } from './thumbnail';
 export { thumbnailOf, type ThumbnailPack } from './thumbnailPack';
+export * from './verdict';

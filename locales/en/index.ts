@@ -1,11 +1,13 @@
 import { baseRules } from './baseRules';
 import { candleRules } from './candleRules';
 import { chart } from './chart';
+import { diagrams } from './diagrams';
 import { explain } from './explain';
 import { figures } from './figures';
 import { indicatorRules } from './indicatorRules';
 import { market } from './market';
 import { patternRules } from './patternRules';
+import { readings } from './readings';
 import { results } from './results';
 import { search } from './search';
 import { settings } from './settings';
@@ -20,6 +22,8 @@ export const en = {
   ...results,
   ...chart,
   ...explain,
+  ...diagrams,
+  ...readings,
   ...patternRules,
   ...baseRules,
   ...candleRules,

@@ -1,1 +1,56 @@
-export const settings = {} as const;
+export const settings = {
+  'settings.theme': '테마',
+  'settings.theme.light': '라이트',
+  'settings.theme.dark': '다크',
+  'settings.theme.system': '시스템',
+  'settings.language': '언어',
+  'settings.language.ko': '한국어',
+  'settings.language.en': 'English',
+  'settings.language.system': '기기 언어',
+  'settings.textSize': '글자 크기',
+  'settings.textSize.small': '작게',
+  'settings.textSize.standard': '보통',
+  'settings.textSize.large': '크게',
+  'settings.textSize.preview': '글자가 이 크기로 보입니다.',
+
+  'settings.data': '데이터',
+  'settings.data.date': '기준일',
+  'settings.data.close': '{date} 종가',
+  'settings.data.none': '아직 받지 못함',
+  'settings.data.published': '게시 시각',
+  'settings.data.koreaTime': '{date} {time} (한국)',
+  'settings.data.covers': '대상',
+  'settings.data.hint':
+    '직전 거래일의 종가가 다음 날 새벽에 올라옵니다. 최신 데이터를 받으려면 인터넷 연결이 필요합니다.',
+  'settings.data.check': '새 데이터 확인',
+
+  'settings.privacy': '개인정보',
+  'settings.tracking': '광고 추적',
+  'settings.tracking.granted': '허용함',
+  'settings.tracking.denied': '허용 안 함',
+  'settings.tracking.pending': '응답 전',
+  'settings.ads.personalised': '맞춤형 광고가 표시될 수 있습니다. 기기 설정에서 바꿀 수 있습니다.',
+  'settings.ads.general': '맞춤형이 아닌 광고만 표시됩니다.',
+  'settings.storage': '내 정보 저장 위치',
+  'settings.storage.device': '이 기기',
+  'settings.storage.hint':
+    '관심종목, 검색 조건, 설정은 어디로도 보내거나 백업하지 않습니다. 앱을 삭제하면 함께 지워집니다.',
+
+  'settings.about': '앱 정보',
+  'settings.version': '앱 버전',
+  'settings.fontCredit': '글꼴 Pretendard © 2021 Kil Hyung-jin, SIL Open Font License 1.1',
+
+  'disclaimer.title': '투자 유의사항',
+  'disclaimer.information': '정보 제공용 도구입니다',
+  'disclaimer.information.detail': '투자 자문이나 매수·매도 추천이 아니며, 수익을 보장하지 않습니다.',
+  'disclaimer.mechanical': '신호는 틀릴 수 있습니다',
+  'disclaimer.mechanical.detail':
+    '알고리즘이 기계적으로 판정한 결과입니다. 형성 중인 패턴은 확정되지 않았고 실패할 수 있습니다.',
+  'disclaimer.delayed': '실시간 시세가 아닙니다',
+  'disclaimer.delayed.detail': '직전 거래일 종가 기준으로 1영업일 늦게 제공되며, 주문 기능은 없습니다.',
+  'disclaimer.responsibility': '판단은 이용자의 몫입니다',
+  'disclaimer.responsibility.detail': '투자 결정과 그 결과에 대한 책임은 이용자 본인에게 있습니다.',
+
+  'crash.title': '문제가 생겼습니다',
+  'crash.message': '화면을 표시하지 못했습니다. 관심종목과 설정은 그대로 있습니다.',
+} as const;

@@ -6,7 +6,7 @@ import {
   type SignalKey,
 } from '@/domain/signals';
 import { thresholdsOf } from '@/engine';
-import { DICTIONARIES, fillSlots, type TextKey } from '@/locales/translate';
+import { DICTIONARIES, quoteThresholds } from '@/locales/translate';
 
 /** The document at `signalTypes/{key}`, in Korean. */
 interface SignalType {
@@ -24,7 +24,7 @@ export function signalTypes(): SignalType[] {
     key,
     category: SIGNAL_CATALOGUE[key].category,
     label: DICTIONARIES.ko[`signal.${key}`],
-    description: fillSlots(DICTIONARIES.ko[`rule.${key}` as TextKey] ?? '', thresholdsOf(key)),
+    description: quoteThresholds('ko', `rule.${key}`, thresholdsOf(key)),
     diagramAsset: key,
     hasStatus: hasStatus(key),
   }));

@@ -26,16 +26,16 @@ import {
 function bollinger(price: Curve, upper: Curve, lower: Curve, word: Word, side: Side): Diagram {
   const middle = upper.map(([x, y]) => [x, (y + pointAt(lower, x)[1]) / 2] as const);
   const marks = [
-    wash(between(upper, lower), 'accent'),
-    thin(upper, 'accent'),
-    thin(lower, 'accent'),
+    wash(between(upper, lower), 'lineTeal'),
+    thin(upper, 'lineTeal'),
+    thin(lower, 'lineTeal'),
     detail(dashed(middle, 'dim')),
     bold(price, 'text'),
     dot(endOf(price), 'rise'),
   ];
   const labels = [
-    label('upperBand', [-2, upper[0][1]], 'aboveRight', 'accent'),
-    label('lowerBand', [-2, Math.min(lower[0][1], pointAt(lower, 26)[1])], 'belowRight', 'accent'),
+    label('upperBand', [-2, upper[0][1]], 'aboveRight', 'lineTeal'),
+    label('lowerBand', [-2, Math.min(lower[0][1], pointAt(lower, 26)[1])], 'belowRight', 'lineTeal'),
     label('middleBand', [102, pointAt(middle, 70)[1]], side === 'above' ? 'belowLeft' : 'aboveLeft', 'dim'),
     label(word, endOf(price), side, 'rise'),
   ];
@@ -89,12 +89,12 @@ export const monthDisparity = (): Diagram =>
   disparity(
     path('0,48 9,72 17,56 28,80 39,58 45,66 57,28 63,34 76,4'),
     smooth('0,56 30,66 60,62 90,54'),
-    'attention',
+    'lineGold',
   );
 
 export const quarterDisparity = (): Diagram =>
   disparity(
     path('0,62 6,76 12,60 18,74 25,50 30,62 38,42 43,50 52,24 57,31 65,10 69,17 76,2'),
     smooth('0,58 45,60 90,58'),
-    'accent',
+    'lineViolet',
   );

@@ -49,7 +49,7 @@ export const cupHandle = underLine(RISE, [...bowl(13, 63, LINE, 0), ...path('67,
   label('handle', [73, 38], 'below'),
 ]);
 
-export const roundingBottom = underLine('0,44', bowl(6, 78, LINE, 14).slice(0, -1), 2, [
+export const roundingBottom = underLine('0,44', bowl(6, 78, LINE, 14).slice(0, -3), 2, [
   resistance,
   label('bowl', [42, 14], 'below'),
 ]);

@@ -28,7 +28,7 @@ export function rsiOversold(): Diagram {
     wash(between(rsi, floor, from, to), 'rise'),
     dashed(ceiling, 'dim'),
     dashed(floor, 'rise'),
-    bold(rsi, 'accent'),
+    bold(rsi, 'lineViolet'),
     dot(pointAt(rsi, 70), 'rise'),
   ];
   const labels = [
@@ -64,7 +64,7 @@ export function rsiDivergence(): Diagram {
       marks: pane(
         path('0,56 9,38 14,43 28,16 44,54 52,44 57,48 70,34 84,57 89,53 100,66'),
         path('28,16 70,34'),
-        'accent',
+        'lineViolet',
         'rise',
       ),
       labels: [label('higherLow', [48, 24], 'belowRight', 'rise')],
@@ -84,13 +84,13 @@ export function macdCross(): Diagram {
   const marks = [
     dashed(level(0), 'dim'),
     ...histogram,
-    bold(signal, 'attention'),
-    bold(macd, 'accent'),
+    bold(signal, 'lineGold'),
+    bold(macd, 'lineTeal'),
     dot(cross, 'rise'),
   ];
   const labels = [
-    label('macdLine', [90, 24], 'aboveLeft', 'accent'),
-    label('signalLine', [75, -11], 'belowRight', 'attention'),
+    label('macdLine', [90, 24], 'aboveLeft', 'lineTeal'),
+    label('signalLine', [75, -11], 'belowRight', 'lineGold'),
     label('goldenCross', [cross[0] - 4, cross[1] - 6], 'belowRight', 'rise'),
   ];
   return [
@@ -111,7 +111,7 @@ export function macdZeroCross(): Diagram {
     wash(between(macd, zero, up[0], down[0]), 'rise'),
     wash(between(macd, zero, down[0], 94), 'fall'),
     dashed(zero, 'dim'),
-    bold(macd, 'accent'),
+    bold(macd, 'lineTeal'),
     dot(up, 'rise'),
     dot(down, 'fall'),
   ];

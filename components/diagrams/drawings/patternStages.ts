@@ -44,7 +44,7 @@ export function staged(figure: PatternFigure): Drawing {
   return (stage) => {
     const last = endOf(body);
     const [breakout] = crossings([last, exit], lines[0]);
-    const peak = partWay(breakout, exit, 0.5);
+    const peak = partWay(breakout, exit, 0.6);
     const ink = stage === 'forming' ? 'attention' : 'accent';
     const endings: Record<PatternStage, Mark[]> = {
       forming: [bold([last, partWay(last, breakout, 0.6)], 'text'), dot(partWay(last, breakout, 0.6), ink)],
@@ -57,7 +57,7 @@ export function staged(figure: PatternFigure): Drawing {
       failed: [
         dashed(level(last[1] - 4, last[0] - 8, 108), 'dim'),
         bold([last, peak], 'text'),
-        arrow([peak, [102, last[1] - 34]], 'fall'),
+        arrow([peak, [102, last[1] - 28]], 'fall'),
       ],
     };
     const marks = [
@@ -67,6 +67,6 @@ export function staged(figure: PatternFigure): Drawing {
       bold(body, 'text'),
       ...endings[stage],
     ];
-    return [{ marks, labels: [...labels, label('breakout', exit, 'above', 'rise')] }];
+    return [{ marks, room: [exit], labels: [...labels, label('breakout', exit, 'above', 'rise')] }];
   };
 }

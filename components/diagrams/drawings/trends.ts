@@ -58,10 +58,10 @@ export function yearHigh(): Diagram {
 }
 
 const ALIGNED: [Word, Ink, string][] = [
-  ['halfYearAverage', 'dim', '0,2 40,7 80,20'],
-  ['quarterAverage', 'accent', '0,9 40,20 80,45'],
-  ['monthAverage', 'attention', '0,16 22,26 44,39 62,54 80,71'],
-  ['weekAverage', 'text', '0,24 16,42 28,41 44,66 56,66 70,90 80,98'],
+  ['halfYearAverage', 'muted', '0,2 40,7 80,20'],
+  ['quarterAverage', 'lineViolet', '0,9 40,20 80,45'],
+  ['monthAverage', 'lineGold', '0,16 22,26 44,39 62,54 80,71'],
+  ['weekAverage', 'linePink', '0,24 16,42 28,41 44,66 56,66 70,90 80,98'],
 ];
 
 export function averagesAligned(): Diagram {
@@ -77,14 +77,14 @@ export function averagesCross(): Diagram {
   const marks = [
     detail(faint(thin(path('0,22 7,4 12,14 19,0 28,30 33,24 44,62 49,54 60,88 66,79 76,104 82,98'), 'dim'))),
     wash(between(month, quarter, cross[0], 82), 'rise'),
-    bold(quarter, 'accent'),
-    bold(month, 'attention'),
+    bold(quarter, 'lineViolet'),
+    bold(month, 'lineGold'),
     dot(cross, 'rise'),
   ];
   const labels = [
     label('price', [56, 84], 'left', 'dim'),
-    label('monthAverage', endOf(month), 'right', 'attention'),
-    label('quarterAverage', endOf(quarter), 'right', 'accent'),
+    label('monthAverage', endOf(month), 'right', 'lineGold'),
+    label('quarterAverage', endOf(quarter), 'right', 'lineViolet'),
     label('goldenCross', cross, 'belowRight', 'rise'),
   ];
   return [{ marks, labels }];
