@@ -3,6 +3,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 const DEV_FOLDER = path.join(__dirname, 'dev', path.sep);
+const FIREBASE_SETTINGS = ['PROJECT_ID', 'API_KEY', 'APP_ID'].map((name) => `EXPO_PUBLIC_FIREBASE_${name}`);
 
 // Metro's cache does not notice a changed setting, and would ship the old value.
 config.cacheVersion = JSON.stringify(
@@ -16,6 +17,14 @@ config.resolver.blockList = [config.resolver.blockList ?? [], /[\\/]\.cache[\\/]
 if (process.env.NECKLINE_STAND_INS) {
   require('tsx/cjs/api').require('./dev/standins/metro.ts', __filename).addStandIns(config);
 } else {
+  const missing = FIREBASE_SETTINGS.filter((name) => !process.env[name]?.trim());
+  if (missing.length > 0) {
+    console.error(
+      `Neckline cannot be built without its Firebase settings. Missing: ${missing.join(', ')}.\n` +
+        'Copy .env.example to .env and fill it in, or run `npm start` to try the app without Firebase.',
+    );
+    process.exit(1);
+  }
   config.resolver.resolveRequest = (context, name, platform) => {
     const found = context.resolveRequest(context, name, platform);
     if (found.filePath?.startsWith(DEV_FOLDER)) {
