@@ -19,9 +19,9 @@ const PIERCES =
 const STAR =
   'The first body is at least {minFirstBodyRanges} times the average daily range, and the middle one at most {maxStarBodyPct}% of the first.\nThe third close undoes at least {minRegainedPct}% of the first body.';
 const THREE =
-  'Each body is at least {minBodyRanges} times the average daily range, and the whole move {minMoveRanges} times.';
+  'Each body is at least {minBodyRanges} times the average daily range, and the whole move is at least {minMovePct}%.';
 const LONG_BODY =
-  'The body is at least {minBodyRanges} times the average daily range, and {minBodyPct}% of the candle.';
+  'The body is at least {minMovePct}% of the opening price, {minBodyRanges} times the average daily range, and {minBodyPct}% of the candle.';
 
 export const candleRules = {
   'rule.hammer': `A small body with a long lower shadow after a fall, usually read as a sign of a bottom.\n${LONG_LOWER}\n${LENGTH}\n${AFTER_FALL}`,

@@ -16,9 +16,9 @@ const PIERCES =
 const STAR =
   '첫째 몸통은 하루 평균 변동폭의 {minFirstBodyRanges}배 이상이고, 가운데 몸통은 그 {maxStarBodyPct}% 이하입니다.\n셋째 날 종가가 첫째 몸통을 {minRegainedPct}% 이상 되돌립니다.';
 const THREE =
-  '몸통은 각각 하루 평균 변동폭의 {minBodyRanges}배 이상이고, 사흘 동안 움직인 폭은 {minMoveRanges}배 이상입니다.';
+  '몸통은 각각 하루 평균 변동폭의 {minBodyRanges}배 이상이고, 사흘 동안 {minMovePct}% 이상 움직입니다.';
 const LONG_BODY =
-  '몸통은 하루 평균 변동폭의 {minBodyRanges}배 이상이고, 캔들 길이의 {minBodyPct}% 이상을 차지합니다.';
+  '몸통은 시가의 {minMovePct}% 이상, 하루 평균 변동폭의 {minBodyRanges}배 이상이고, 캔들 길이의 {minBodyPct}% 이상을 차지합니다.';
 
 export const candleRules = {
   'rule.hammer': `하락 끝에 나온 아래꼬리가 길고 몸통이 작은 캔들로, 흔히 바닥 신호로 봅니다.\n${LONG_LOWER}\n${LENGTH}\n${AFTER_FALL}`,

@@ -5,11 +5,14 @@ import { exceeds, meanOver, percentMove, type Side } from '@/engine/series';
 const RULE = {
   trendDays: 10,
   minMoveRanges: 1.5,
+  minMovePct: 3,
   minBodyRanges: 0.4,
   maxShadowPct: 35,
   maxGapRanges: 0.2,
   minBelowRanges: 0.25,
 };
+
+const movePctOf = (side: Side, last: number): number => percentMove(side.open[last - 2], side.close[last]);
 
 function isSoldier(side: Side, bar: number, range: number): boolean {
   return (
@@ -49,7 +52,11 @@ export const threeSoldiers: CandleShape = {
   matches(side, bar) {
     const range = side.atr[bar - 3];
     const move = side.close[bar] - side.open[bar - 2];
-    return atLeast(move, RULE.minMoveRanges * range) && marches(side, bar - 2, range);
+    return (
+      atLeast(move, RULE.minMoveRanges * range) &&
+      atLeast(movePctOf(side, bar), RULE.minMovePct) &&
+      marches(side, bar - 2, range)
+    );
   },
-  figures: (side, bar) => ({ threeDayMovePct: percentMove(side.open[bar - 2], side.close[bar]) }),
+  figures: (side, bar) => ({ threeDayMovePct: movePctOf(side, bar) }),
 };

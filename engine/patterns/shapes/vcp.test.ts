@@ -14,7 +14,7 @@ const pullbacks = (first, second, third) => [
   [0.25, 1 - first],
   [0.5, 0.98],
   [0.67, 1 - second],
-  [0.87, 0.95],
+  [0.87, 0.93],
   [1, 1 - third],
 ];
 const VCP = { before: -1, corners: pullbacks(1, 0.58, 0.3), after: [[6, 1.25]] };

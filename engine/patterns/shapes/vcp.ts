@@ -1,5 +1,5 @@
 import type { BarPoint } from '@/domain/signals';
-import { largestStep, lowestClose } from '@/engine/patterns/bases/closes';
+import { highestClose, largestStep, lowestClose } from '@/engine/patterns/bases/closes';
 import {
   CONTRACTION_RULE,
   contractionsTo,
@@ -37,7 +37,8 @@ const RULE = {
   minPullbacks: 2,
   minFirstPct: 8,
   maxFirstPct: 35,
-  minFirstRanges: 2.8,
+  /** From close to close, so that a lone spike makes no pullback. */
+  minFirstRanges: 2.4,
   maxLastPct: 12,
   /** The last pullback against the first, in depth and in daily volume. */
   maxLastSharePct: 60,
@@ -60,9 +61,11 @@ function shapeOf(side: Side, lead: BarPoint, first: Pullback, trough: Turn): Sha
   const volumePct =
     (100 * meanOver(side.volume, last.high.bar + 1, trough.bar)) /
     meanOver(side.volume, startBar, first.low.bar);
+  const closingDepth =
+    highestClose(side, startBar - 1, startBar + 1) - lowestClose(side, startBar, trough.bar).price;
   const fallsShort =
     exceeds(RULE.minFirstPct, depthPctOf(first)) ||
-    exceeds(RULE.minFirstRanges * meanOver(side.atr, startBar, trough.bar), first.depth) ||
+    exceeds(RULE.minFirstRanges * meanOver(side.atr, startBar, trough.bar), closingDepth) ||
     exceeds(depthPctOf(last), RULE.maxLastPct) ||
     exceeds(lastSharePct, RULE.maxLastSharePct) ||
     exceeds(volumePct, RULE.maxVolumePct) ||
