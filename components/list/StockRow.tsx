@@ -31,20 +31,20 @@ export function StockRow({ stock, mark, accessory, children, style, ...rest }: P
   return (
     <Card variant="flush" testID={`stock-${stock.code}`} style={[styles.card, style]}>
       <Touchable style={styles.body} onPress={() => openChart(stock.code)} {...rest}>
-        <Row style={accessory !== undefined && styles.besideAccessory}>
-          <View style={flex.fill}>
-            <Row gap={6}>
+        <View style={accessory !== undefined && styles.besideAccessory}>
+          <Row>
+            <Row gap={6} style={flex.fill}>
               <Text variant="heading" numberOfLines={1} style={flex.shrink}>
                 {stock.name}
               </Text>
               {mark}
             </Row>
-            <Text variant="secondary" tone="muted" numberOfLines={1}>
+            <Text variant="heading">{formatNumber(stock.close)}</Text>
+          </Row>
+          <Row gap={4}>
+            <Text variant="secondary" tone="muted" style={flex.fill}>
               {`${stock.code} · ${t(`market.${stock.market}`)} · ${formatWon(stock.marketCap, language)}`}
             </Text>
-          </View>
-          <View style={styles.price}>
-            <Text variant="heading">{formatNumber(stock.close)}</Text>
             {stock.traded ? (
               <ChangeText percent={stock.changePct} />
             ) : (
@@ -52,8 +52,8 @@ export function StockRow({ stock, mark, accessory, children, style, ...rest }: P
                 {t('stock.notTraded')}
               </Text>
             )}
-          </View>
-        </Row>
+          </Row>
+        </View>
         {children}
       </Touchable>
       {accessory !== undefined && <View style={styles.accessory}>{accessory}</View>}
@@ -65,6 +65,5 @@ const styles = StyleSheet.create({
   card: { marginBottom: 8 },
   body: { paddingHorizontal: SPACE.cardPadding, paddingVertical: 11, gap: 6 },
   besideAccessory: { marginRight: TOUCH_TARGET - SPACE.cardPadding },
-  price: { alignItems: 'flex-end' },
   accessory: { position: 'absolute', top: 8, right: 0 },
 });
