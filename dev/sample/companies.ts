@@ -61,7 +61,7 @@ function drawCompany(position: number, dayCount: number, identities: Identities,
       900_000,
     ),
     marketCap,
-    volatility: clamp(0.022 * size ** -0.08 * Math.exp(0.3 * random.bell()), 0.01, 0.038),
+    volatility: clamp(0.022 * size ** -0.08 * Math.exp(0.3 * random.bell()), 0.013, 0.036),
     turnover: 0.006 * size ** -0.15 * Math.exp(0.6 * random.bell()),
     ...drawLife(role, dayCount, random),
   };

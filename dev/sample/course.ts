@@ -33,7 +33,7 @@ export function drawFactor(dayCount: number, volatility: number, random: Random)
 /** Trading dries up as a pattern forms, and bursts at its breakout. */
 function plantedActivity({ start, breakout }: Planting, day: number): number {
   if (day <= start) return 1.15;
-  if (day < breakout) return 1.05 - (0.35 * (day - start)) / (breakout - start);
+  if (day < breakout) return 1.05 - (0.4 * (day - start)) / (breakout - start);
   return 1.05 + 0.6 / (1 + day - breakout);
 }
 

@@ -33,8 +33,8 @@ export function addQuotes(
       const spread = volatility * activity[at];
       close = tradable(scale * Math.exp(level[at]), base);
       const open = tradable(base + 0.2 * (close - base) + 0.25 * base * spread * random.bell(), base);
-      const high = tradable(Math.max(open, close) * (1 + 0.48 * spread * Math.abs(random.bell())), base);
-      const low = tradable(Math.min(open, close) * (1 - 0.42 * spread * Math.abs(random.bell())), base);
+      const high = tradable(Math.max(open, close) * (1 + 0.62 * spread * Math.abs(random.bell())), base);
+      const low = tradable(Math.min(open, close) * (1 - 0.54 * spread * Math.abs(random.bell())), base);
       const interest = activity[at] ** 2 * (0.7 + (0.4 * Math.abs(close / base - 1)) / volatility);
       const volume = Math.ceil(shares * company.turnover * interest * random.between(0.65, 1.35));
       day.open[row] = open;

@@ -33,6 +33,9 @@ export interface SampleMarket extends MarketHistory {
   planted: PlantedPattern[];
 }
 
+/** Its market ends quietly, with bullish and bearish signals about even. */
+const DEFAULT_SEED = 2;
+
 function tradingDates(count: number, lastDay: string): string[] {
   const closures = closuresBetween(addDays(lastDay, -2 * count - 14), lastDay);
   let date = addDays(lastDay, 1);
@@ -46,7 +49,7 @@ function blankDay(date: string, rowCount: number): TradingDay {
 /** An invented market. Its prices depend only on the seed and the two sizes. */
 export function sampleMarket(options: SampleOptions = {}): SampleMarket {
   const {
-    seed = 1,
+    seed = DEFAULT_SEED,
     stocks = 2770,
     days: dayCount = 500,
     lastDay = addDays(koreaDate(Date.now()), -1),
@@ -67,8 +70,9 @@ export function sampleMarket(options: SampleOptions = {}): SampleMarket {
     const sharedMoves = economy.map((move, day) => move + market[day] + sector[day]);
     const plantings = company.role === 'plain' ? plant() : [];
     addQuotes(days, company, drawCourse(company, sharedMoves, plantings, random), random);
-    for (const { type, start, end, breakout } of plantings)
+    for (const { type, start, end, breakout } of plantings) {
       planted.push({ code: company.code, type, start, end, breakout });
+    }
   }
 
   // As in the exchange's own list, some recent listings have no sector yet.
