@@ -6,7 +6,7 @@ const UNIT_MISMATCH = 500;
 
 /** True when `figure` is the start of `whole`, as the last cell of a file that ends too soon is. */
 function isCutFrom(figure: number, whole: number): boolean {
-  return Number.isInteger(whole) && whole % figure !== 0 && String(whole).startsWith(String(figure));
+  return Number.isInteger(whole) && String(whole).startsWith(String(figure));
 }
 
 function faultOf(day: FileDay, at: number): string | undefined {
@@ -14,30 +14,27 @@ function faultOf(day: FileDay, at: number): string | undefined {
   const high = day.high[at];
   const low = day.low[at];
   const close = day.close[at];
+  const change = day.change[at];
+  const volume = day.volume[at];
+  const tradedValue = day.tradedValue[at];
   const shares = day.listedShares[at];
   const cap = day.marketCap[at];
 
-  if (at > 0 && day.codes[at] === day.codes[at - 1])
+  if (at > 0 && day.codes[at] === day.codes[at - 1]) {
     return `is a duplicate code, also in row ${day.rows[at - 1]}`;
-  if (close <= 0 || close - day.change[at] <= 0) {
-    return `has an impossible bar: close ${close} after a change of ${day.change[at]}`;
+  }
+  if (close <= 0 || close - change <= 0) {
+    return `has an impossible bar: close ${close} after a change of ${change}`;
   }
   if (open !== 0 && !(low > 0 && low <= open && low <= close && high >= open && high >= close)) {
     return `has an impossible bar: open ${open}, high ${high}, low ${low}, close ${close}`;
   }
-  const least = Math.min(high, low, day.volume[at], day.tradedValue[at], shares, cap);
-  if (least < 0) return `has an impossible bar: a negative figure, ${least}`;
-  const greatest = Math.max(
-    high,
-    low,
-    close,
-    -day.change[at],
-    day.volume[at],
-    day.tradedValue[at],
-    shares,
-    cap / close,
-  );
-  if (greatest > Number.MAX_SAFE_INTEGER) return `has an impossible bar: a figure of ${greatest}`;
+  if (Math.min(high, low, volume, tradedValue, shares, cap) < 0) {
+    return 'has an impossible bar: a negative figure';
+  }
+  if (Math.max(high, close, close - change, volume, tradedValue, shares) > Number.MAX_SAFE_INTEGER) {
+    return 'has an impossible bar: a figure with too many digits';
+  }
   if (cap !== close * shares && (isCutFrom(cap, close * shares) || isCutFrom(shares, cap / close))) {
     return `is cut short: a market cap of ${cap} is not ${shares} shares at ${close}`;
   }

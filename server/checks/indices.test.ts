@@ -56,6 +56,12 @@ test.each([
   expect(await refusalOf(planOf({ 'kosdaq.csv': csv + row }))).toMatch(cause);
 });
 
+test("--market does not make an index of one stock's history", async () => {
+  const rows = [16, 17, 18, 19, 20].map((day) => `2026-03-${day},${day}00`);
+  const plan = planOf({ '가나전자.csv': ['Date,Close', ...rows].join('\n') }, { market: 'KOSPI' });
+  expect(await refusalOf(plan)).toMatch(/a stock's history/);
+});
+
 test('stored points are kept, and change only with --replace', async () => {
   const files = { 'kosdaq.csv': csv };
   const older = { date: '2026-03-18', close: 1090 };

@@ -1,4 +1,5 @@
 import { gzipSync } from 'node:zlib';
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import {
@@ -125,6 +126,32 @@ test.each([
   const message = await refusal({ '20260320.csv': content });
   expect(message).toContain('20260320.csv');
   expect(message).toMatch(cause);
+});
+
+test('wherever a file ends within a row, it is refused', async () => {
+  const { 상장주식수, 시가총액, ...prices } = STOCK;
+  for (const last of [STOCK, { ...prices, 상장주식수, 시가총액 }]) {
+    const whole = csvOf([...records.map((record) => ({ ...last, ...record })), last]).trimEnd();
+    for (let end = whole.lastIndexOf('\n') + 2; end < whole.length; end++) {
+      expect(await refusal({ '20260320.csv': whole.slice(0, end) })).toContain('row 62');
+    }
+  }
+});
+
+test('a damaged file is read or refused, and never crashes the reader', async () => {
+  const originals = [csv, JSON.stringify(records), gzipSync(csv), workbookOf({ Sheet1: gridOf(records) })];
+  const byte = fc.oneof(fc.nat(255), fc.constantFrom(...Buffer.from('",\n\r-.E09 ')));
+  const damage = fc.array(fc.tuple(fc.nat(), byte), { minLength: 1, maxLength: 4 });
+  await fc.assert(
+    fc.asyncProperty(fc.constantFrom(...originals.keys()), damage, async (format, changes) => {
+      const bytes = Buffer.from(originals[format]);
+      for (const [at, value] of changes) bytes[at % bytes.length] = value;
+      await readHistory([folderOf({ '20260320.csv': bytes })]).catch((error) =>
+        expect(error).toHaveProperty('name', 'Refusal'),
+      );
+    }),
+    { numRuns: 200 },
+  );
 });
 
 test('the same page twice is not two pages', async () => {

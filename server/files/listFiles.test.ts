@@ -41,6 +41,11 @@ test('a named file is read whatever its extension', async () => {
   expect((await readHistory([join(folder, '20260320.download')])).days).toEqual([WEEK[4]]);
 });
 
+test("strays that a shell's * names do not stop a run", async () => {
+  const folder = folderOf({ ...files, 'README.md': '# 시세' });
+  expect((await readHistory([join(folder, '2026'), join(folder, 'README.md')])).days).toEqual(WEEK);
+});
+
 test('a path with no prices is refused', async () => {
   expect(await refusalOf(readHistory([join(folderOf(), 'typo')]))).toMatch(/typo: no such file or folder/);
   expect(await refusalOf(readHistory([folderOf()]))).toMatch(/no CSV, xlsx or JSON files/);

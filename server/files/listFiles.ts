@@ -1,14 +1,14 @@
 import type { Stats } from 'node:fs';
 import { readdir, realpath, stat } from 'node:fs/promises';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 
 import { Refusal } from '@/server/refusal';
 
 import { LIMITS, pastLimit } from './limits';
 
-const DATA_FILE = /\.(csv|tsv|txt|json|xlsx|gz)$/i;
+const DATA_FILE = /\.(csv|tsv|txt|json|xlsx)(\.gz)?$/i;
 /** Hidden files, spreadsheets' lock files, what operating systems leave behind, and notes. */
-const STRAY = /^(\.|~\$|__MACOSX$|thumbs\.db$|desktop\.ini$|readme(\.txt)?$)|(\.md|:Zone\.Identifier)$/i;
+const STRAY = /^(\.|~\$|__MACOSX$|thumbs\.db$|desktop\.ini$|readme\b)|(\.md|:Zone\.Identifier)$/i;
 
 export function unopenable(path: string, error: NodeJS.ErrnoException): Refusal {
   return new Refusal(
@@ -26,6 +26,10 @@ export async function listFiles(
   const files: string[] = [];
   const visited = new Set<string>();
 
+  // A shell's `*` names a folder's strays along with its data.
+  const isWanted = (path: string, named: boolean): boolean =>
+    named ? paths.length === 1 || !STRAY.test(basename(path)) : DATA_FILE.test(path);
+
   async function visit(candidates: readonly string[], named: boolean): Promise<void> {
     for (const { path, target, stats } of await Promise.all(candidates.map(inspect))) {
       if (visited.has(target)) continue;
@@ -34,12 +38,12 @@ export async function listFiles(
         const names = await readdir(path).catch((error) => Promise.reject(unopenable(path, error)));
         const entries = names.filter((name) => !STRAY.test(name)).map((name) => join(path, name));
         await visit(entries.sort(), false);
-      } else if (stats.isFile() && (named || DATA_FILE.test(path))) {
+      } else if (stats.isFile() && isWanted(path, named)) {
         if (stats.size > LIMITS.fileBytes) throw pastLimit(path, 'fileBytes');
         visited.add(target);
         files.push(path);
       } else {
-        warn?.(`Skipped ${path}: only CSV, xlsx and JSON files are read.`);
+        warn?.(`Skipped ${path}: only CSV, xlsx and JSON downloads are read.`);
       }
     }
   }

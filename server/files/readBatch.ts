@@ -35,8 +35,9 @@ async function readContent(
   for (const table of await tablesOf(file, bytes)) {
     const found = readTable(table, context);
     reports.push(...found);
-    if (found.length === 0)
+    if (found.length === 0) {
       context.warn(`Skipped ${sourceOf(table)}: it has no header row with known column names.`);
+    }
     if (table.page) pages.push({ ...table.page, file, date: found[0]?.days?.[0].date });
   }
   // Only a text file may be someone's notes.

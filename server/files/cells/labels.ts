@@ -18,8 +18,9 @@ export function readName(cell: string, column: Column): string {
     .replace(/[\u00AD\u200B\u200E\u200F\u2060\uFEFF]/g, '')
     .replace(/\s+/g, ' ')
     .trim();
-  if (name === '')
+  if (name === '') {
     throw new Refusal(`${labelOf(column)} is blank. If the file is cut short, download it again.`);
+  }
   if (name.length > MAX_NAME_LENGTH || /\uFFFD|\?\?|\p{Cc}/u.test(name)) {
     throw new Refusal(
       `${labelOf(column)} ${quoted(cell)} is garbled. Use the file as it was downloaded, or save it as UTF-8.`,

@@ -10,13 +10,17 @@ import { noPrices } from './blanks';
 import { indexInName } from './fileNames';
 import type { ReadContext, ReportReader } from './report';
 
+/** An index closes on a whole number one day in a hundred. */
+const MANY_POINTS = 5;
+
 /** One index's history, or many indices of which only 코스피 and 코스닥 count. */
 export function indexReport(table: Table, header: Header, context: ReadContext): ReportReader {
   const file = sourceOf(table);
   const { date = -1, close = -1 } = header;
   const name = header.indexName ?? header.name ?? header.market;
   const marketOfFile = indexInName(table) ?? context.market;
-  if (name === undefined && !marketOfFile) {
+  const isUnnamed = name === undefined && !indexInName(table);
+  if (isUnnamed && !marketOfFile) {
     throw new Refusal(
       `${file} looks like an index's history, but does not say whose. Put KOSPI or KOSDAQ in its name, or give --market. Other indices are not used.`,
     );
@@ -36,6 +40,15 @@ export function indexReport(table: Table, header: Header, context: ReadContext):
         );
       }
       if (!points.some((point) => point.close > 0)) throw noPrices(file);
+      if (
+        isUnnamed &&
+        points.length >= MANY_POINTS &&
+        points.every((point) => Number.isInteger(point.close))
+      ) {
+        throw new Refusal(
+          `${file}: its closes are all whole won, so it is a stock's history and not an index's. Leave it out.`,
+        );
+      }
       const spellings = points.map((point) => point.date);
       const dates = parseDates(spellings, (at) => `${file}, row ${points[at].row}: `);
       return { indexPoints: points.map((point, at) => ({ ...point, date: dates[at] })) };

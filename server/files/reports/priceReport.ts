@@ -41,8 +41,9 @@ export function priceReport(table: Table, header: Header, context: ReadContext):
 
   function dayOf(rows: DayRows, statedDate = context.date): FileDay {
     const columns = rows.toColumns();
-    if (!columns.open.some((open, at) => open > 0 && columns.volume[at] !== 0))
+    if (!columns.open.some((open, at) => open > 0 && columns.volume[at] !== 0)) {
       throw noPrices(file, statedDate);
+    }
     const day = { ...columns, file, date: statedDate ?? dateFromName(table), datedByName: !statedDate };
     fillBlanks(day);
     return day;

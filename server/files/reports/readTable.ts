@@ -47,8 +47,9 @@ export function readTable(table: Table, context: ReadContext): Partial<Downloads
 
   function isData(cells: string[], row: number): boolean {
     const filled = cells.map((cell) => cell.trim()).filter(Boolean);
-    if (filled.length === 0 || names.every((name, at) => name.trim() === (cells[at] ?? '').trim()))
+    if (filled.length === 0 || names.every((name, at) => name.trim() === (cells[at] ?? '').trim())) {
       return false;
+    }
     if (!isRemark(filled)) return true;
     context.warn(`${source}, row ${row}: passed over ${quoted(filled[0])}, which is not a row of data.`);
     return false;
