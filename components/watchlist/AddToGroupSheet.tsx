@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
+import Toast from 'react-native-toast-message';
 
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -37,17 +38,27 @@ export function AddToGroupSheet({ code, onClose }: { code: string; onClose: () =
   // A keyboard that the screen beneath has open would cover the sheet.
   useEffect(() => Keyboard.dismiss(), []);
 
+  function addToCreated(group: Pick<WatchGroup, 'id' | 'name'>): void {
+    addStock({ groupId: group.id, code });
+    Keyboard.dismiss();
+    Toast.show({ text1: t('watch.added', { name: group.name }) });
+  }
+
+  // The form comes first, where no number of groups can push it under the keyboard.
   return (
     <Sheet open title={name ?? code} closeLabel={t('common.done')} onClose={onClose}>
-      <Text tone="muted">{t(groups.length > 0 ? 'watch.chooseGroups' : 'watch.empty.title')}</Text>
+      {groups.length === 0 && <Text tone="muted">{t('watch.empty.title')}</Text>}
+      <NewGroupForm label={t('watch.newGroup')} onCreated={addToCreated} />
+      {groups.length > 0 && (
+        <Text variant="kicker" tone="muted" style={styles.caption}>
+          {t('watch.chooseGroups')}
+        </Text>
+      )}
       {groups.map((group) => (
         <GroupChoice key={group.id} group={group} code={code} />
       ))}
-      <View style={styles.form}>
-        <NewGroupForm label={t('watch.newGroup')} onCreated={({ id }) => addStock({ groupId: id, code })} />
-      </View>
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ form: { marginTop: 8 } });
+const styles = StyleSheet.create({ caption: { marginTop: 8 } });

@@ -15,7 +15,7 @@ import { useWatchedCodes } from '@/hooks/useWatchlist';
 import { groupBy } from '@/utils/collections';
 import { formatMonthDay } from '@/utils/format';
 
-import { ChangeRow } from './ChangeRow';
+import { ChangeRow, KIND_TONES } from './ChangeRow';
 
 const FIRST_ROWS = 3;
 const MORE_ROWS = 20;
@@ -38,9 +38,6 @@ export function Briefing({ changes }: { changes: PatternChange[] }): ReactNode {
   const watched = useMemo(() => briefingOf(changes, codes), [changes, codes]);
   const [shown, setShown] = useState(FIRST_ROWS);
   const more = Math.min(MORE_ROWS, watched.length - shown);
-  const tally = [...groupBy(watched, ({ kind }) => kind)].map(([kind, { length }]) =>
-    t(`briefing.count.${kind}`, { count: length }).replaceAll(' ', '\u00a0'),
-  );
 
   return (
     <Card variant="summary" testID="briefing" style={styles.card}>
@@ -54,7 +51,13 @@ export function Briefing({ changes }: { changes: PatternChange[] }): ReactNode {
           </Text>
         </Row>
         {watched.length > 0 ? (
-          <Text variant="heading">{tally.join(' · ')}</Text>
+          <View style={styles.tally}>
+            {[...groupBy(watched, ({ kind }) => kind)].map(([kind, { length }]) => (
+              <Text key={kind} variant="heading" tone={KIND_TONES[kind]}>
+                {t(`briefing.count.${kind}`, { count: length })}
+              </Text>
+            ))}
+          </View>
         ) : (
           <Text tone="muted">{t('briefing.quiet')}</Text>
         )}
@@ -83,5 +86,6 @@ export function Briefing({ changes }: { changes: PatternChange[] }): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 0 },
   top: { gap: 4, paddingVertical: 12 },
+  tally: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
   link: { flex: 1, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
 });

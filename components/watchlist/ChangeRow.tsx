@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Toast from 'react-native-toast-message';
 
 import { ARROWS } from '@/components/list/SignalBadges';
 import { openChart } from '@/components/list/StockRow';
@@ -11,18 +12,36 @@ import { TOUCH_TARGET } from '@/constants/layout';
 import { DIRECTION_TONES } from '@/constants/palette';
 import { useText } from '@/contexts/LanguageContext';
 import { signalId } from '@/domain/signals';
-import type { PatternChange } from '@/domain/snapshot';
+import { signalsOfStock, type PatternChange } from '@/domain/snapshot';
+import { useSnapshot } from '@/hooks/useSnapshot';
 import { useWatchedName } from '@/hooks/useWatchlist';
+import { formatMonthDay } from '@/utils/format';
 
-const KIND_TONES = { completed: 'accent', failed: 'danger', began: 'attention', expired: 'muted' } as const;
+export const KIND_TONES = {
+  completed: 'accent',
+  failed: 'danger',
+  began: 'attention',
+  expired: 'muted',
+} as const;
+const READING_MS = 4500;
 
-/** What happened to one pattern; it opens the stock's chart on that pattern. */
+/** What happened to one pattern. It opens the chart on it, or says why the chart no longer has it. */
 export function ChangeRow({ change }: { change: PatternChange }): ReactNode {
   const { code, type, direction, since, kind } = change;
   const { t } = useText();
   const name = useWatchedName(code);
+  const { index } = useSnapshot();
+
+  function open(): void {
+    const signal = signalId(code, type, since);
+    openChart(code, { signal });
+    if (signalsOfStock(index, code).some(({ id }) => id === signal)) return;
+    const text1 = t('briefing.notDrawn', { pattern: t(`signal.${type}`), date: formatMonthDay(since) });
+    Toast.show({ type: 'error', text1, visibilityTime: READING_MS });
+  }
+
   return (
-    <Touchable style={styles.row} onPress={() => openChart(code, { signal: signalId(code, type, since) })}>
+    <Touchable style={styles.row} onPress={open}>
       <View style={styles.words}>
         <Text variant="label">{name}</Text>
         <Text variant="secondary" tone={DIRECTION_TONES[direction]}>

@@ -1,7 +1,6 @@
-import { cloneElement, useCallback, useMemo, useState, type ReactNode } from 'react';
+import { cloneElement, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import { useCoveredFoot, usePagePadding, usePullToRefresh } from '@/components/shell/Page';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -12,27 +11,26 @@ import { placeStock, useCodesOf } from '@/hooks/useWatchlist';
 
 import { BriefingSlot } from './BriefingSlot';
 import { GroupToolbar, lookUpForGroup } from './GroupToolbar';
-import { useDragGesture } from './Liftable';
 import { StockSheet } from './StockSheet';
+import { useListDrag } from './useListDrag';
 import { WatchRow } from './WatchRow';
+
+const RENDERED_SCREENS = 7;
+/** The tallest row on the smallest phone. */
+const SCREENS_PER_ROW = 0.4;
+const OPAQUE = { opacity: 1 };
 
 /** One group's stocks under the day's briefing. */
 export function GroupList({ group }: { group: WatchGroup }): ReactNode {
   const { t } = useText();
   const members = useCodesOf(group.id);
   const codes = useMemo(() => [...members], [members]);
-  const dragGesture = useDragGesture();
+  const { rowsPassed, ...drag } = useListDrag();
   const [editedCode, setEditedCode] = useState<string>();
   // Android would take a row dragged downward for a pull to refresh.
-  const [dragging, setDragging] = useState(false);
-  const onDragStart = useCallback(() => {
-    'worklet';
-    scheduleOnRN(setDragging, true);
-  }, []);
-  const onDragEnd = useCallback(() => {
-    'worklet';
-    scheduleOnRN(setDragging, false);
-  }, []);
+  const refreshControl = cloneElement(usePullToRefresh(), { enabled: rowsPassed === null });
+  // A dragged row vanishes once the place it came from leaves the rendered window.
+  const windowSize = RENDERED_SCREENS + Math.floor((rowsPassed ?? 0) * SCREENS_PER_ROW * 2);
 
   const header = (
     <View style={styles.header}>
@@ -60,18 +58,19 @@ export function GroupList({ group }: { group: WatchGroup }): ReactNode {
         testID="watched-stocks"
         data={codes}
         keyExtractor={(code) => code}
-        renderItem={({ item }) => <WatchRow code={item} dragGesture={dragGesture} onEdit={setEditedCode} />}
+        renderItem={({ item }) => (
+          <WatchRow code={item} dragGesture={drag.panGesture} onEdit={setEditedCode} />
+        )}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         initialNumToRender={5}
         maxToRenderPerBatch={5}
-        windowSize={7}
+        windowSize={windowSize}
         contentContainerStyle={usePagePadding()}
-        refreshControl={cloneElement(usePullToRefresh(), { enabled: !dragging })}
-        panGesture={dragGesture}
+        refreshControl={refreshControl}
+        cellAnimations={OPAQUE}
         autoscrollThresholdOffset={{ end: useCoveredFoot() }}
-        onDragStart={onDragStart}
-        onDragEnd={onDragEnd}
+        {...drag}
         onReorder={({ from, to }) => placeStock({ groupId: group.id, code: codes[from] }, to)}
       />
       {editedCode !== undefined && (

@@ -6,12 +6,7 @@ import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { claimTouch } from './claimTouch';
 
-const HOLD_MS = 400;
-
-/** The list's drag. It waits for a row to be lifted, which leaves scrolling and pull-to-refresh alone. */
-export function useDragGesture(): PanGesture {
-  return useMemo(() => Gesture.Pan().activateAfterLongPress(HOLD_MS + 20), []);
-}
+export const HOLD_MS = 400;
 
 interface Props {
   dragGesture: PanGesture;

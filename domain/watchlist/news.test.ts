@@ -22,6 +22,11 @@ test('a type that recurs is told once, by its newest', () => {
   expect(tellingSignals([signal('hammer', 20), signal('hammer', 27)])).toEqual([signal('hammer', 27)]);
 });
 
+test('a cross that has since been reversed is not told', () => {
+  const latest = signal('macd_dead_cross', 28);
+  expect(tellingSignals([signal('macd_golden_cross', 22), latest])).toEqual([latest]);
+});
+
 test("the briefing has every change of a watched stock, outcomes first and in the user's order", () => {
   const changes = ['A expired', 'A began', 'X completed', 'A completed', 'B failed', 'B completed']
     .map((text) => text.split(' '))

@@ -1,4 +1,4 @@
-import { hasStatus, keysOfCategory, type SignalKey } from '@/domain/signals';
+import { hasStatus, keysOfCategory, SIGNAL_CATALOGUE, type SignalKey } from '@/domain/signals';
 import type { PatternChange, SignalSummary } from '@/domain/snapshot';
 import { compareText, positionsOf } from '@/utils/collections';
 
@@ -21,7 +21,13 @@ function tierOf({ type, status, failedOn }: SignalSummary): number {
   return COMMONPLACE.includes(type) ? 4 : 3;
 }
 
-/** One signal of each type: breakouts, forming patterns, rare events, then the rest, each newest first. */
+/** MACD and the bands swing to and fro, so only the latest word of each counts. */
+function topicOf({ type }: SignalSummary): string {
+  const { category } = SIGNAL_CATALOGUE[type];
+  return category === 'macd' || category === 'bollinger' ? category : type;
+}
+
+/** One signal on each topic: breakouts, forming patterns, rare events, then the rest, each newest first. */
 export function tellingSignals(signals: readonly SignalSummary[]): SignalSummary[] {
   return [...signals]
     .sort(
@@ -30,7 +36,7 @@ export function tellingSignals(signals: readonly SignalSummary[]): SignalSummary
         compareText(b.failedOn ?? b.occurredOn, a.failedOn ?? a.occurredOn) ||
         (b.quality ?? 0) - (a.quality ?? 0),
     )
-    .filter((signal, at, all) => all.findIndex(({ type }) => type === signal.type) === at);
+    .filter((signal, at, all) => all.findIndex((other) => topicOf(other) === topicOf(signal)) === at);
 }
 
 /** Outcomes come before beginnings. */

@@ -4,7 +4,8 @@ import type { Translation } from '@/locales/types';
 export const watchlist = {
   'watch.star': 'Add to group',
   'watch.starred': 'Change groups',
-  'watch.chooseGroups': 'Choose its groups. A stock can be in several.',
+  'watch.chooseGroups': 'Save to one or more groups',
+  'watch.added': 'Added to “{name}”',
 
   'watch.groups': 'Watch groups',
   'watch.newGroup': 'New group',
@@ -52,7 +53,7 @@ export const watchlist = {
   'briefing.title': 'What changed on {date}',
   'briefing.scope': 'All groups',
   'briefing.quiet': 'No pattern changed on your watched stocks.',
-  'briefing.unavailable': 'Could not load what changed.',
+  'briefing.unavailable': 'Could not load what changed',
   'briefing.completed': 'Completed',
   'briefing.began': 'Began',
   'briefing.failed': 'Failed',
@@ -61,6 +62,7 @@ export const watchlist = {
   'briefing.count.began': '{count} began',
   'briefing.count.failed': '{count} failed',
   'briefing.count.expired': '{count} expired',
+  'briefing.notDrawn': '{pattern}, first seen on {date}, no longer holds, so it is not drawn.',
   'briefing.more': 'Show {count} more',
   'briefing.fewer': 'Show fewer',
 

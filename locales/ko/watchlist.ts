@@ -1,7 +1,8 @@
 export const watchlist = {
   'watch.star': '관심 그룹에 추가',
   'watch.starred': '관심 그룹 변경',
-  'watch.chooseGroups': '담을 그룹을 고르세요. 여러 그룹에 함께 담을 수 있습니다.',
+  'watch.chooseGroups': '담을 그룹 (여러 개 선택 가능)',
+  'watch.added': '‘{name}’ 그룹에 담았습니다',
 
   'watch.groups': '관심 그룹',
   'watch.newGroup': '새 그룹',
@@ -49,7 +50,7 @@ export const watchlist = {
   'briefing.title': '{date} 관심종목 브리핑',
   'briefing.scope': '전체 그룹',
   'briefing.quiet': '관심종목의 패턴에 변화가 없었습니다.',
-  'briefing.unavailable': '패턴 변화를 불러오지 못했습니다.',
+  'briefing.unavailable': '패턴 변화를 불러오지 못했습니다',
   'briefing.completed': '완성',
   'briefing.began': '형성 시작',
   'briefing.failed': '실패',
@@ -58,6 +59,7 @@ export const watchlist = {
   'briefing.count.began': '형성 시작 {count}',
   'briefing.count.failed': '실패 {count}',
   'briefing.count.expired': '만료 {count}',
+  'briefing.notDrawn': '{date}에 포착된 {pattern} 패턴은 더 이상 유효하지 않아 차트에 표시되지 않습니다.',
   'briefing.more': '{count}건 더 보기',
   'briefing.fewer': '접기',
 
