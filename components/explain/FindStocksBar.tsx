@@ -19,7 +19,10 @@ export function FindStocksBar({ type }: { type: SignalKey }): ReactNode {
   const styles = useStyles(makeStyles);
   const current = useSearchQuery();
   const query = useMemo(() => withCondition(current, type), [current, type]);
-  const count = formatNumber(useMatches(query).length);
+  const alone = useMemo(() => ({ ...query, conditions: [type] }), [query, type]);
+  const [stocks, stocksAlone] = [useMatches(query), useMatches(alone)].map(({ length }) =>
+    t('common.stocks', { count: formatNumber(length) }),
+  );
   const others = current.conditions.filter((key) => key !== type).map((key) => t(`signal.${key}`));
   const amongOthers = current.conditions.includes(type) ? 'explain.showResults' : 'explain.addToSearch';
 
@@ -32,13 +35,13 @@ export function FindStocksBar({ type }: { type: SignalKey }): ReactNode {
   return (
     <View style={[styles.bar, usePagePadding(), { paddingBottom: useCoveredFoot() + SPACE.betweenCards }]}>
       {others.length > 0 && (
-        <Text variant="secondary" tone="muted" numberOfLines={1} style={styles.others}>
-          {t('explain.otherConditions', { names: others.join(', ') })}
+        <Text variant="secondary" tone="muted" numberOfLines={2} style={styles.others}>
+          {t('explain.otherConditions', { stocks: stocksAlone, names: others.join(', ') })}
         </Text>
       )}
       <Button
         icon="search"
-        label={t(others.length > 0 ? amongOthers : 'explain.showStocks', { count })}
+        label={t(others.length > 0 ? amongOthers : 'explain.showStocks', { stocks })}
         onPress={showStocks}
       />
     </View>

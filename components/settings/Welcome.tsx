@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { BackHandler, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { BackHandler, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DiagramTile } from '@/components/diagrams/DiagramTile';
@@ -17,11 +17,15 @@ import { DisclaimerPoints } from './DisclaimerPoints';
 
 const SHOWCASE = ['cup_handle', 'bull_flag', 'morning_star'] as const;
 
+/** A shorter screen needs all its room to show the disclaimer whole. */
+const MIN_SHOWCASE_HEIGHT = 760;
+
 /** The disclaimer, which covers whatever screen the app opened on until it has been acknowledged once. */
 export function Welcome(): ReactNode {
   const { t } = useText();
   const styles = useStyles(makeStyles);
   const { top, bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   if (usePref('disclaimerAccepted')) return null;
 
   return (
@@ -46,11 +50,13 @@ export function Welcome(): ReactNode {
               {t('app.name')}
             </Text>
             <Text tone="muted">{t('app.tagline')}</Text>
-            <Row style={styles.showcase}>
-              {SHOWCASE.map((type) => (
-                <DiagramTile key={type} type={type} />
-              ))}
-            </Row>
+            {height >= MIN_SHOWCASE_HEIGHT && (
+              <Row style={styles.showcase}>
+                {SHOWCASE.map((type) => (
+                  <DiagramTile key={type} type={type} />
+                ))}
+              </Row>
+            )}
           </View>
           <Card variant="hero">
             <Text variant="title" role="heading">

@@ -5,10 +5,10 @@ export const explain = {
   'explain.title': 'Signal explanation',
   'explain.diagram': 'Diagram of {name}',
   'explain.rule': 'How it is detected',
-  'explain.showStocks': 'Show {count} {count|stock|stocks} with this signal',
-  'explain.addToSearch': 'Add to search and show {count} {count|stock|stocks}',
-  'explain.showResults': 'Show {count} matching {count|stock|stocks}',
-  'explain.otherConditions': 'Together with {names}',
+  'explain.showStocks': 'Find this signal · {stocks}',
+  'explain.addToSearch': 'Add to my search · {stocks}',
+  'explain.showResults': 'Show results · {stocks}',
+  'explain.otherConditions': '{stocks} on its own; combined with {names}',
 
   'stage.title': 'Completed versus forming',
   'stage.always':

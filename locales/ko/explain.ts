@@ -2,10 +2,10 @@ export const explain = {
   'explain.title': '신호 설명',
   'explain.diagram': '{name} 설명 그림',
   'explain.rule': '이렇게 찾습니다',
-  'explain.showStocks': '이 신호가 나온 {count}종목 보기',
-  'explain.addToSearch': '조건에 추가하고 {count}종목 보기',
-  'explain.showResults': '검색 결과 {count}종목 보기',
-  'explain.otherConditions': '함께 적용되는 조건: {names}',
+  'explain.showStocks': '이 신호로 검색 · {stocks}',
+  'explain.addToSearch': '검색 조건에 추가 · {stocks}',
+  'explain.showResults': '검색 결과 보기 · {stocks}',
+  'explain.otherConditions': '이 신호만으로는 {stocks} · 함께 적용: {names}',
 
   'stage.title': '완성과 형성 중',
   'stage.always':

@@ -44,8 +44,8 @@ function candles(lead: string[], own: string[], notes: [Word, candle: number, pr
     ];
     const labels = notes.map(([word, , price]) => label(word, [NOTES_X, price], 'right'));
     if (lead === DECLINE) {
-      marks.push(detail(faint(arrow(path('2,70 17,50'), 'dim'))));
-      labels.push(label('priorFall', [-4, 49], 'belowRight', 'dim'));
+      marks.push(detail(faint(arrow(path('2,66 16,47'), 'dim'))));
+      labels.push(label('priorFall', [-4, 46], 'belowRight', 'dim'));
     }
     return [{ marks, labels }];
   };
