@@ -13,6 +13,8 @@ export interface BowlRule {
   maxHumpPct: number;
   /** The largest one-day move, against its depth. A bigger one is a cliff. */
   maxStepPct: number;
+  /** The same for a move over a tenth of its days: 36% for a parabola. */
+  maxLurchPct: number;
   /** The share of its days that each wall takes. */
   minWallPct: number;
   /** The shorter of its fall and its rise against the longer, in days. */
@@ -72,7 +74,8 @@ export function bowlBetween(
     100 * floor.days < rule.minFloorPct * days ||
     100 * Math.min(floor.first - left.bar, right.bar - floor.last) < rule.minWallPct * days ||
     exceeds(100 * (highestClose(side, floor.first, floor.last) - lowest.price), rule.maxHumpPct * depth) ||
-    exceeds(100 * largestStep(side, left.bar, right.bar), rule.maxStepPct * depth);
+    exceeds(100 * largestStep(side, left.bar, right.bar), rule.maxStepPct * depth) ||
+    exceeds(100 * largestStep(side, left.bar, right.bar, Math.round(days / 10)), rule.maxLurchPct * depth);
   if (isMisshapen) return undefined;
 
   const height = Math.max(left.price, right.price) - lowest.price;

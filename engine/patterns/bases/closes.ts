@@ -16,10 +16,11 @@ export function lowestClose({ close }: Side, from: number, to: number): BarPoint
   return { bar: best, price: close[best] };
 }
 
-/** The largest move, either way, from one close to the next within the bars `from`..`to`. */
-export function largestStep({ close }: Side, from: number, to: number): number {
+/** The largest move, either way, between closes `stride` bars apart within the bars `from`..`to`. */
+export function largestStep({ close }: Side, from: number, to: number, stride = 1): number {
   let largest = 0;
-  for (let bar = from + 1; bar <= to; bar++)
-    largest = Math.max(largest, Math.abs(close[bar] - close[bar - 1]));
+  for (let bar = from + stride; bar <= to; bar++) {
+    largest = Math.max(largest, Math.abs(close[bar] - close[bar - stride]));
+  }
   return largest;
 }

@@ -3,7 +3,7 @@ import { riseInto } from '@/engine/patterns/core';
 import { exceeds, percentApart, type Side } from '@/engine/series';
 
 import { bowlBetween, type Bowl } from './bowl';
-import { lowestClose } from './closes';
+import { highestClose, lowestClose } from './closes';
 import { trimmedTurn } from './tips';
 
 export const CUP_RULE = {
@@ -15,18 +15,19 @@ export const CUP_RULE = {
   /** How far the right rim may stop short of the left, and pass it, against the depth. */
   maxShortfallPct: 30,
   maxOvershootPct: 28,
-  /** The rise into the left rim, against the depth. */
-  minLeadPct: 33,
+  /** The rise into the left rim, from close to close, against the depth. */
+  minLeadPct: 25,
   minFloorPct: 37,
   maxHumpPct: 62,
   maxStepPct: 58,
+  maxLurchPct: 85,
   minWallPct: 6,
-  minBalancePct: 36,
+  minBalancePct: 40,
   minRoundnessPct: 68,
 };
 
 /** The bars before it that each rim must top. */
-const MIN_REACH = { left: 8, right: 15 };
+const MIN_REACH = { left: 12, right: 15 };
 
 export interface Cup {
   left: BarPoint;
@@ -49,7 +50,9 @@ function cupBetween(side: Side, left: BarPoint, lowest: BarPoint, right: BarPoin
 
   const bowl = bowlBetween(side, left, lowest, right, CUP_RULE);
   if (!bowl) return undefined;
-  const leadPct = (100 * (left.price - riseInto(side, left.bar, right.bar).price)) / depth;
+  const rise =
+    highestClose(side, left.bar - 1, left.bar + 1) - side.close[riseInto(side, left.bar, right.bar).bar];
+  const leadPct = (100 * rise) / depth;
   if (exceeds(CUP_RULE.minLeadPct, leadPct)) return undefined;
   return { left, right, bowl, lowest: lowest.price, depthPct, rimGapPct, leadPct };
 }

@@ -77,7 +77,8 @@ function followHandle(side: Side, cup: Cup): Shape[] {
     const isHandle =
       bar - right.bar >= RULE.minHandleDays &&
       handle.bar > right.bar + 1 &&
-      !exceeds(handle.price, handleLevel(cup, RULE.minHandlePct));
+      !exceeds(handle.price, handleLevel(cup, RULE.minHandlePct)) &&
+      !exceeds(handleLevel(cup, RULE.maxHandlePct), handle.price);
     if (isHandle && handle.bar !== shapes.at(-1)?.endBar)
       shapes.push(shapeOf(side, cup, handle, bar, staleAfter));
   }

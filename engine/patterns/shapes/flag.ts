@@ -6,7 +6,7 @@ import { exceeds } from '@/engine/series';
 const RULE = {
   ...POLE_AND_PAUSE,
   /** Its latest width against its first. */
-  maxFlarePct: 170,
+  maxFlarePct: 140,
   /** How far it may drift the pole's way, against the pole. */
   maxDriftPct: 3,
   /** How fast it may lean the other way, against the pole. A faster fall is a reversal. */

@@ -1,35 +1,42 @@
 import { pausesOf, type Pause } from '@/engine/patterns/bases/pause';
 import { pauseShape, POLE_AND_PAUSE } from '@/engine/patterns/bases/pauseShape';
-import { mark, type PatternDetector } from '@/engine/patterns/core';
-import { exceeds } from '@/engine/series';
+import { mark, priceOn, type PatternDetector } from '@/engine/patterns/core';
+import { exceeds, lowestPoint, type Side } from '@/engine/series';
 
 const RULE = {
   ...POLE_AND_PAUSE,
   /** Its first width against the pole. */
   maxMouthPct: 65,
+  /** How much of that width price may leave empty in the first third of its days. */
+  maxEmptyPct: 22,
 };
 
 /** It may lean against the pole, but hardly with it. */
-const TILT = { min: -1.6, max: 1.1 };
+const TILT = { min: -1.35, max: 1.1 };
 
 /** 0 when the lines close in equally, 1 when the upper one is level, and -1 when the lower one is. */
 function tiltOf({ upper, lower }: Pause): number {
   return (lower.slope + upper.slope) / (lower.slope - upper.slope);
 }
 
-/** Price must touch both lines early on. Otherwise it slid and then levelled off, and the mouth is empty. */
-function fillsMouth({ top, lastBar, upperEdge, lowerEdge }: Pause): boolean {
-  return 2 * (Math.max(upperEdge[0].bar, lowerEdge[0].bar) - top.bar) <= lastBar - top.bar;
+/** A slide that then levels off also fits between converging lines, but leaves their mouth empty. */
+function fillsMouth(side: Side, { top, lastBar, upperEdge, lowerEdge, lower, mouth }: Pause): boolean {
+  const days = lastBar - top.bar;
+  const earlyLow = lowestPoint(side, top.bar + 1, top.bar + Math.floor(days / 3));
+  return (
+    2 * (Math.max(upperEdge[0].bar, lowerEdge[0].bar) - top.bar) <= days &&
+    !exceeds(earlyLow.price, priceOn(lower, earlyLow.bar) + (RULE.maxEmptyPct / 100) * mouth)
+  );
 }
 
-function isPennant(pause: Pause): boolean {
+function isPennant(side: Side, pause: Pause): boolean {
   const { pole, mouth, tapers } = pause;
   return (
     tapers &&
     !exceeds(100 * mouth, RULE.maxMouthPct * pole.height) &&
     !exceeds(TILT.min, tiltOf(pause)) &&
     !exceeds(tiltOf(pause), TILT.max) &&
-    fillsMouth(pause)
+    fillsMouth(side, pause)
   );
 }
 
@@ -40,6 +47,6 @@ export const pennant: PatternDetector = {
   thresholds: RULE,
   find: (side) =>
     pausesOf(side)
-      .filter(isPennant)
+      .filter((pause) => isPennant(side, pause))
       .map((pause) => pauseShape(side, pause, mark(Math.abs(tiltOf(pause)), 2.5, 0))),
 };

@@ -25,10 +25,11 @@ const RULE = {
   maxWaitDays: 15,
   minFloorPct: 40,
   maxHumpPct: 58,
-  maxStepPct: 40,
+  maxStepPct: 42,
+  maxLurchPct: 68,
   minWallPct: 10,
-  minBalancePct: 40,
-  minRoundnessPct: 78,
+  minBalancePct: 50,
+  minRoundnessPct: 77,
 };
 
 /** The bars before it that the left rim must top. */

@@ -9,6 +9,7 @@ import {
 import { trimmedTurn } from '@/engine/patterns/bases/tips';
 import {
   anchorAt,
+  largestSetback,
   levelLine,
   mark,
   SIZE_LIMITS,
@@ -35,6 +36,7 @@ const RULE = {
   /** The first pullback against that rise. */
   maxRetracePct: 67,
   minPullbacks: 2,
+  minFirstDays: 3,
   minFirstPct: 8,
   maxFirstPct: 35,
   /** From close to close, so that a lone spike makes no pullback. */
@@ -46,6 +48,8 @@ const RULE = {
   /** Against the first pullback: the largest one-day move, and how far a close may slip under the last low. */
   maxStepPct: 65,
   maxSlipPct: 10,
+  /** The largest swing, against the first pullback, that may hide inside one of the drawn legs. */
+  maxSetbackPct: 62,
   /** Long enough for another pullback, though never longer than the base so far. */
   maxWaitDays: 40,
 };
@@ -63,13 +67,16 @@ function shapeOf(side: Side, lead: BarPoint, first: Pullback, trough: Turn): Sha
     meanOver(side.volume, startBar, first.low.bar);
   const closingDepth =
     highestClose(side, startBar - 1, startBar + 1) - lowestClose(side, startBar, trough.bar).price;
+  const turns = pullbacks.flatMap(({ high, low }) => [anchorAt(high, 'peak'), anchorAt(low, 'trough')]);
   const fallsShort =
+    first.low.bar - startBar < RULE.minFirstDays ||
     exceeds(RULE.minFirstPct, depthPctOf(first)) ||
     exceeds(RULE.minFirstRanges * meanOver(side.atr, startBar, trough.bar), closingDepth) ||
     exceeds(depthPctOf(last), RULE.maxLastPct) ||
     exceeds(lastSharePct, RULE.maxLastSharePct) ||
     exceeds(volumePct, RULE.maxVolumePct) ||
-    exceeds(100 * largestStep(side, startBar, trough.bar), RULE.maxStepPct * first.depth);
+    exceeds(100 * largestStep(side, startBar, trough.bar), RULE.maxStepPct * first.depth) ||
+    exceeds(100 * largestSetback(side, turns), RULE.maxSetbackPct * first.depth);
   if (fallsShort) return undefined;
 
   const priorRisePct = percentMove(lead.price, first.high.price);
@@ -77,11 +84,7 @@ function shapeOf(side: Side, lead: BarPoint, first: Pullback, trough: Turn): Sha
     seenAt: trough.confirmedAt,
     startBar,
     endBar: trough.bar,
-    anchors: [
-      anchorAt(lead, 'lead'),
-      ...pullbacks.flatMap(({ high, low }) => [anchorAt(high, 'peak'), anchorAt(low, 'trough')]),
-      anchorAt(last.high, 'neckline'),
-    ],
+    anchors: [anchorAt(lead, 'lead'), ...turns, anchorAt(last.high, 'neckline')],
     trigger: levelLine(last.high),
     invalidation: levelLine({
       bar: trough.bar,
