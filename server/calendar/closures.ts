@@ -7,6 +7,7 @@ const PUBLIC_HOLIDAYS = Object.values(holidaysByYear).flatMap((holidays) => Obje
 /** Longer than any run of closed days. */
 const LOOK_BACK_DAYS = 60;
 
+const LOOK_AHEAD_DAYS = 366;
 const WARNING_DAYS = 30;
 
 const yearOf = (date: string): number => Number(date.slice(0, 4));
@@ -27,6 +28,11 @@ export function closuresBetween(from: string, to: string, added: readonly string
   return [...new Set([...PUBLIC_HOLIDAYS, ...years.flatMap(exchangeClosures), ...added])]
     .filter((date) => date >= from && date <= to && !isWeekend(date))
     .sort();
+}
+
+/** The year of closures that travels with the snapshot of `date`. */
+export function closuresAfter(date: string, added: readonly string[] = []): string[] {
+  return closuresBetween(addDays(date, 1), addDays(date, LOOK_AHEAD_DAYS), added);
 }
 
 /** The last trading day before the date in Korea at the instant `now`: the day that should be published. */

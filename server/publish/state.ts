@@ -1,13 +1,10 @@
-import { addDays } from '@/domain/calendar';
 import type { SnapshotHeader, SnapshotRef } from '@/domain/snapshot';
-import { closuresBetween } from '@/server/calendar';
+import { closuresAfter } from '@/server/calendar';
 
 import type { Source } from './source';
 
 /** Two weeks of nights. Older snapshots are pruned. */
 export const KEPT_RELEASES = 10;
-
-const CALENDAR_DAYS = 366;
 
 export interface Release {
   header: SnapshotHeader;
@@ -96,8 +93,7 @@ export function withoutLiveRelease(state: PublishingState): PublishingState {
 export function withCurrentNotices(state: PublishingState, addedClosures: string[]): PublishingState {
   const live = state.releases.at(-1);
   if (!live) return state;
-  const { date } = live.header;
-  const closures = closuresBetween(addDays(date, 1), addDays(date, CALENDAR_DAYS), addedClosures);
+  const closures = closuresAfter(live.header.date, addedClosures);
   const header = { ...live.header, closures, withdrawnVersions: state.withdrawnVersions };
   return { ...state, releases: [...state.releases.slice(0, -1), { ...live, header }] };
 }

@@ -1,7 +1,6 @@
 import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
-import { addDays } from '@/domain/calendar';
 import {
   chartPath,
   makeHeader,
@@ -10,12 +9,10 @@ import {
   packSnapshot,
   type SnapshotHeader,
 } from '@/domain/snapshot';
-import { closuresBetween } from '@/server/calendar';
+import { closuresAfter } from '@/server/calendar';
 import { Refusal } from '@/server/refusal';
 
 import type { MarketScan } from './scanMarket';
-
-const CLOSURE_DAYS = 366;
 
 type Stamp = Pick<SnapshotHeader, 'version' | 'publishedAt'>;
 
@@ -48,7 +45,7 @@ export function writeSnapshotFiles(
   const packs = packSnapshot(content);
   const header = makeHeader(content, packs, {
     ...stamp,
-    closures: closuresBetween(addDays(content.date, 1), addDays(content.date, CLOSURE_DAYS)),
+    closures: closuresAfter(content.date),
     withdrawnVersions: [],
   });
   for (const { path, data } of packDocuments(header, packs)) write(path, { data });
