@@ -35,14 +35,15 @@ export async function inProject<Result>(
 ): Promise<Result> {
   const projectId = projectOf(flags);
   const place = emulatorHost() ? `The Firestore emulator at ${emulatorHost()}` : `Firestore in ${projectId}`;
-  const firestore = await connect({ projectId });
-  watchConnection(firestore, () => {
+  const connecting = connect({ projectId });
+  const probe = async (): Promise<unknown> => (await connecting).doc('operator/probe').get();
+  watchConnection(probe, () => {
     console.error(`${place} does not answer. Check the connection, then run this again.`);
     // Google's library would keep retrying for many minutes, and cannot be told to stop.
     process.exit(1);
   });
   try {
-    return await work(firestore);
+    return await work(await connecting);
   } catch (error) {
     if (!isFirestoreError(error)) throw error;
     throw new Refusal(
