@@ -7,7 +7,8 @@ export function averageTrueRange({ high, low, close }: Bars): Float64Array {
   const ranges = new Float64Array(close.length);
   for (let bar = 0; bar < ranges.length; bar++) {
     const previous = close[Math.max(0, bar - 1)];
-    ranges[bar] = Math.max(high[bar], previous) - Math.min(low[bar], previous);
+    // The bar's range stretched to the previous close, written without a branch.
+    ranges[bar] = (high[bar] - low[bar] + Math.abs(high[bar] - previous) + Math.abs(low[bar] - previous)) / 2;
   }
   // Averaged in place from the newest bar down, so each window still holds plain ranges.
   for (let bar = ranges.length - 1; bar > 0; bar--) {

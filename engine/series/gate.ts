@@ -8,7 +8,7 @@ const GATE = {
   maxMovePct: 31,
   windowBars: 20,
   maxCoarseBars: 9,
-  minRangePct: 0.7,
+  minRangePct: 0.9,
 };
 
 export interface Gate {

@@ -1,4 +1,4 @@
-import type { SignalKey } from '@/domain/signals';
+import { overallQuality, type SignalKey } from '@/domain/signals';
 import { exceeds, percentApart, type Series, type Side } from '@/engine/series';
 import type { Detection } from '@/engine/types';
 
@@ -6,7 +6,11 @@ import { followSightings } from './overlap';
 import { reportLife } from './report';
 import type { PatternDetector, Shape, Sighting } from './shape';
 
-function isWellSized({ startBar, endBar, anchors }: Shape, { thresholds }: PatternDetector): boolean {
+function meetsLimits(
+  { startBar, endBar, anchors, qualityParts }: Shape,
+  { thresholds }: PatternDetector,
+): boolean {
+  if (thresholds.minQuality && overallQuality(qualityParts) < thresholds.minQuality) return false;
   if (endBar - startBar < thresholds.minDays || endBar - startBar > thresholds.maxDays) return false;
   let top = -Infinity;
   let bottom = Infinity;
@@ -23,7 +27,7 @@ export function detectFamily(family: readonly PatternDetector[], series: Series)
   const sightings: Sighting[] = [];
   function look(detector: PatternDetector, type: SignalKey, side: Side): void {
     for (const shape of detector.find(side, series)) {
-      if (side.readable[shape.startBar] && isWellSized(shape, detector))
+      if (side.readable[shape.startBar] && meetsLimits(shape, detector))
         sightings.push({ type, side, shape });
     }
   }

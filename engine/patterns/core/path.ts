@@ -3,6 +3,8 @@ import { exceeds, type Side } from '@/engine/series';
 
 /** Daily bars blur any shape by about this many average ranges, which is much of a small one and little of a tall one. */
 const NOISE_RANGES = 0.35;
+/** However noisy the stock, its wicks may be no more than these multiples of their usual limit. */
+const WICK_MULTIPLES = { mean: 2, single: 4.5 };
 
 /** Whether a flaw is larger than daily noise plus a share of the pattern's height. */
 export function isBeyondNoise(flaw: number, maxPct: number, height: number, range: number): boolean {
@@ -39,28 +41,25 @@ export function meanStray({ close }: Side, points: readonly BarPoint[]): number 
   return sum / (points[points.length - 1].bar - points[0].bar);
 }
 
-/** How far a zigzag's turning points stand out from the closes around them, on average. */
-function meanWick({ close }: Side, points: readonly BarPoint[]): number {
-  const lastBar = points[points.length - 1].bar + 1;
-  let sum = 0;
-  for (const { bar, price } of points) {
-    let nearest = Infinity;
-    for (let each = bar - 2; each <= Math.min(bar + 2, lastBar); each++) {
-      nearest = Math.min(nearest, Math.abs(close[each] - price));
-    }
-    sum += nearest;
-  }
-  return sum / points.length;
-}
-
-/** Whether a zigzag is only drawn by stray wicks. Daily noise excuses no more than `maxPct` over again. */
+/** Whether a zigzag's turning points stand so far out from the closes around them that only stray wicks draw it. */
 export function isDrawnByWicks(
-  side: Side,
+  { close }: Side,
   points: readonly BarPoint[],
   maxPct: number,
   height: number,
   range: number,
 ): boolean {
-  const wick = meanWick(side, points);
-  return isBeyondNoise(wick, maxPct, height, range) || exceeds(100 * wick, 2 * maxPct * height);
+  const lastBar = points[points.length - 1].bar + 1;
+  const allowed = (maxPct / 100) * height;
+  let sum = 0;
+  for (const { bar, price } of points) {
+    let wick = Infinity;
+    for (let each = bar - 2; each <= Math.min(bar + 2, lastBar); each++) {
+      wick = Math.min(wick, Math.abs(close[each] - price));
+    }
+    if (exceeds(wick, WICK_MULTIPLES.single * allowed)) return true;
+    sum += wick;
+  }
+  const mean = sum / points.length;
+  return exceeds(mean, WICK_MULTIPLES.mean * allowed) || isBeyondNoise(mean, maxPct, height, range);
 }

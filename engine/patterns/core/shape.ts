@@ -34,6 +34,7 @@ export interface PatternDetector {
   /** The type of a shape found on real prices, and on mirrored ones if it has a twin. */
   upright: SignalKey;
   mirrored?: SignalKey;
+  /** An optional `minQuality` turns down shapes that only just pass every rule. */
   thresholds: Thresholds & typeof SIZE_LIMITS;
   /** Every sighting over the stock's history. A later sighting of a forming pattern refits it. */
   find(side: Side, series: Series): Shape[];

@@ -4,6 +4,7 @@ import { SIZE_LIMITS } from '@/engine/patterns/core';
 export const CORRIDOR_RULE = {
   ...SIZE_LIMITS,
   minHeightRanges: 2,
+  minQuality: 42,
   minTouches: 4,
   /** Beyond this length, two touches of each line are a coincidence. */
   maxFourTouchDays: 40,
@@ -19,7 +20,7 @@ export const CORRIDOR_RULE = {
   maxWickPct: 11,
   maxOffCentrePct: 18,
   /** The move into the first touch, against the swing that follows it. */
-  minLeadPct: 60,
+  minLeadPct: 70,
   /** How many average ranges a later close may slip beyond the far line, which the next touch then redraws. */
   slipRanges: 0,
   /** How long it may wait for a breakout after its last touch: a share of its length, and a limit. */

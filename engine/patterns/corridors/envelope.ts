@@ -3,7 +3,7 @@ import { exceeds, type Side, type Turn } from '@/engine/series';
 import { CORRIDOR_RULE } from './corridor';
 
 /** A line may cut this many average ranges off a wick between its two ends. */
-const MAX_CUT_RANGES = 0.8;
+const MAX_CUT_RANGES = 0.65;
 
 /** The convex hull over a growing run of peaks, or under one of troughs. Each of its edges is a trendline. */
 export class Envelope {

@@ -5,7 +5,7 @@ import { CORRIDOR_RULE, type Corridor } from './corridor';
 import { CorridorFit } from './fit';
 
 /** A turning point counts in a corridor up to this many times as long as the stretch that it outdoes. */
-const SPAN_PER_REACH = { first: 4, later: 14 };
+const SPAN_PER_REACH = { first: 4, later: 12 };
 /** A later peak this many average ranges above the first ends the search. */
 const OVERSHOOT_RANGES = 0.8;
 

@@ -47,6 +47,8 @@ export function corridorShape(side: Side, corridor: Corridor, rule: CorridorRule
   const widthAt = (bar: number): number => priceOn(upper, bar) - priceOn(lower, bar);
   const width = widthAt(startBar + days / 2);
   const height = widthAt(touches[1].bar);
+  const heightPct = percentApart(priceOn(upper, touches[1].bar), priceOn(lower, touches[1].bar));
+  if (exceeds(rule.minHeightPct, heightPct)) return undefined;
 
   const lead = leadOf(side, corridor);
   const leadPct = (100 * Math.abs(touches[0].price - lead.price)) / height;
@@ -88,7 +90,7 @@ export function corridorShape(side: Side, corridor: Corridor, rule: CorridorRule
     },
     figures: {
       days,
-      heightPct: percentApart(priceOn(upper, touches[1].bar), priceOn(lower, touches[1].bar)),
+      heightPct,
       touches: touches.length,
     },
   };

@@ -5,6 +5,7 @@ import { exceeds } from '@/engine/series';
 export const REVERSAL_RULE = {
   ...SIZE_LIMITS,
   minHeightRanges: 2,
+  minQuality: 42,
   /** Two lows are level within this many average ranges, or this share of a tall pattern's height. */
   levelRanges: 0.65,
   levelHeightPct: 16,

@@ -6,7 +6,6 @@ import {
   isBeyondNoise,
   isDrawnByWicks,
   largestSetback,
-  leadStart,
   levelLine,
   lineOf,
   lineThrough,
@@ -18,6 +17,7 @@ import {
 } from '@/engine/patterns/core';
 import { exceeds, meanOver, percentApart, percentMove, type Side, type Turn } from '@/engine/series';
 
+import { declineStart } from './decline';
 import { areLevel, higherOf, type ReversalRule } from './rule';
 
 /** After a quarter of its wait, price must keep above a line that ends this far up towards the neckline. */
@@ -33,15 +33,6 @@ export interface Reversal {
   /** The low whose breach ends it. */
   support: BarPoint;
   height: number;
-}
-
-/** The highest close from which price fell to the first low without having been lower on the way. */
-function leadOf({ close }: Side, first: Turn, from: number): BarPoint {
-  let best = first.bar - 1;
-  for (let bar = best - 1; bar >= Math.max(from, first.bar - first.reach); bar--) {
-    if (exceeds(close[bar], close[best])) best = bar;
-  }
-  return { bar: best, price: close[best] };
 }
 
 function figuresOf(
@@ -62,15 +53,11 @@ function figuresOf(
 export function reversalShape(side: Side, reversal: Reversal, rule: ReversalRule): Shape | undefined {
   const { first, between, last, roles, neckline, support, height } = reversal;
   const rally = higherOf(between[0], between[between.length - 1]).price - first.price;
-  const leadFrom = leadStart(side, first.bar, last.bar);
-  const approach = meanOver(side.close, leadFrom, first.bar) - first.price;
-  if (exceeds(rule.minApproachPct * rally, 100 * approach)) return undefined;
+  const lead = declineStart(side, first, last, rally, rule);
+  if (!lead) return undefined;
   const range = meanOver(side.atr, first.bar, last.bar);
   if (exceeds(rule.minHeightRanges * range, height) || !areLevel(first, last, range, height, rule))
     return undefined;
-  const lead = leadOf(side, first, leadFrom);
-  const decline = lead.price - first.price;
-  if (exceeds(rally, decline + rule.leadSlackRanges * range)) return undefined;
 
   const days = last.bar - first.bar;
   const wait = Math.min(rule.maxWaitDays, Math.max(rule.minWaitDays, days));
@@ -108,7 +95,7 @@ export function reversalShape(side: Side, reversal: Reversal, rule: ReversalRule
     qualityParts: {
       fit: mark((100 * stray + 50 * Math.abs(first.price - last.price)) / height, 34, 10),
       symmetry: mark(balance(centre - first.bar, last.bar - centre), 0.1, 0.9),
-      trend: mark(decline / rally, 0.5, 2.2),
+      trend: mark((lead.price - first.price) / rally, 0.5, 2.2),
       volume: fadingVolumeMark(side, first.bar, last.bar),
     },
     figures: figuresOf(side, reversal, lead, percentApart(floor, floor + height)),

@@ -2,7 +2,7 @@ import type { PatternDetector } from '@/engine/patterns/core';
 import { amongCorridors, CORRIDOR_RULE, withLevelLine } from '@/engine/patterns/corridors';
 import { exceeds } from '@/engine/series';
 
-const RULE = { ...CORRIDOR_RULE, levelPct: 15, minNarrowingPct: 40, slipRanges: 0.4 };
+const RULE = { ...CORRIDOR_RULE, levelPct: 15, minNarrowingPct: 40, slipRanges: 0.3 };
 
 /** Highs at one level and higher lows on a line that climbs towards it. */
 export const ascendingTriangle: PatternDetector = {

@@ -2,7 +2,7 @@ import { balance, type PatternDetector, type Shape } from '@/engine/patterns/cor
 import { amongFloors, lowerOf, REVERSAL_RULE, reversalShape, type Floor } from '@/engine/patterns/reversals';
 import { exceeds, highestPoint, type Side } from '@/engine/series';
 
-const RULE = { ...REVERSAL_RULE, maxLegRatio: 4 };
+const RULE = { ...REVERSAL_RULE, maxLegRatio: 4, maxUnevenPct: 20, minQuality: 45 };
 const ROLES = ['trough', 'peak', 'trough'] as const;
 
 function shapeOf(side: Side, { from, to }: Floor): Shape | undefined {
@@ -17,6 +17,7 @@ function shapeOf(side: Side, { from, to }: Floor): Shape | undefined {
 
   const support = lowerOf(first, last);
   const height = peak.price - support.price;
+  if (exceeds(100 * Math.abs(first.price - last.price), RULE.maxUnevenPct * height)) return undefined;
   return reversalShape(
     side,
     { first, between: [peak], last, roles: ROLES, neckline: [peak], support, height },

@@ -9,7 +9,7 @@ const RULE = {
   minSlopePct: 20,
   maxSlopePct: 150,
   minNarrowingPct: 38,
-  slipRanges: 0.4,
+  slipRanges: 0.3,
 };
 
 /** Two falling lines that converge, because the highs fall faster than the lows. */

@@ -9,7 +9,7 @@ const RULE = {
   levelHeightPct: 22,
   minHeadPct: 12,
   minShoulderPct: 30,
-  maxNeckTiltPct: 45,
+  maxNeckTiltPct: 38,
   maxSetbackPct: 45,
   maxStrayPct: 13,
 };
