@@ -1,8 +1,9 @@
 import type { Candle } from '@/domain/market';
 import { digestOf } from '@/server/store';
 
-/** Part of the stored format. At ten times the market, a ledger still fits a document. */
+// Both are part of the stored format. At ten times the market, a ledger still fits a document.
 const LEDGER_COUNT = 128;
+const DIGEST_LENGTH = 10;
 
 /** The digest of every candle document that some stocks have in Firestore, by code and then by date. */
 export type Ledger = Record<string, Record<string, string>>;
@@ -26,7 +27,7 @@ export function candleChanges(ledger: Ledger, wanted: Candle[]): CandleChange[] 
   const changes: CandleChange[] = [];
   for (const candle of wanted) {
     const { code, date, open, high, low, close, volume } = candle;
-    const digest = digestOf([open, high, low, close, volume]);
+    const digest = digestOf([open, high, low, close, volume]).slice(0, DIGEST_LENGTH);
     unwanted.get(code)?.delete(date);
     if (ledger[code]?.[date] !== digest) changes.push({ code, date, written: { candle, digest } });
   }

@@ -1,4 +1,4 @@
-import { DAY_FIGURES, type DayFigure, type Market, type TradingDay } from '@/domain/market';
+import { DAY_FIGURES, dayFigures, type DayFigure, type Market, type TradingDay } from '@/domain/market';
 import { marketsOf } from '@/server/checks';
 
 import { digestOf, packJson, unpackJson } from './documents';
@@ -17,16 +17,10 @@ export interface StoredDay {
 
 type PlainDay = Omit<TradingDay, DayFigure> & Record<DayFigure, number[]>;
 
-function eachFigure<Column>(columnOf: (figure: DayFigure) => Column): Record<DayFigure, Column> {
-  return Object.fromEntries(DAY_FIGURES.map((figure) => [figure, columnOf(figure)])) as Record<
-    DayFigure,
-    Column
-  >;
-}
-
 export function packDay(day: TradingDay): { stored: StoredDay; parts: Buffer[] } {
   const { date, codes, names, markets } = day;
-  const plain: PlainDay = { date, codes, names, markets, ...eachFigure((figure) => Array.from(day[figure])) };
+  const figures = Object.fromEntries(DAY_FIGURES.map((figure) => [figure, Array.from(day[figure])]));
+  const plain = { date, codes, names, markets, ...figures };
   const data = packJson(plain);
   const parts = Array.from({ length: Math.ceil(data.length / DAY_PART_BYTES) }, (_, part) =>
     data.subarray(part * DAY_PART_BYTES, (part + 1) * DAY_PART_BYTES),
@@ -43,5 +37,5 @@ export function packDay(day: TradingDay): { stored: StoredDay; parts: Buffer[] }
 
 export function unpackDay(parts: Buffer[]): TradingDay {
   const plain = unpackJson<PlainDay>(Buffer.concat(parts));
-  return { ...plain, ...eachFigure((figure) => new Float64Array(plain[figure])) };
+  return { ...plain, ...dayFigures((figure) => new Float64Array(plain[figure])) };
 }
