@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import { createServer } from 'node:net';
-import { resolve } from 'node:path';
+import { dirname, resolve } from 'node:path';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
 import { bundleCommand } from '@/server/cli/bundle.mjs';
@@ -11,11 +11,11 @@ import { slice, smallMarket, withVolumes } from './support/market';
 import { filesOf, openProject, scratchFolder } from './support/project';
 import { expectPublished } from './support/published';
 
-const BUNDLE = resolve(`.cache/neckline-${process.pid}.cjs`);
+const BUNDLE = resolve(`.cache/command-${process.pid}/neckline.cjs`);
 const market = smallMarket({ days: 5 });
 
 beforeAll(() => bundleCommand(BUNDLE));
-afterAll(() => rm(BUNDLE));
+afterAll(() => rm(dirname(BUNDLE), { recursive: true }));
 
 /** Runs the command with an empty home and no variables but these, so it can find no real credentials. */
 async function neckline(words, variables) {

@@ -99,6 +99,17 @@ test('a closure that the calendar lacks is no gap', async () => {
   expect((await project.status()).missingDates).toEqual([]);
 });
 
+test("a holiday's file that repeats the day before adds no bar", async () => {
+  const { days } = smallMarket({ days: 4, lastDay: '2025-06-05' });
+  const project = await openProject();
+  await project.import(pricesOnly(days));
+  await expect(project.import(pricesOnly([{ ...days.at(-1), date: '2025-06-06' }]))).rejects.toThrow(
+    'repeat',
+  );
+  await project.publish();
+  await expectPublished(project, pricesOnly(days));
+});
+
 test("a day published under a holiday's date is withdrawn once it is stored under its own", async () => {
   const { days } = smallMarket({ days: 4, lastDay: '2025-06-05' });
   const project = await openProject();

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { CHART_BARS } from '@/domain/snapshot';
+import { CHART_BARS, refreshStep } from '@/domain/snapshot';
 import { KEPT_RELEASES } from '@/server/publish/state';
 import { scanMarket } from '@/server/scan';
 
@@ -53,13 +53,14 @@ test('a day is published from midnight in Korea, and a late retry of an earlier 
 test.each([
   ['the latest day', -1],
   ['an earlier day', -4],
-])('correcting %s raises the version and leaves no stale signal', async (_, at) => {
+])('correcting %s raises the version, reaches phones and leaves no stale signal', async (_, at) => {
   const project = await openProject();
-  await project.importAndPublish(withVolumes(market, at, 20));
+  const { live: held } = await project.importAndPublish(withVolumes(market, at, 20));
   const before = Object.keys(await dataOf(project, 'signals'));
 
   const { live } = await project.importAndPublish(pricesOnly([market.days.at(at)]), { replace: true });
   expect(live).toMatchObject({ date: LAST_DAY, version: 2 });
+  expect(refreshStep(held, await latestHeader(project), 'launch', project.now)).toBe('replace');
   const after = await dataOf(project, 'signals');
   expect(before.filter((path) => !(path in after))).toContainEqual(expect.stringContaining('volume_surge'));
   await expectPublished(project, market);

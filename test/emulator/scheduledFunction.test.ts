@@ -40,14 +40,12 @@ test('the deployed bundle publishes, stays quiet at the weekend, and raises both
 
   await project.firestore.doc(`tradingDays/${LAST_DAY}`).update({ digest: 'damaged' });
   await expect(emulators.runNightlyScan('2025-06-29T05:00:00+09:00')).rejects.toThrow('answered 500');
-  await expect
-    .poll(logEntries, { timeout: 20_000 })
-    .toContainEqual(
-      expect.objectContaining({
-        severity: 'ERROR',
-        alert: 'run_failed',
-        message: expect.stringContaining(LAST_DAY),
-      }),
-    );
+  await expect.poll(logEntries, { timeout: 20_000 }).toContainEqual(
+    expect.objectContaining({
+      severity: 'ERROR',
+      alert: 'run_failed',
+      message: expect.stringContaining(LAST_DAY),
+    }),
+  );
   await expectPublished(project, market);
 });
