@@ -4,7 +4,7 @@ import { Platform, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
-import { claimTouch } from './claimTouch';
+import { claimTouch } from '@/components/ui/claimTouch';
 
 export const HOLD_MS = 400;
 

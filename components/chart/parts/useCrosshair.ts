@@ -5,7 +5,7 @@ import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { barAt } from '@/components/chart/geometry';
-import { claimTouch } from '@/components/watchlist/claimTouch';
+import { claimTouch } from '@/components/ui/claimTouch';
 
 import type { Stage } from './stage';
 
