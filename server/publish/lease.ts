@@ -1,4 +1,11 @@
-import { FieldValue, type DocumentSnapshot, type Firestore, type Timestamp } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  GrpcStatus,
+  type DocumentSnapshot,
+  type Firestore,
+  type Timestamp,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
@@ -15,8 +22,8 @@ const RENEW_MS = 10_000;
 const LAPSE_MS = 45_000;
 const RETRY_MS = 1000;
 
-/** Long enough to outlast a killed run's lease. */
-const PATIENCE_MS = LAPSE_MS + RENEW_MS;
+/** Outlasts a killed run's lease, and the minute for which Firestore keeps the locks of its open commits. */
+const PATIENCE_MS = 90_000;
 
 /** Applies the writes all at once, and only while this run holds the lease. */
 export type Commit = (writes: Write[]) => Promise<void>;
@@ -34,10 +41,15 @@ export async function isLeaseHeld(firestore: Firestore): Promise<boolean> {
 }
 
 function tryToAcquire(firestore: Firestore, holder: string): Promise<boolean> {
-  return firestore.runTransaction(async (transaction) => {
+  const take = async (transaction: Transaction): Promise<boolean> => {
     if (isBeating(await transaction.get(firestore.doc(HEARTBEAT_PATH)))) return false;
     addWrites(firestore, transaction, [privateWrite(LEASE_PATH, { holder }), heartbeat()]);
     return true;
+  };
+  return firestore.runTransaction(take, { maxAttempts: 1 }).catch((error: { code?: number }) => {
+    // A rival or a killed run has the lease locked.
+    if (error.code === GrpcStatus.ABORTED) return false;
+    throw error;
   });
 }
 
@@ -50,7 +62,8 @@ async function acquire(firestore: Firestore, holder: string, onWait?: () => void
         'Another run is publishing. Try again when `neckline status` shows that it has ended.',
       );
     }
-    await sleep(RETRY_MS);
+    // Uneven pauses keep two waiting runs from aborting each other again and again.
+    await sleep(RETRY_MS * (1 + Math.random()));
   }
 }
 

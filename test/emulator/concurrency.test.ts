@@ -32,6 +32,20 @@ test('a run waits for the lease, then publishes what was imported meanwhile', as
   await expectPublished(project, market);
 });
 
+test('a run outwaits the lock of a commit that a dead run left open', async () => {
+  const project = await openProject();
+  await project.import(market);
+  let unlock;
+  await new Promise((onLocked) =>
+    project.firestore.runTransaction(async (transaction) => {
+      await transaction.get(project.firestore.doc('operator/lease'));
+      await new Promise((resolve) => onLocked((unlock = resolve)));
+    }),
+  );
+  await project.publish({ onWait: unlock });
+  await expectPublished(project, market);
+});
+
 test.each([
   ['its version', 1],
   ['its charts', 2],
