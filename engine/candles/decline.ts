@@ -1,11 +1,15 @@
 import { lowestPoint, percentMove, tieMargin, type Side } from '@/engine/series';
 
-import { atMost } from './measure';
+import { atLeast, atMost } from './measure';
 
-export const DECLINE = { trendDays: 10, minTrendRanges: 1.7, minTrendPct: 3 };
+export const DECLINE = { trendDays: 10, minTrendRanges: 1.8, minTrendPct: 3 };
 
 /** The decline must still be under way: so many average ranges of it fall within its last bars. */
 const RECENT = { bars: 5, ranges: 0.7 };
+/** One day is no trend: so many average ranges of the decline must come before its last bar. */
+const EARLIER_RANGES = 0.7;
+/** The share of the decline that its last close may already have won back. */
+const MAX_REBOUND = 0.3;
 /** How far above the decline's low a pattern may sit, in average ranges. */
 const LOW_TOLERANCE = 0.3;
 
@@ -27,13 +31,23 @@ export function followsDecline(side: Side, first: number): boolean {
   );
 }
 
-/** The size of that decline in percent, if it is large enough and the candles `first`..`last` lie at its low. */
+/** The size of that decline in percent, if it is a trend and the candles `first`..`last` lie at its low. */
 export function declineEndingIn(side: Side, first: number, last: number): number | undefined {
   const start = first - DECLINE.trendDays;
   const nearLow = lowestPoint(side, start, first - 1).price + LOW_TOLERANCE * side.atr[first - 1];
   if (!atMost(lowestPoint(side, first, last).price, nearLow)) return undefined;
+
   let top = -Infinity;
-  for (let bar = start; bar < first; bar++) top = Math.max(top, side.close[bar]);
-  const fallPct = -percentMove(top, side.close[first - 1]);
-  return atMost(DECLINE.minTrendPct, fallPct) ? fallPct : undefined;
+  let bottom = Infinity;
+  for (let bar = start; bar < first; bar++) {
+    top = Math.max(top, side.close[bar]);
+    bottom = Math.min(bottom, side.close[bar]);
+  }
+  const latest = side.close[first - 1];
+  const fallPct = -percentMove(top, latest);
+  const isTrend =
+    atLeast(fallPct, DECLINE.minTrendPct) &&
+    atMost(side.close[first - 2], top - EARLIER_RANGES * side.atr[first - 1]) &&
+    atMost(latest, bottom + MAX_REBOUND * (top - bottom));
+  return isTrend ? fallPct : undefined;
 }

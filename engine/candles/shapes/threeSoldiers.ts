@@ -7,6 +7,8 @@ const RULE = {
   minMoveRanges: 1.5,
   minMovePct: 3,
   minBodyRanges: 0.4,
+  /** The shortest body against the longest. */
+  minShortestPct: 30,
   maxShadowPct: 35,
   maxGapRanges: 0.2,
   minBelowRanges: 0.25,
@@ -33,14 +35,16 @@ function stepsUp({ open, close }: Side, bar: number, range: number): boolean {
 /** Soldiers may set out a few days after a decline's low, so it is enough that price is still under its average. */
 function startsLow({ close }: Side, first: number, range: number): boolean {
   const average = meanOver(close, first - RULE.trendDays, first - 1);
-  return atMost(close[first - 1], average - RULE.minBelowRanges * range);
+  return atMost(Math.max(close[first - 2], close[first - 1]), average - RULE.minBelowRanges * range);
 }
 
 function marches(side: Side, first: number, range: number): boolean {
   for (let bar = first; bar < first + 3; bar++) {
     if (!isSoldier(side, bar, range) || (bar > first && !stepsUp(side, bar, range))) return false;
   }
-  return isUnbroken(side, first, first + 2) && startsLow(side, first, range);
+  const bodies = [0, 1, 2].map((later) => riseOf(side, first + later));
+  const areAlike = atLeast(100 * Math.min(...bodies), RULE.minShortestPct * Math.max(...bodies));
+  return areAlike && isUnbroken(side, first, first + 2) && startsLow(side, first, range);
 }
 
 /** From a low price, three long rising candles, each opening about within the last body and closing near its high. */
