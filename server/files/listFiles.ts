@@ -10,11 +10,12 @@ const DATA_FILE = /\.(csv|tsv|txt|json|xlsx)(\.gz)?$/i;
 /** Hidden files, spreadsheets' lock files, what operating systems leave behind, and notes. */
 const STRAY = /^(\.|~\$|__MACOSX$|thumbs\.db$|desktop\.ini$|readme\b)|(\.md|:Zone\.Identifier)$/i;
 
-export function unopenable(path: string, error: NodeJS.ErrnoException): Refusal {
+export function unopenable(path: string, error: unknown): Refusal {
+  const { code } = error as NodeJS.ErrnoException;
   return new Refusal(
-    error.code === 'ENOENT'
+    code === 'ENOENT'
       ? `${path}: no such file or folder. Check the path.`
-      : `${path} cannot be opened (${error.code}). Check its permissions, and close any program that has it open.`,
+      : `${path} cannot be opened (${code}). Check its permissions, and close any program that has it open.`,
   );
 }
 
@@ -59,6 +60,6 @@ async function inspect(path: string): Promise<{ path: string; target: string; st
   try {
     return { path, target: await realpath(path), stats: await stat(path) };
   } catch (error) {
-    throw unopenable(path, error as NodeJS.ErrnoException);
+    throw unopenable(path, error);
   }
 }

@@ -1,7 +1,6 @@
 import { Refusal } from '@/server/refusal';
 
 import { type Downloads, joinDownloads, type ReadOptions } from './downloads';
-import { loadBytes } from './formats/bytes';
 import { tablesOf } from './formats/tablesOf';
 import type { FilePage } from './pages';
 import { listingReader } from './reports/listings';
@@ -9,9 +8,6 @@ import { readTable } from './reports/readTable';
 import type { ReadContext } from './reports/report';
 import { REPORTS_TO_DOWNLOAD } from './reports/reportsOf';
 import { sourceOf } from './table';
-
-/** While one file is parsed, the thread pool reads and unzips the next few. */
-const READ_AHEAD = 4;
 
 /** Files for one thread to read, with the flags that bear on them. */
 export interface Batch extends Pick<ReadOptions, 'date' | 'market'> {
@@ -23,16 +19,12 @@ export interface FileContent extends Downloads {
   warnings: string[];
 }
 
-async function readContent(
-  file: string,
-  bytes: Buffer,
-  shared: Omit<ReadContext, 'warn'>,
-): Promise<FileContent> {
+async function readContent(file: string, shared: Omit<ReadContext, 'warn'>): Promise<FileContent> {
   const warnings: string[] = [];
   const context = { ...shared, warn: (message: string): void => void warnings.push(message) };
   const reports: Partial<Downloads>[] = [];
   const pages: FilePage[] = [];
-  for (const table of await tablesOf(file, bytes)) {
+  for (const table of await tablesOf(file)) {
     const found = readTable(table, context);
     reports.push(...found);
     if (found.length === 0) {
@@ -52,15 +44,5 @@ async function readContent(
 /** Each file's content, in order. */
 export async function* readBatch({ files, ...flags }: Batch): AsyncGenerator<FileContent> {
   const shared = { ...flags, readListing: listingReader() };
-  const load = (file: string): Promise<Buffer> => {
-    const bytes = loadBytes(file);
-    // A failure is reported when its file's turn comes.
-    bytes.catch(() => undefined);
-    return bytes;
-  };
-  const loading = files.slice(0, READ_AHEAD).map(load);
-  for (const [at, file] of files.entries()) {
-    if (at + READ_AHEAD < files.length) loading.push(load(files[at + READ_AHEAD]));
-    yield readContent(file, await loading.shift()!, shared);
-  }
+  for (const file of files) yield readContent(file, shared);
 }

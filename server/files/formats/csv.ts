@@ -26,7 +26,6 @@ export function csvTable(file: string, opening: string, rest: Iterable<string>):
 
     // udsv needs rows of equal width, and titles, notes and blank lines are shorter. So every line is
     // padded, and one more column takes what is left over.
-    const lineEnd = opening.includes('\n') ? /\r?\r?\n/g : /\r/g;
     const paddedEnd = `${separator.repeat(width)}\n`;
     const trim = opening.includes('"');
     const parser = initParser(inferSchema(paddedEnd, { col: separator, row: '\n', trim, header: () => [] }));
@@ -52,7 +51,8 @@ export function csvTable(file: string, opening: string, rest: Iterable<string>):
     const parse = (text: string): boolean => {
       const before = row;
       hasQuotes ||= text.includes('"');
-      parser.chunk<string[]>(text, parser.stringArrs, onRow);
+      const lineEnd = text.includes('\r') ? /\r?\n|\r/g : /\n/g;
+      parser.chunk<string[]>(text.replace(lineEnd, paddedEnd), parser.stringArrs, onRow);
       return row > before;
     };
     const endless = (): Refusal =>
@@ -60,12 +60,12 @@ export function csvTable(file: string, opening: string, rest: Iterable<string>):
         `${file}, row ${row + 1}: the row never ends, or a quote in it is never closed. The file is cut short or damaged; download it again.`,
       );
 
-    let advanced = parse(opening.replace(lineEnd, paddedEnd));
+    let advanced = parse(opening);
     for (const piece of rest) {
       if (!advanced) throw endless();
-      advanced = parse(piece.replace(lineEnd, paddedEnd));
+      advanced = parse(piece);
     }
-    if (!parse(paddedEnd)) throw endless();
+    if (!parse('\n')) throw endless();
   };
   return { file, forEachRow };
 }

@@ -1,7 +1,7 @@
 import type { Table } from '@/server/files/table';
 import { Refusal } from '@/server/refusal';
 
-import { hasSignature } from './bytes';
+import { hasSignature, loadBytes } from './bytes';
 import { csvTable } from './csv';
 import { jsonTable } from './json';
 import { textPieces } from './text';
@@ -12,7 +12,8 @@ const JSON_OPENING = /^\s*(\{|\[\s*[{[\]])/;
 const MARKUP_OPENING = /^\s*<[!?a-z]/i;
 
 /** The tables in a file. Its content tells the format, since extensions are often wrong. */
-export async function tablesOf(file: string, bytes: Buffer): Promise<Table[]> {
+export async function tablesOf(file: string): Promise<Table[]> {
+  const bytes = loadBytes(file);
   if (hasSignature(bytes, 'zip')) return workbookTables(file, bytes);
   if (hasSignature(bytes, 'xls')) {
     throw new Refusal(`${file} is an old or password-protected workbook. Save it as plain xlsx or CSV.`);
