@@ -24,9 +24,11 @@ const dark = {
   attention: '#FF8C00',
   danger: '#E0A0A0',
 
-  /** Candles are not text, so they can be more saturated than `rise` and `fall`. */
+  /** Candles and pattern drawings are not text, so they can be brighter than their tones. */
   candleRise: '#F4555A',
   candleFall: '#3F8FF5',
+  drawnCompleted: '#14E0A2',
+  drawnForming: '#FFA12E',
   /** Indicator lines, which also colour their legends. */
   lineGold: '#D9C36A',
   lineViolet: '#A98BF5',
@@ -61,6 +63,8 @@ const light: Palette = {
 
   candleRise: '#E5303E',
   candleFall: '#2272E8',
+  drawnCompleted: '#009668',
+  drawnForming: '#E07400',
   lineGold: '#857000',
   lineViolet: '#7443D6',
   linePink: '#B82C82',

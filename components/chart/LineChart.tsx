@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
+import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 
 import { flex, Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -8,9 +8,9 @@ import { useText } from '@/contexts/LanguageContext';
 
 import { LinePlot } from './LinePlot';
 import { alignSeries, type AlignedSeries, type LineSeries } from './lineSeries';
-import { usePointedBar } from './parts/Crosshair';
 import { Measured } from './parts/Measured';
 import type { Cursor, Stage } from './parts/stage';
+import { useMirrored } from './parts/useMirrored';
 
 interface Props {
   /** The first is drawn boldest. A single one gets an area under it; several get a legend. */
@@ -26,7 +26,8 @@ function Legend({
   dates,
   cursor,
 }: Props & { dates: string[]; cursor: Stage['cursor'] }): ReactNode {
-  const day = dates[usePointedBar(cursor) ?? dates.length - 1];
+  const bar = useDerivedValue(() => cursor.get()?.bar ?? null);
+  const day = dates[useMirrored(bar, null) ?? dates.length - 1];
   return series.map(({ label, points, color }, at) => {
     const point = points.findLast(({ date }) => date <= day);
     return (

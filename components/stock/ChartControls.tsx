@@ -4,6 +4,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 
 import type { ViewportControl } from '@/components/chart/candles/useViewport';
 import { FEWEST_BARS, zoomViewport } from '@/components/chart/geometry';
+import { Live } from '@/components/chart/parts/Live';
 import { useMirrored } from '@/components/chart/parts/useMirrored';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
@@ -24,6 +25,7 @@ export function StudyChips({ chart: { studies } }: { chart: StockChart }): React
         <Chip
           key={study}
           role="switch"
+          style={styles.chip}
           label={t(`chart.study.${study}`)}
           selected={studies.shown.includes(study)}
           aria-checked={studies.shown.includes(study)}
@@ -34,20 +36,10 @@ export function StudyChips({ chart: { studies } }: { chart: StockChart }): React
   );
 }
 
-function BarCount({ current, total }: ViewportControl): ReactNode {
-  const { t } = useText();
-  const shown = useDerivedValue(() => Math.min(total, Math.round(current.get().count)));
-  const count = useMirrored(shown, 0);
-  return (
-    <Text testID="chart-range" variant="badge" tone="muted" style={styles.count}>
-      {count > 0 && t('chart.days', { count })}
-    </Text>
-  );
-}
-
 export function ZoomButtons({ chart: { viewport, cursor } }: { chart: StockChart }): ReactNode {
   const { t } = useText();
   const { current, destination, total, glideTo } = viewport;
+  const shown = useDerivedValue(() => Math.min(total, Math.round(current.get().count)));
   const limits = useDerivedValue(() => [current.get().count <= FEWEST_BARS, current.get().count >= total]);
   const [isClosest, isWidest] = useMirrored(limits, [false, false]);
 
@@ -66,7 +58,9 @@ export function ZoomButtons({ chart: { viewport, cursor } }: { chart: StockChart
         disabled={isWidest}
         onPress={() => zoom('out')}
       />
-      <BarCount {...viewport} />
+      <Text testID="chart-range" variant="badge" tone="muted" style={styles.count}>
+        <Live value={shown} format={(count) => t('chart.days', { count })} />
+      </Text>
       <IconButton
         icon="add-circle-outline"
         label={t('chart.zoomIn')}
@@ -92,6 +86,7 @@ export function ChartCaption({ date }: { date: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  chip: { flexGrow: 1 },
   count: { minWidth: 36, textAlign: 'center' },
   caption: { flexShrink: 1, rowGap: 0 },
 });

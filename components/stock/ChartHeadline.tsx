@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
 
 import { STATE_TONES, stateOf } from '@/components/chart/candles/focus';
-import { usePointedBar } from '@/components/chart/parts/Crosshair';
+import { useMirrored } from '@/components/chart/parts/useMirrored';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -17,7 +18,8 @@ import type { StockChart } from './useStockChart';
 /** The line over the chart: the signal on show or, while there is a crosshair, the day under it. */
 export function ChartHeadline({ chart: { data, signal, cursor } }: { chart: StockChart }): ReactNode {
   const { t } = useText();
-  const bar = usePointedBar(cursor);
+  const hasCursor = useDerivedValue(() => cursor.get() !== null);
+  const isPointing = useMirrored(hasCursor, false);
   const title = signal ? (
     <Row testID="chart-signal">
       <SignalName signal={signal} />
@@ -30,7 +32,7 @@ export function ChartHeadline({ chart: { data, signal, cursor } }: { chart: Stoc
   );
   return (
     <View style={styles.headline}>
-      {bar === null ? title : <Readout candle={data.candles[bar]} before={data.candles[bar - 1]} />}
+      {isPointing ? <Readout candles={data.candles} cursor={cursor} /> : title}
     </View>
   );
 }

@@ -22,10 +22,9 @@ import { WhyCard } from './WhyCard';
 interface Props {
   stock: Stock;
   chart: StockChart;
-  onExpand: () => void;
 }
 
-export function ChartPage({ stock, chart, onExpand }: Props): ReactNode {
+export function ChartPage({ stock, chart }: Props): ReactNode {
   const { data, signal } = chart;
   const { t } = useText();
   const { index } = useSnapshot();
@@ -48,7 +47,7 @@ export function ChartPage({ stock, chart, onExpand }: Props): ReactNode {
           text={t('chart.bare', { date: data.date, priceDate: index.date })}
         />
       )}
-      <ChartPanel chart={chart} onExpand={onExpand} />
+      <ChartPanel chart={chart} />
       {signal && (
         <>
           <SectionHeading title={t('chart.why')} />

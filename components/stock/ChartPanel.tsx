@@ -3,10 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { chartHeight } from '@/components/chart/candles/CandleChart';
 import { Divider } from '@/components/ui/Card';
-import { IconButton } from '@/components/ui/IconButton';
-import { flex, Row } from '@/components/ui/Row';
+import { Row } from '@/components/ui/Row';
 import { SPACE } from '@/constants/layout';
-import { useText } from '@/contexts/LanguageContext';
 import { useStyles, type Theme } from '@/contexts/ThemeContext';
 import { clamp } from '@/utils/numbers';
 
@@ -16,8 +14,7 @@ import { ChartHeadline } from './ChartHeadline';
 import type { StockChart } from './useStockChart';
 
 /** The chart and its controls on the page. It runs over the gutters, since candles need every point of width. */
-export function ChartPanel({ chart, onExpand }: { chart: StockChart; onExpand: () => void }): ReactNode {
-  const { t } = useText();
+export function ChartPanel({ chart }: { chart: StockChart }): ReactNode {
   const styles = useStyles(makeStyles);
   const priceHeight = clamp(Math.round(useWindowDimensions().height * 0.36), 240, 380);
   return (
@@ -28,13 +25,8 @@ export function ChartPanel({ chart, onExpand }: { chart: StockChart; onExpand: (
       <ChartCanvas chart={chart} style={{ height: chartHeight(priceHeight, chart.studies.shown) }} />
       <Divider />
       <View style={styles.controls}>
-        <Row gap={0}>
-          <View style={flex.fill}>
-            <StudyChips chart={chart} />
-          </View>
-          <IconButton icon="expand" label={t('chart.expand')} onPress={onExpand} />
-        </Row>
-        <Row spread>
+        <StudyChips chart={chart} />
+        <Row spread style={styles.foot}>
           <ChartCaption date={chart.data.date} />
           <ZoomButtons chart={chart} />
         </Row>
@@ -53,5 +45,6 @@ const makeStyles = ({ colors }: Theme) =>
       borderBottomWidth: 1,
     },
     headline: { paddingHorizontal: SPACE.gutter },
-    controls: { paddingTop: 6, paddingLeft: SPACE.gutter, paddingRight: 4 },
+    controls: { paddingTop: 6, paddingHorizontal: SPACE.gutter },
+    foot: { marginRight: -12 },
   });

@@ -16,7 +16,7 @@ export function FullScreenChart({ chart }: { chart: StockChart }): ReactNode {
   const hasRoom = useWindowDimensions().width >= WIDTH_FOR_ZOOM_BUTTONS;
   return (
     <>
-      <Row wrap gap={0} style={styles.headline}>
+      <Row wrap style={styles.headline}>
         <ChartHeadline chart={chart} />
         {hasRoom && <ZoomButtons chart={chart} />}
         <StudyChips chart={chart} />
@@ -26,4 +26,4 @@ export function FullScreenChart({ chart }: { chart: StockChart }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ headline: { paddingLeft: SPACE.gutter, paddingRight: 8 } });
+const styles = StyleSheet.create({ headline: { paddingLeft: SPACE.gutter, paddingRight: 8, rowGap: 0 } });

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
 
-import { Row } from '@/components/ui/Row';
+import { Live } from '@/components/chart/parts/Live';
+import type { Stage } from '@/components/chart/parts/stage';
 import { Text } from '@/components/ui/Text';
 import { toneOfChange } from '@/constants/palette';
 import { useText } from '@/contexts/LanguageContext';
@@ -9,24 +11,39 @@ import { moveBetween, type Candle } from '@/domain/market';
 import { formatChangePct, formatNumber } from '@/utils/format';
 
 const PRICES = ['open', 'high', 'low', 'close'] as const;
+const CHANGE_TONES = [1, 0, -1].map(toneOfChange);
+const GAP = '\u00A0\u00A0';
 
 /** The day under the crosshair. */
-export function Readout({ candle, before }: { candle: Candle; before?: Candle }): ReactNode {
+export function Readout({ candles, cursor }: { candles: Candle[]; cursor: Stage['cursor'] }): ReactNode {
   const { t } = useText();
-  const change = before && moveBetween(before, candle).percent;
+  const bar = useDerivedValue(() => cursor.get()?.bar ?? null);
+  // Live words cannot change colour, so the change has a place in each tone and fills the one that fits.
+  const changeIn = (tone: string, at: number): string => {
+    if (at === 0) return '';
+    const { percent } = moveBetween(candles[at - 1], candles[at]);
+    return toneOfChange(percent) === tone ? GAP + formatChangePct(percent) : '';
+  };
+  const volume = (at: number): string =>
+    `${GAP}${t('chart.study.volume')} ${formatNumber(candles[at].volume)}`;
+  const prices = (at: number): string =>
+    PRICES.map((price) => `${t(`chart.${price}`)} ${formatNumber(candles[at][price])}`).join(GAP);
+
   return (
     <View testID="chart-readout">
-      <Row>
-        <Text variant="control">{candle.date}</Text>
-        <Text variant="control" tone={toneOfChange(change ?? 0)}>
-          {change !== undefined && formatChangePct(change)}
+      <Text variant="control" numberOfLines={1}>
+        <Live value={bar} format={(at) => candles[at].date} />
+        {CHANGE_TONES.map((tone) => (
+          <Text key={tone} variant="control" tone={tone}>
+            <Live value={bar} format={(at) => changeIn(tone, at)} />
+          </Text>
+        ))}
+        <Text variant="secondary" tone="muted">
+          <Live value={bar} format={volume} />
         </Text>
-        <Text variant="caption" tone="muted" numberOfLines={1}>
-          {`${t('chart.study.volume')} ${formatNumber(candle.volume)}`}
-        </Text>
-      </Row>
+      </Text>
       <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit>
-        {PRICES.map((price) => `${t(`chart.${price}`)} ${formatNumber(candle[price])}`).join('\u2002')}
+        <Live value={bar} format={prices} />
       </Text>
     </View>
   );

@@ -5,6 +5,7 @@ import { Page } from '@/components/shell/Page';
 import { SnapshotGate } from '@/components/shell/SnapshotGate';
 import { StackScreen } from '@/components/shell/StackScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
 import { StarButton } from '@/components/watchlist/StarButton';
 import { useText } from '@/contexts/LanguageContext';
 import type { Stock } from '@/domain/market';
@@ -30,12 +31,11 @@ interface LoadedProps extends Pick<Opening, 'signalId'> {
   stock: Stock;
   data: ChartData;
   isFull: boolean;
-  onExpand: () => void;
 }
 
-function LoadedChart({ data, signalId, isFull, ...page }: LoadedProps): ReactNode {
+function LoadedChart({ data, signalId, isFull, stock }: LoadedProps): ReactNode {
   const chart = useStockChart(data, signalId);
-  return isFull ? <FullScreenChart chart={chart} /> : <ChartPage chart={chart} {...page} />;
+  return isFull ? <FullScreenChart chart={chart} /> : <ChartPage chart={chart} stock={stock} />;
 }
 
 function ListedStock({ stock, signalId, fromResults }: Opening & { stock: Stock }): ReactNode {
@@ -46,11 +46,7 @@ function ListedStock({ stock, signalId, fromResults }: Opening & { stock: Stock 
   const star = <StarButton code={code} />;
   const stepper = fromResults && <ResultStepper code={code} compact={isFull} />;
   const content = data?.candles.length ? (
-    <LoadedChart
-      key={`${code} ${signalId} ${read.dataUpdatedAt}`}
-      {...{ stock, data, signalId, isFull }}
-      onExpand={() => setFull(true)}
-    />
+    <LoadedChart key={`${code} ${signalId} ${read.dataUpdatedAt}`} {...{ stock, data, signalId, isFull }} />
   ) : (
     <Page>
       {!isFull && <Hero stock={stock} />}
@@ -73,7 +69,15 @@ function ListedStock({ stock, signalId, fromResults }: Opening & { stock: Stock 
       {content}
     </FullScreenFrame>
   ) : (
-    <StackScreen title={stock.name} actions={star}>
+    <StackScreen
+      title={stock.name}
+      actions={
+        <>
+          <IconButton icon="expand" tone="dim" label={t('chart.expand')} onPress={() => setFull(true)} />
+          {star}
+        </>
+      }
+    >
       {content}
       {stepper}
     </StackScreen>

@@ -43,7 +43,7 @@ function Levels({
             key={level}
             label={t(`chart.level.${level}`)}
             value={formatNumber(levels[level])}
-            note={t('chart.fromClose', { percent: formatChangePct(fromClose(levels[level]), 1) })}
+            note={formatChangePct(fromClose(levels[level]), 1)}
             tone={toneOfLevel(level, stateOf(signal))}
           />
         ))}
@@ -62,7 +62,8 @@ export function WhyCard({
 }): ReactNode {
   const { type, levels, quality, qualityParts } = signal;
   const { t, language } = useText();
-  const quote = useSignalText(type);
+  // A pattern's rule is long, and its levels and figures say the rest; its first line says what it is.
+  const rule = useSignalText(type)(`rule.${type}`);
   return (
     <Card testID="why-card">
       <Row>
@@ -88,7 +89,7 @@ export function WhyCard({
         {focus?.candles && <CloseUp bars={plot.bars} candles={focus.candles} />}
       </Row>
       <Text variant="secondary" tone="muted">
-        {quote(`rule.${type}`)}
+        {levels ? rule.split('\n')[0] : rule}
       </Text>
       <Button
         variant="secondary"

@@ -32,7 +32,6 @@ export const chart = {
   'chart.level.invalidation': 'Invalidation',
   'chart.level.measuredMove': 'Measured move',
   'chart.why': 'Why it matched',
-  'chart.fromClose': 'Close {percent}',
   'chart.triggerAbove': 'The trigger is {percent}% above the last close.',
   'chart.triggerBelow': 'The trigger is {percent}% below the last close.',
   'chart.atTrigger': 'The last close is at the trigger.',

@@ -29,7 +29,6 @@ export const chart = {
   'chart.level.invalidation': '무효 기준',
   'chart.level.measuredMove': '패턴 목표치',
   'chart.why': '포착 근거',
-  'chart.fromClose': '종가 {percent}',
   'chart.triggerAbove': '완성 기준은 최근 종가보다 {percent}% 위에 있습니다.',
   'chart.triggerBelow': '완성 기준은 최근 종가보다 {percent}% 아래에 있습니다.',
   'chart.atTrigger': '최근 종가는 완성 기준에 닿아 있습니다.',

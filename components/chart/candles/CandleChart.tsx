@@ -10,10 +10,11 @@ import { labelWidth, timelineOf, useLabelSize, type Stage } from '@/components/c
 import { Surface } from '@/components/chart/parts/Surface';
 import { useCrosshair, type Point } from '@/components/chart/parts/useCrosshair';
 import { TOUCH_TARGET } from '@/constants/layout';
+import { useText } from '@/contexts/LanguageContext';
 import type { Study } from '@/hooks/useChartStudies';
-import { formatNumber } from '@/utils/format';
+import { formatCompact, formatNumber } from '@/utils/format';
 
-import type { Focus } from './focus';
+import { reachOf, type Focus } from './focus';
 import type { Plot } from './plot';
 import { PricePane } from './PricePane';
 import type { PaneStudy } from './studyContent';
@@ -25,8 +26,6 @@ import type { ViewportControl } from './useViewport';
 /** The price pane is as high as this many of the others. */
 const PRICE_SHARES = 4.2;
 
-/** The axis also holds volumes such as this. */
-const WIDEST_VOLUME = '8,000만';
 const AXIS_MARGIN = 4;
 
 const panesOf = (studies: Study[]): PaneStudy[] => studies.filter((study) => study !== 'bollinger');
@@ -60,7 +59,8 @@ export function CandleChart({
   const { current, total } = viewport;
   const { digitWidth } = useLabelSize();
   const highest = formatNumber(Math.max(...bars.high, focus?.levels?.measuredMove ?? 0) * 1.2);
-  const axisWidth = Math.max(labelWidth(highest, digitWidth), labelWidth(WIDEST_VOLUME, digitWidth));
+  const heaviest = formatCompact(Math.max(...plot.volume) * 1.5, useText().language);
+  const axisWidth = Math.max(labelWidth(highest, digitWidth), labelWidth(heaviest, digitWidth));
   const width = size.width - axisWidth - AXIS_MARGIN;
   const barsWidth = width - MARKER_SIZE / 2 - 1;
   const panes = panesOf(studies);
@@ -72,7 +72,8 @@ export function CandleChart({
   const timeline = useDerivedValue(() => timelineOf(current.get(), total, calendar, barsWidth, digitWidth));
   const stage = useMemo(() => ({ width, axisWidth, timeline, cursor }), [width, axisWidth, timeline, cursor]);
   const frame = usePriceFrame(stage, plot, focus, hasBands, priceHeight);
-  const markers = useDerivedValue(() => layOutMarkers(marks, bars, frame.get()));
+  const drawn = useMemo(() => reachOf(bars, focus), [bars, focus]);
+  const markers = useDerivedValue(() => layOutMarkers(marks, drawn, frame.get()));
   const takeTap = useCallback(
     ({ x, y }: Point) => {
       'worklet';

@@ -4,15 +4,16 @@ import { useAnimatedStyle, useDerivedValue, type DerivedValue } from 'react-nati
 
 import {
   layOutNotes,
+  project,
   rangeOf,
   type Box,
   type Frame,
   type Marker,
   type Note,
 } from '@/components/chart/geometry';
+import { Live } from '@/components/chart/parts/Live';
 import { Pinned, pinnedAt } from '@/components/chart/parts/Pinned';
 import { labelWidth, useLabelSize } from '@/components/chart/parts/stage';
-import { useMirrored } from '@/components/chart/parts/useMirrored';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/palette';
 import { useText } from '@/contexts/LanguageContext';
@@ -26,39 +27,27 @@ interface NoteProps {
   boxes: DerivedValue<(Box | null)[]>;
   position: number;
   width: number;
-  /** Hides the line that the note lies on. */
-  opaque?: boolean;
+  tone: Tone;
   children: ReactNode;
 }
 
-function PlacedNote({ boxes, position, width, opaque, children }: NoteProps): ReactNode {
+function PlacedNote({ boxes, position, width, tone, children }: NoteProps): ReactNode {
   const { colors } = useTheme();
   const place = useAnimatedStyle(() => {
     const box = boxes.get()[position];
     return pinnedAt(box?.left ?? 0, box?.top ?? 0, Boolean(box));
   });
   return (
-    <Pinned style={[styles.note, { width }, opaque && { backgroundColor: colors.card }, place]}>
-      {children}
+    <Pinned style={[styles.note, { width }, place]}>
+      <Text
+        variant="caption"
+        tone={tone}
+        numberOfLines={1}
+        style={[styles.words, { backgroundColor: `${colors.card}D9` }]}
+      >
+        {children}
+      </Text>
     </Pinned>
-  );
-}
-
-function Extreme({
-  price,
-  text,
-  tone,
-}: {
-  price: DerivedValue<number>;
-  text: 'chart.highest' | 'chart.lowest';
-  tone: Tone;
-}): ReactNode {
-  const { t } = useText();
-  const value = useMirrored(price, 0);
-  return (
-    <Text variant="caption" tone={tone} numberOfLines={1}>
-      {value > 0 && t(text, { price: formatNumber(value) })}
-    </Text>
   );
 }
 
@@ -75,6 +64,7 @@ export const Notes = memo(function Notes({ frame, markers, bars, focus, width }:
   const { t } = useText();
   const { height, digitWidth } = useLabelSize();
   const levels = focus?.levels;
+  const patternStart = focus?.firstBar ?? 0;
   const levelNotes = useMemo<Note[]>(
     () =>
       levels
@@ -105,7 +95,7 @@ export const Notes = memo(function Notes({ frame, markers, bars, focus, width }:
         candle: { bar: bars.low.indexOf(low.get(), first), side: 'under' },
       },
     );
-    const room = { width, noteHeight: height, legend: { left: 0, top: 0, width, height } };
+    const room = { width, noteHeight: height, patternLeft: project(frame.get().x, patternStart) - 4 };
     return layOutNotes(notes, markers.get(), bars, frame.get(), room);
   });
 
@@ -113,20 +103,27 @@ export const Notes = memo(function Notes({ frame, markers, bars, focus, width }:
     <>
       {focus &&
         levelNotes.map((note, at) => (
-          <PlacedNote key={at} boxes={boxes} position={at} width={note.width} opaque>
-            <Text variant="caption" tone={toneOfLevel(LEVELS[at], focus.state)} numberOfLines={1}>
-              {t(`chart.level.${LEVELS[at]}`)}
-            </Text>
+          <PlacedNote
+            key={at}
+            boxes={boxes}
+            position={at}
+            width={note.width}
+            tone={toneOfLevel(LEVELS[at], focus.state)}
+          >
+            {t(`chart.level.${LEVELS[at]}`)}
           </PlacedNote>
         ))}
-      <PlacedNote boxes={boxes} position={levelNotes.length} width={extremeWidth}>
-        <Extreme price={high} text="chart.highest" tone="rise" />
+      <PlacedNote boxes={boxes} position={levelNotes.length} width={extremeWidth} tone="rise">
+        <Live value={high} format={(price) => t('chart.highest', { price: formatNumber(price) })} />
       </PlacedNote>
-      <PlacedNote boxes={boxes} position={levelNotes.length + 1} width={extremeWidth}>
-        <Extreme price={low} text="chart.lowest" tone="fall" />
+      <PlacedNote boxes={boxes} position={levelNotes.length + 1} width={extremeWidth} tone="fall">
+        <Live value={low} format={(price) => t('chart.lowest', { price: formatNumber(price) })} />
       </PlacedNote>
     </>
   );
 });
 
-const styles = StyleSheet.create({ note: { alignItems: 'center', borderRadius: 4 } });
+const styles = StyleSheet.create({
+  note: { alignItems: 'center' },
+  words: { paddingHorizontal: 3, borderRadius: 4 },
+});

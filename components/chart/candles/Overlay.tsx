@@ -6,7 +6,9 @@ import { LivePath } from '@/components/chart/parts/LivePath';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Outline } from '@/domain/signals';
 
-import { STATE_TONES, type SignalState } from './focus';
+import type { SignalState } from './focus';
+
+const STATE_COLORS = { completed: 'drawnCompleted', forming: 'drawnForming', failed: 'muted' } as const;
 
 interface Props {
   frame: DerivedValue<Frame>;
@@ -18,9 +20,9 @@ interface Props {
 export function Overlay({ frame, outline, state }: Props): ReactNode {
   const { colors } = useTheme();
   const paths = useDerivedValue(() => overlayPaths(outline, frame.get()));
-  const color = colors[STATE_TONES[state]];
+  const color = colors[STATE_COLORS[state]];
   const line = { stroke: color, strokeDasharray: state === 'forming' ? '5 3' : undefined };
-  const outlineWidth = outline.lines.length > 0 ? 1.4 : 2;
+  const outlineWidth = outline.lines.length > 0 ? 1.6 : 2;
   return (
     <>
       <LivePath paths={paths} name="outline" strokeWidth={outlineWidth} {...line} />

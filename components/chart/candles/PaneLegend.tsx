@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
 
-import { usePointedBar } from '@/components/chart/parts/Crosshair';
+import { Live } from '@/components/chart/parts/Live';
 import type { Stage } from '@/components/chart/parts/stage';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -21,17 +22,15 @@ interface Props {
 
 /** Names a pane's lines, with their values under the crosshair or on the latest day. */
 export function PaneLegend({ cursor, items, format }: Props): ReactNode {
-  const bar = usePointedBar(cursor) ?? -1;
+  const bar = useDerivedValue(() => cursor.get()?.bar ?? -1);
+  const after = (value = NaN): string => (Number.isNaN(value) ? '' : ` ${format(value)}`);
   return (
     <Row style={styles.legend}>
-      {items.map(({ label, color, values }) => {
-        const value = values?.at(bar) ?? NaN;
-        return (
-          <Text key={label} variant="caption" style={{ color }}>
-            {Number.isNaN(value) ? label : `${label} ${format(value)}`}
-          </Text>
-        );
-      })}
+      {items.map(({ label, color, values }) => (
+        <Text key={label} variant="caption" style={{ color }}>
+          <Live value={bar} format={(at) => label + after(values?.at(at))} />
+        </Text>
+      ))}
     </Row>
   );
 }

@@ -121,7 +121,13 @@ export function PricePane({
       {focus?.days && <Shade frame={frame} days={focus.days} height={height} />}
       {hasBands && <Bands frame={frame} upper={lines.bollingerUpper} lower={lines.bollingerLower} />}
       {averages.map((name) => (
-        <SeriesLine key={name} frame={frame} values={lines[name]} color={colors[AVERAGE_COLORS[name]]} />
+        <SeriesLine
+          key={name}
+          frame={frame}
+          values={lines[name]}
+          color={colors[AVERAGE_COLORS[name]]}
+          opacity={0.7}
+        />
       ))}
       <Candles frame={frame} bars={bars} />
       {focus && <SignalLayer key={focus.id} frame={frame} focus={focus} bars={bars} width={stage.width} />}

@@ -49,6 +49,8 @@ export function StudyPane({ study, stage, plot, focus, top, height }: Props): Re
     () => [...lines.map((line) => line.values), ...Object.values(columns ?? {})],
     [lines, columns],
   );
+  // A low pane has no room to keep its drawing under the legend.
+  const head = height > 3 * labelHeight ? labelHeight + 2 : FOOT;
   const bottom = height - (study === 'volume' ? 1 : FOOT);
   const outline = study === 'volume' ? undefined : focus?.outlines[study];
 
@@ -56,7 +58,7 @@ export function StudyPane({ study, stage, plot, focus, top, height }: Props): Re
     const { x, span } = timeline.get();
     const { low, high } = extentOf(fitted, span);
     const extent = { low: Math.min(low, covers.low), high: Math.max(high, covers.high) };
-    return { x, span, y: valueScale(extent, labelHeight + 2, bottom) };
+    return { x, span, y: valueScale(extent, head, bottom) };
   });
   const ticks = useDerivedValue(() => {
     const { y } = frame.get();

@@ -39,7 +39,7 @@ export function stateOf({ status, failedOn }: Signal): SignalState {
 }
 
 export function toneOfLevel(level: Level, state: SignalState): Tone {
-  return ({ trigger: STATE_TONES[state], invalidation: 'danger', measuredMove: 'muted' } as const)[level];
+  return level === 'trigger' ? STATE_TONES[state] : 'muted';
 }
 
 function studyOf({ type, category }: Signal): Study | undefined {
@@ -94,4 +94,14 @@ export function focusOf(signal: Signal, { dates, bars, lines }: Plot): Focus {
   };
   if (category === 'rsi' || category === 'macd') outlines[category] = ringOn(lines[category]);
   return { ...focus, days, outlines };
+}
+
+/** How far down and up each bar's drawing goes, with the ends of a pattern's lines. */
+export function reachOf(bars: Plot['bars'], focus?: Focus): Record<'low' | 'high', number[]> {
+  const [low, high] = [[...bars.low], [...bars.high]];
+  for (const { to } of focus?.outlines.price?.lines ?? []) {
+    low[to.bar] = Math.min(low[to.bar], to.price);
+    high[to.bar] = Math.max(high[to.bar], to.price);
+  }
+  return { low, high };
 }

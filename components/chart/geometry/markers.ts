@@ -26,10 +26,14 @@ const CANDLE_CLEARANCE = 10;
 export const MARKER_ROOM = CANDLE_CLEARANCE + MARKER_SIZE + MARKER_GAP;
 
 /**
- * Bullish markers go under the candles and bearish ones over them, clear of every candle that they span.
+ * Bullish markers go under the candles and bearish ones over them, clear of every candle near them.
  * Signals too close to be told apart share the marker of the newest.
  */
-export function layOutMarkers(signals: readonly MarkedSignal[], bars: Ohlc, { x, y, span }: Frame): Marker[] {
+export function layOutMarkers(
+  signals: readonly MarkedSignal[],
+  bars: Pick<Ohlc, 'low' | 'high'>,
+  { x, y, span }: Frame,
+): Marker[] {
   'worklet';
   const markers: Marker[] = [];
   const inView = signals.filter(({ bar }) => bar >= span.first && bar <= span.last);
@@ -43,7 +47,10 @@ export function layOutMarkers(signals: readonly MarkedSignal[], bars: Ohlc, { x,
       continue;
     }
     const half = MARKER_SIZE / 2;
-    const spanned = { first: barAt(x, span, middle - half), last: barAt(x, span, middle + half) };
+    const spanned = {
+      first: barAt(x, span, middle - MARKER_SIZE - MARKER_GAP),
+      last: barAt(x, span, middle + half),
+    };
     const { low, high } = rangeOf([bars.low, bars.high], spanned);
     const away = CANDLE_CLEARANCE + half;
     const centre = direction === 'bull' ? project(y, low) + away : project(y, high) - away;

@@ -1,3 +1,5 @@
+import { clamp } from '@/utils/numbers';
+
 import { clearestPlace, type Box } from './labels';
 import { MARKER_SIZE, type Marker } from './markers';
 import type { Ohlc } from './paths';
@@ -13,12 +15,12 @@ export interface Note {
 export interface NoteRoom {
   width: number;
   noteHeight: number;
-  /** What the legend covers. */
-  legend: Box;
+  /** Where the pattern's drawing begins; a level's name stays to its left if it can. */
+  patternLeft: number;
 }
 
 const EDGE = 8;
-const STEP = 24;
+const STEP = 16;
 const BESIDE = 3;
 
 function placesFor({ price, candle, width }: Note, frame: Frame, room: NoteRoom): Box[] {
@@ -32,14 +34,13 @@ function placesFor({ price, candle, width }: Note, frame: Frame, room: NoteRoom)
     lefts.push(x - width / 2, x - BESIDE, x - width + BESIDE, x - width - MARKER_SIZE / 2);
     top = candle.side === 'over' ? y - height - BESIDE : y + BESIDE;
   } else {
-    for (let left = EDGE; left < room.width; left += STEP) lefts.push(left);
+    const right = room.patternLeft > width + EDGE ? room.patternLeft : room.width;
+    for (let left = EDGE; left + width <= right; left += STEP) lefts.push(left);
   }
-  return lefts
-    .filter((left) => left >= 0 && left + width <= room.width)
-    .map((left) => ({ left, top, width, height }));
+  return lefts.map((left) => ({ left: clamp(left, 0, room.width - width), top, width, height }));
 }
 
-/** A box for each note, clear of the legend, the markers and the notes before it; null where there is no room. */
+/** A box for each note, clear of the markers and the notes before it; null where there is no room. */
 export function layOutNotes(
   notes: readonly Note[],
   markers: readonly Marker[],
@@ -55,7 +56,6 @@ export function layOutNotes(
     width: MARKER_SIZE,
     height: MARKER_SIZE,
   }));
-  taken.push(room.legend);
   return notes.map((note) => {
     const place = clearestPlace(placesFor(note, frame, room), taken, bars, frame);
     if (place) taken.push(place);

@@ -19,9 +19,9 @@ describe('paths', () => {
     const bars = { open: [20, 60, 30], high: [70, 80, 35], low: [10, 30, 25], close: [60, 40, 30] };
     const paths = candlePaths(bars, frame);
     expect(plain(paths.riseBodies)).toBe('M1.4 40h7.2v40h-7.2z');
-    expect(plain(paths.riseWicks)).toBe('M5 30L5 90');
+    expect(plain(paths.riseWicks)).toBe('M5 30V90');
     expect(plain(paths.fallBodies)).toBe('M11.4 40h7.2v20h-7.2zM21.4 69.5h7.2v1h-7.2z');
-    expect(plain(paths.fallWicks)).toBe('M15 20L15 70M25 65L25 75');
+    expect(plain(paths.fallWicks)).toBe('M15 20V70M25 65V75');
   });
 
   it('draws columns both ways from zero', () => {

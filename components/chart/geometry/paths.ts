@@ -47,7 +47,7 @@ export function candlePaths(bars: Ohlc, { x, y, span }: Frame): CandlePaths {
     const close = project(y, bars.close[bar]);
     const height = Math.max(THINNEST_BODY, Math.abs(open - close));
     const body = boxPath(middle - width / 2, (open + close - height) / 2, width, height);
-    const wick = segmentPath(middle, project(y, bars.high[bar]), middle, project(y, bars.low[bar]));
+    const wick = `M${coordinate(middle)} ${coordinate(project(y, bars.high[bar]))}V${coordinate(project(y, bars.low[bar]))}`;
     if (isRising(bars, bar)) {
       paths.riseBodies += body;
       paths.riseWicks += wick;

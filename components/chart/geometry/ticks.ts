@@ -9,7 +9,8 @@ export interface DateTick {
 
 const ROUND_STEPS = [1, 2, 2.5, 5, 10];
 const PERIODS = [0.5, 1, 2, 3, 6, 12];
-const BARS_A_MONTH = 19;
+/** In a month with long holidays. */
+const BARS_A_MONTH = 17;
 const MID_MONTH = '15';
 
 /** At most `most` round values within the extent, lowest first, each a multiple of `unit`. */

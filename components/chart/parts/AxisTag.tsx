@@ -8,7 +8,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { useLabelSize } from './stage';
 
 interface Props {
-  label: string;
+  label: ReactNode;
   width: number;
   tone: Tone;
   outlined?: boolean;

@@ -7,34 +7,23 @@ import { clamp } from '@/utils/numbers';
 
 import { AxisTag } from './AxisTag';
 import { DATE_AXIS_HEIGHT } from './DateAxis';
+import { Live } from './Live';
 import { Pinned, pinnedAt } from './Pinned';
 import { labelWidth, useLabelSize, type Stage } from './stage';
-import { useMirrored } from './useMirrored';
 
-/** The bar under the crosshair, or null without one. */
-export function usePointedBar(cursor: Stage['cursor']): number | null {
-  const bar = useDerivedValue(() => cursor.get()?.bar ?? null);
-  return useMirrored(bar, null);
-}
-
-function DateTag({ stage, dates, width }: { stage: Stage; dates: string[]; width: number }): ReactNode {
-  const bar = usePointedBar(stage.cursor);
-  return bar !== null && <AxisTag label={dates[bar]} width={width} tone="text" />;
-}
-
-/** The upright hair, through panes that are `height` high together, and its date. */
-export function DateHair({
-  stage,
-  dates,
-  height,
-}: {
+interface DateHairProps {
   stage: Stage;
   dates: string[];
+  /** Of all the panes together. */
   height: number;
-}): ReactNode {
+}
+
+/** The upright hair and its date. */
+export function DateHair({ stage, dates, height }: DateHairProps): ReactNode {
   const { cursor, timeline, width, axisWidth } = stage;
   const { colors } = useTheme();
   const tagWidth = labelWidth(dates[0], useLabelSize().digitWidth);
+  const bar = useDerivedValue(() => cursor.get()?.bar ?? null);
   const x = useDerivedValue(() => {
     const pointed = cursor.get();
     return pointed && project(timeline.get().x, pointed.bar);
@@ -47,7 +36,7 @@ export function DateHair({
     <>
       <Pinned style={[{ width: 1, height, backgroundColor: colors.dim }, line]} />
       <Pinned style={[{ height: DATE_AXIS_HEIGHT }, tag]}>
-        <DateTag stage={stage} dates={dates} width={tagWidth} />
+        <AxisTag label={<Live value={bar} format={(at) => dates[at]} />} width={tagWidth} tone="text" />
       </Pinned>
     </>
   );
@@ -62,16 +51,9 @@ interface ValueHairProps {
   format: (value: number) => string;
 }
 
-function ValueTag(
-  props: Pick<ValueHairProps, 'stage' | 'format'> & { value: DerivedValue<number | null> },
-): ReactNode {
-  const value = useMirrored(props.value, null);
-  return value !== null && <AxisTag label={props.format(value)} width={props.stage.axisWidth} tone="text" />;
-}
-
 /** The level hair and its value, while the crosshair is in this pane. */
 export function ValueHair({ stage, frame, top, height, format }: ValueHairProps): ReactNode {
-  const { cursor, width } = stage;
+  const { cursor, width, axisWidth } = stage;
   const { colors } = useTheme();
   const tagHeight = useLabelSize().height;
   const y = useDerivedValue(() => {
@@ -87,7 +69,7 @@ export function ValueHair({ stage, frame, top, height, format }: ValueHairProps)
     <>
       <Pinned style={[{ width, height: 1, backgroundColor: colors.dim }, line]} />
       <Pinned style={tag}>
-        <ValueTag stage={stage} value={value} format={format} />
+        <AxisTag label={<Live value={value} format={format} />} width={axisWidth} tone="text" />
       </Pinned>
     </>
   );

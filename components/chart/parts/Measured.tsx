@@ -17,6 +17,7 @@ export function Measured({ style, children }: Props): ReactNode {
   const [height, setHeight] = useState(0);
   return (
     <View
+      testID="chart-room"
       style={style}
       onLayout={({ nativeEvent: { layout } }) => {
         if (layout.width === 0) return;

@@ -10,9 +10,10 @@ interface Props {
   values: number[];
   color: string;
   width?: number;
+  opacity?: number;
 }
 
-export function SeriesLine({ frame, values, color, width = 1 }: Props): ReactNode {
+export function SeriesLine({ frame, values, color, width = 1, opacity }: Props): ReactNode {
   const paths = useDerivedValue(() => ({ line: linePath(values, frame.get()) }));
-  return <LivePath paths={paths} name="line" stroke={color} strokeWidth={width} />;
+  return <LivePath paths={paths} name="line" stroke={color} strokeWidth={width} strokeOpacity={opacity} />;
 }

@@ -39,7 +39,7 @@ export interface LabelSize {
   digitWidth: number;
 }
 
-const DATE_LABEL_DIGITS = 6;
+const DATE_LABEL_DIGITS = 4.8;
 
 export function useLabelSize(): LabelSize {
   const systemScale = Math.min(useWindowDimensions().fontScale, MAX_SYSTEM_TEXT_SCALE);

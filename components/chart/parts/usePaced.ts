@@ -1,0 +1,23 @@
+import { useAnimatedReaction, useSharedValue, type DerivedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+export type Readable<Value> = Pick<DerivedValue<Value>, 'get'>;
+
+/** Laying out text is the dearest part of a frame, and nobody reads figures that change faster than this. */
+const REST_MS = 70;
+
+/** Hands a small shared value over when its content changes: at once, and then no oftener than it can be read. */
+export function usePaced<Value>(source: Readable<Value>, deliver: (value: Value) => void): void {
+  const isResting = useSharedValue(false);
+  const delivered = useSharedValue('');
+  useAnimatedReaction(
+    () => (isResting.get() ? null : JSON.stringify(source.get())),
+    (content) => {
+      if (content === null || content === delivered.get()) return;
+      delivered.set(content);
+      isResting.set(true);
+      setTimeout(() => isResting.set(false), REST_MS);
+      scheduleOnRN(deliver, source.get());
+    },
+  );
+}
