@@ -2,7 +2,7 @@ import { build } from 'esbuild';
 import { basename, dirname, resolve } from 'node:path';
 
 /**
- * Bundles the command into `outfile`, a .cjs file, with the script of its reading threads beside it. Firebase
+ * Bundles the command into `outfile`, a .cjs file, with the scripts of its worker threads beside it. Firebase
  * stays outside, and is loaded only by the commands that need it.
  */
 export async function bundleCommand(outfile) {
@@ -11,6 +11,7 @@ export async function bundleCommand(outfile) {
     entryPoints: {
       [basename(outfile, '.cjs')]: 'cli/main.ts',
       readerThread: 'files/threads/readerThread.ts',
+      detectorThread: 'scan/detectorThread.ts',
     },
     outdir: dirname(resolve(outfile)),
     outExtension: { '.js': '.cjs' },

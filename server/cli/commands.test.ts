@@ -7,7 +7,7 @@ import { text } from 'node:stream/consumers';
 import stringWidth from 'string-width';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
-import { writeMarketFiles } from '@/dev/sample';
+import { writeMarketFiles, writeSampleMarket } from '@/dev/sample';
 import { DEFAULT_QUERY, searchStocks } from '@/domain/search';
 import { hasStatus, signalSchema } from '@/domain/signals';
 import {
@@ -18,7 +18,7 @@ import {
   readChart,
   snapshotHeaderSchema,
 } from '@/domain/snapshot';
-import { scanMarket } from '@/server/scan';
+import { scanMarket, surveyMarket } from '@/server/scan';
 import { randomMarket } from '@/test/support/syntheticMarket';
 
 import { bundleCommand } from './bundle.mjs';
@@ -56,6 +56,15 @@ describe('scan', () => {
     const { date, stocks, signals, sectors } = content;
     const snapshot = { date, stockCount: 80, version: expect.any(Number), publishedAt: expect.any(String) };
     expect(await jsonOf('scan market')).toEqual({ snapshot, stocks, signals, sectors, indices: [] });
+  });
+
+  test('finds the same signals in a market large enough for worker threads', async () => {
+    const large = await writeSampleMarket(join(folder, 'large'), {
+      stocks: 2200,
+      days: 200,
+      lastDay: '2025-06-27',
+    });
+    expect((await jsonOf('scan large')).signals).toEqual(surveyMarket(large).signals);
   });
 
   test('says so when --as-of falls on a closed day', async () => {

@@ -1,8 +1,8 @@
 import type { Command } from 'commander';
 
-import { scanMarket, stampNow, surveyMarket, writeSnapshotFiles, type ScanOptions } from '@/server/scan';
+import { scanMarket, stampNow, writeSnapshotFiles, type ScanOptions } from '@/server/scan';
 
-import { asOfOption, fileCommand, marketOption, readScanWindow, type FileFlags } from './files';
+import { asOfOption, fileCommand, marketOption, readScanWindow, surveyWindow, type FileFlags } from './files';
 import { print } from './output';
 import { formatSummary } from './scanSummary';
 
@@ -19,7 +19,7 @@ async function scan(paths: string[], flags: ScanFlags): Promise<void> {
     writeSnapshotFiles(whole, flags.out, stamp);
     console.error(`Wrote the snapshot to ${flags.out}.`);
   }
-  const survey = whole?.content ?? surveyMarket(window);
+  const survey = whole?.content ?? (await surveyWindow(window));
   if (!flags.json) return print(formatSummary(survey));
   const { date, stocks, signals, sectors, indices } = survey;
   const snapshot = { date, stockCount: stocks.length, ...stamp };

@@ -2,11 +2,11 @@ import type { Command } from 'commander';
 
 import type { Stock } from '@/domain/market';
 import { matchedSignals, searchStocks } from '@/domain/search';
-import { findStock, indexContent, type SignalSummary } from '@/domain/snapshot';
-import { surveyMarket, type ScanOptions } from '@/server/scan';
+import { CHART_BARS, findStock, indexContent, type SignalSummary } from '@/domain/snapshot';
+import type { ScanOptions } from '@/server/scan';
 import { formatChangePct, formatNumber, formatWon } from '@/utils/format';
 
-import { asOfOption, fileCommand, readScanWindow, type FileFlags } from './files';
+import { asOfOption, fileCommand, readScanWindow, surveyWindow, type FileFlags } from './files';
 import { formatTable, print, warn, type Column } from './output';
 import { CODES_GROUP, queryOptions, toQuery, type QueryFlags } from './queryFlags';
 
@@ -38,7 +38,7 @@ function describeSignal({ occurredOn, direction, status, quality, failedOn }: Si
 }
 
 async function screen(paths: string[], flags: ScreenFlags): Promise<void> {
-  const survey = surveyMarket(await readScanWindow(paths, flags));
+  const survey = await surveyWindow(await readScanWindow(paths, flags));
   const index = indexContent(survey);
   const { date } = index;
   const query = toQuery(flags, survey.sectors);
@@ -49,6 +49,10 @@ async function screen(paths: string[], flags: ScreenFlags): Promise<void> {
     signals: matchedSignals(index, query, stock.code),
   }));
 
+  const days = survey.tradingDates.length;
+  if (results.length === 0 && days <= CHART_BARS) {
+    warn(`Some conditions need over ${CHART_BARS} trading days of history, and the files give ${days}.`);
+  }
   if (flags.json) return print(JSON.stringify({ date, query, count: results.length, results }));
   if (results.length === 0) return print(`No stocks match these conditions on ${date}.`);
   const signalColumns = query.conditions.map((title, position): Column<Match> => ({

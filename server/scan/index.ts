@@ -4,3 +4,4 @@ export { SCAN_DAYS, scanWindow, type ScanOptions } from './scanWindow';
 export { stampNow, writeSnapshotFiles } from './snapshotFiles';
 export { stockHistories, stockHistory, type StockHistory } from './stockHistories';
 export { surveyMarket, type Survey } from './survey';
+export { surveyInThreads } from './surveyInThreads';

@@ -1,13 +1,15 @@
 import type { MarketHistory } from '@/domain/market';
 import { outlineOf, signalId } from '@/domain/signals';
 import { makeThumbnail, type ChartData, type SnapshotContent } from '@/domain/snapshot';
+import { detectSignals } from '@/engine';
 import { holderScales } from '@/engine/adjust';
 import { TrackRecorder } from '@/engine/trackRecord';
 import { groupBy } from '@/utils/collections';
 
 import { buildChart } from './charts';
 import { scanWindow, type ScanOptions } from './scanWindow';
-import { surveyMarket } from './survey';
+import { stockHistories } from './stockHistories';
+import { SurveyTally } from './survey';
 
 export interface MarketScan {
   content: SnapshotContent;
@@ -19,18 +21,24 @@ export interface MarketScan {
 export function scanMarket(history: MarketHistory, options?: ScanOptions): MarketScan {
   const window = scanWindow(history, options);
   const { days } = window;
+  const tally = new SurveyTally(window);
   const recorder = new TrackRecorder(days.length);
   const thumbnails: SnapshotContent['thumbnails'] = {};
 
-  const survey = surveyMarket(window, ({ code, rows, bars, isListed, detections, current }) => {
+  for (const stock of stockHistories(window)) {
+    const { code, rows, bars } = stock;
+    const detections = detectSignals(bars);
     recorder.add(bars, holderScales(rows), detections);
-    if (isListed) thumbnails[code] = makeThumbnail(bars.close);
+    const current = tally.add(stock, detections);
+    if (!current) continue;
+    thumbnails[code] = makeThumbnail(bars.close);
     for (const { type, since, at, anchors } of current.filter((detection) => detection.pattern)) {
       const id = signalId(code, type, days[bars.day[since]].date);
       thumbnails[id] = makeThumbnail(bars.close, outlineOf(anchors, at));
     }
-  });
+  }
 
+  const survey = tally.result();
   const trackRecord = { from: days[0].date, to: survey.date, records: recorder.records() };
   const signalsOf = groupBy(survey.signals, (signal) => signal.code);
   return {

@@ -12,45 +12,59 @@ import { toStock } from './stocks';
 /** A snapshot less the parts that only the app shows. */
 export type Survey = Omit<SnapshotContent, 'trackRecord' | 'thumbnails'>;
 
-export interface SurveyedStock extends StockHistory {
-  isListed: boolean;
-  /** All that was ever detected on the stock. */
-  detections: Detection[];
-  /** Those that are in the snapshot. */
-  current: Detection[];
+/** Gathers the survey of a `scanWindow` from each of its stocks, in code order. It keeps no past detection. */
+export class SurveyTally {
+  private readonly dates: string[];
+  private readonly sectors: SectorTally;
+  private readonly stocks: Stock[] = [];
+  private readonly signals: Signal[] = [];
+  private readonly changes: PatternChange[] = [];
+
+  constructor(private readonly window: MarketHistory) {
+    this.dates = window.days.map((day) => day.date);
+    this.sectors = new SectorTally(window);
+  }
+
+  /** Returns the detections that are in the snapshot, or nothing for a delisted stock. */
+  add(stock: StockHistory, detections: Detection[]): Detection[] | undefined {
+    const { code, rows, bars } = stock;
+    const { dates, stocks } = this;
+    const today = dates.length - 1;
+    const isListed = rows.day.at(-1) === today;
+    const sectorId = this.sectors.add(stock, isListed);
+    if (!isListed) return undefined;
+
+    stocks.push(toStock(this.window.days[today], stocks.length, stock, sectorId));
+    const todaysBar = bars.day.lastIndexOf(today);
+    const current: Detection[] = [];
+    for (const detection of detections) {
+      const { type, direction, since, at, pattern } = detection;
+      const kind = changeAt(detection, todaysBar);
+      if (kind) this.changes.push({ code, type, direction, since: dates[bars.day[since]], kind });
+      if (today - bars.day[at] < SNAPSHOT_WINDOW_DAYS && pattern?.droppedAt === undefined)
+        current.push(detection);
+    }
+    for (const detection of current) this.signals.push(toSignal(stock, detection, dates));
+    return current;
+  }
+
+  result(): Survey {
+    const { dates: tradingDates, stocks, signals, changes } = this;
+    const date = tradingDates[tradingDates.length - 1];
+    return {
+      date,
+      tradingDates,
+      stocks,
+      signals,
+      changes,
+      indices: this.window.indices,
+      ...this.sectors.result(),
+    };
+  }
 }
 
-/** The one pass over a `scanWindow`. Past detections are shown to `visit`, a stock at a time, and then let go. */
-export function surveyMarket(window: MarketHistory, visit?: (stock: SurveyedStock) => void): Survey {
-  const tradingDates = window.days.map((day) => day.date);
-  const today = tradingDates.length - 1;
-  const sectors = new SectorTally(window);
-  const stocks: Stock[] = [];
-  const signals: Signal[] = [];
-  const changes: PatternChange[] = [];
-
-  for (const stock of stockHistories(window)) {
-    const { code, rows, bars } = stock;
-    const isListed = rows.day.at(-1) === today;
-    const sectorId = sectors.add(stock, isListed);
-    if (isListed) stocks.push(toStock(window.days[today], stocks.length, stock, sectorId));
-    else if (!visit) continue;
-
-    const detections = detectSignals(bars);
-    const current = detections.filter(
-      ({ at, pattern }) =>
-        isListed && today - bars.day[at] < SNAPSHOT_WINDOW_DAYS && pattern?.droppedAt === undefined,
-    );
-    for (const detection of current) signals.push(toSignal(stock, detection, tradingDates));
-    if (bars.day.at(-1) === today) {
-      for (const detection of detections) {
-        const kind = changeAt(detection, bars.day.length - 1);
-        const { type, direction, since } = detection;
-        if (kind) changes.push({ code, type, direction, since: tradingDates[bars.day[since]], kind });
-      }
-    }
-    visit?.({ ...stock, isListed, detections, current });
-  }
-  const date = tradingDates[today];
-  return { date, tradingDates, stocks, signals, changes, indices: window.indices, ...sectors.result() };
+export function surveyMarket(window: MarketHistory): Survey {
+  const tally = new SurveyTally(window);
+  for (const stock of stockHistories(window)) tally.add(stock, detectSignals(stock.bars));
+  return tally.result();
 }
