@@ -17,11 +17,15 @@ export const PAUSE_RULE = {
   minFillPct: 50,
   /** It tapers when its latest width is at most this share of its first. */
   maxTaperPct: 55,
+  /** With both lines leaning against the pole, the eye takes it for a flag until it is this narrow. */
+  maxWedgeTaperPct: 33,
 };
 
 /** How many points past a limit a pause may go once it is known, so that its reading does not flicker. */
 const SLACK = { width: 8, fill: 6, taper: 10 };
 
+/** The lower line leans too once it falls at this share of the upper one's rate. */
+const WEDGE_SLOPE_SHARE = 0.3;
 /** A chartist draws through a stray wick: one longer than this share of the pole. */
 const WICK_SHARE = 0.15;
 /** A level pause may close this share of the pole above its top. Any more, and the pole is still growing. */
@@ -66,7 +70,9 @@ function enclose(pole: Pole, highs: number[], lows: number[], before: Pause | un
   const mouth = widthOn(topBar);
   const gap = widthOn(lastBar);
   const leeway = before ? SLACK.taper * (before.tapers ? 1 : -1) : 0;
-  const tapers = !exceeds(100 * gap, (PAUSE_RULE.maxTaperPct + leeway) * mouth);
+  const bothFall = exceeds((WEDGE_SLOPE_SHARE * upper.slope) / height, lower.slope / height);
+  const maxTaperPct = bothFall ? PAUSE_RULE.maxWedgeTaperPct : PAUSE_RULE.maxTaperPct + leeway;
+  const tapers = !exceeds(100 * gap, maxTaperPct * mouth);
   return { pole, top, lastBar, lowest, upperEdge, lowerEdge, upper, lower, mouth, gap, fillPct, tapers };
 }
 

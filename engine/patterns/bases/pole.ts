@@ -15,6 +15,8 @@ export const POLE_RULE = {
 };
 
 const DAYS_BEFORE = 8;
+/** How long after a pole's top its highest wick may come. Any later, and a pause could be seen before that peak. */
+const LATE_WICK_BARS = 2;
 /** A run that had this share of its height so many bars before its top had already stalled. */
 const STALL = { share: 0.82, bars: 4 };
 /** Added to a run's length when runs are compared, so that one tall candle does not hide those that led to it. */
@@ -54,9 +56,18 @@ function largestDip({ close }: Side, from: number, to: number): number {
   return dip;
 }
 
-/** The steep, straight run that ends in `top`, if there is one. */
-export function poleInto(side: Side, { bar: topBar, reach }: Turn): Pole | undefined {
-  if (reach <= DAYS_BEFORE || topBar < POLE_RULE.maxPoleDays + DAYS_BEFORE) return undefined;
+/** The bar of a peak, unless only its wick tops an earlier close: then the bar after that close. */
+function topBarOf(side: Side, peakBar: number): number {
+  const crest = highestClose(side, peakBar - LATE_WICK_BARS - 1, peakBar);
+  let topBar = peakBar;
+  while (exceeds(crest, highestClose(side, topBar - 1, topBar))) topBar--;
+  return topBar;
+}
+
+/** The steep, straight run into a peak, if there is one. */
+export function poleInto(side: Side, { bar, reach }: Turn): Pole | undefined {
+  if (reach <= DAYS_BEFORE || bar < LATE_WICK_BARS + POLE_RULE.maxPoleDays + DAYS_BEFORE) return undefined;
+  const topBar = topBarOf(side, bar);
   const crest = highestClose(side, topBar - 1, topBar);
   const footBar = footBarOf(side, topBar, crest);
   const price = side.close[footBar];
