@@ -1,7 +1,7 @@
 import { BOLLINGER } from '@/engine/indicators';
 
 import type { Condition } from './condition';
-import { eventsOf, limitReached, runsOf, type ZoneSignals } from './zones';
+import { eventsOf, limitsReached, runsOf, type ZoneSignals } from './zones';
 
 /** A break is a run of closes at or beyond a band; a re-entry is the first close back inside. */
 export const bollinger: Condition = {
@@ -13,12 +13,9 @@ export const bollinger: Condition = {
   ],
   thresholds: BOLLINGER,
   detect({ upright: { close } }, { bollingerUpper, bollingerLower, ma20 }) {
-    const breaks = new Int8Array(close.length);
-    const reentries = new Int8Array(close.length);
-    for (let bar = 1; bar < close.length; bar++) {
-      breaks[bar] = limitReached(close[bar], bollingerLower[bar], bollingerUpper[bar]);
-      if (breaks[bar] === 0) reentries[bar] = breaks[bar - 1];
-    }
+    const breaks = limitsReached(close, [bollingerLower, 1], [bollingerUpper, 1]);
+    const reentries = new Int8Array(breaks.length);
+    for (let bar = 1; bar < breaks.length; bar++) if (breaks[bar] === 0) reentries[bar] = breaks[bar - 1];
     const figuresAt: ZoneSignals['figuresAt'] = (bar) => ({
       bandWidthPct: (100 * (bollingerUpper[bar] - bollingerLower[bar])) / ma20[bar],
     });

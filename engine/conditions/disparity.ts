@@ -1,5 +1,5 @@
 import type { Condition } from './condition';
-import { limitReached, runsOf } from './zones';
+import { limitsReached, runsOf } from './zones';
 
 const LIMITS = { over: 105, under: 95 };
 
@@ -11,12 +11,12 @@ export function disparity(averageDays: 20 | 60): Condition {
     thresholds: { ...LIMITS, averageDays },
     detect({ upright: { close } }, indicators) {
       const average = indicators[`ma${averageDays}`];
-      const disparityAt = (bar: number): number => (100 * close[bar]) / average[bar];
-      const zones = new Int8Array(close.length);
-      for (let bar = 0; bar < zones.length; bar++) {
-        zones[bar] = limitReached(disparityAt(bar), LIMITS.under, LIMITS.over);
-      }
-      return runsOf(zones, close, { upper, lower, figuresAt: (bar) => ({ disparity: disparityAt(bar) }) });
+      const zones = limitsReached(close, [average, LIMITS.under / 100], [average, LIMITS.over / 100]);
+      return runsOf(zones, close, {
+        upper,
+        lower,
+        figuresAt: (bar) => ({ disparity: (100 * close[bar]) / average[bar] }),
+      });
     },
   };
 }

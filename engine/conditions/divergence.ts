@@ -77,7 +77,8 @@ function findDivergences(side: Side, rsi: Float64Array): Detection[] {
   const found: Detection[] = [];
   for (let position = 1; position < troughs.length; position++) {
     const second = troughs[position];
-    const first = side.readable[second.confirmedAt] && firstLowOf(side, rsi, position);
+    if (second.reach < RULE.minDays || !side.readable[second.confirmedAt]) continue;
+    const first = firstLowOf(side, rsi, position);
     if (!first) continue;
     found.push({
       type: sign > 0 ? 'rsi_bull_divergence' : 'rsi_bear_divergence',

@@ -1,20 +1,15 @@
 import { MACD } from '@/engine/indicators';
 
 import type { Condition } from './condition';
-import { crossings, eventsOf, sideOf, type ZoneSignals } from './zones';
+import { crossings, eventsOf, sidesOf, type ZoneSignals } from './zones';
 
 /** MACD crosses its signal line, or zero. */
 export const macdCross: Condition = {
   types: ['macd_golden_cross', 'macd_dead_cross', 'macd_zero_cross'],
   thresholds: MACD,
   detect({ upright: { close } }, { macd, macdSignal }) {
-    const ofSignal = new Int8Array(close.length);
-    const ofZero = new Int8Array(close.length);
-    // MACD's rounding noise is in proportion to the price, so ties are judged at the price's size.
-    for (let bar = 0; bar < close.length; bar++) {
-      ofSignal[bar] = sideOf(close[bar] + macd[bar], close[bar] + macdSignal[bar]);
-      ofZero[bar] = sideOf(close[bar] + macd[bar], close[bar]);
-    }
+    const ofSignal = sidesOf(close, macd, macdSignal);
+    const ofZero = sidesOf(close, macd);
     const figuresAt: ZoneSignals['figuresAt'] = (bar) => ({ macdPct: (100 * macd[bar]) / close[bar] });
     return eventsOf(crossings(ofSignal), close, {
       upper: 'macd_golden_cross',

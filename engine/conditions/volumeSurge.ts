@@ -1,7 +1,7 @@
-import { exceeds, meanOver, percentMove } from '@/engine/series';
+import { exceeds, meanOver, percentMove, type Side } from '@/engine/series';
 
 import type { Condition } from './condition';
-import { eventsOf, sideOf } from './zones';
+import { eventsOf, sideOf, type Zones } from './zones';
 
 const RULE = {
   multiple: 3,
@@ -10,24 +10,30 @@ const RULE = {
   reopeningDays: 5,
 };
 
+function surgesOf({ day, open, close, volume }: Side): Zones {
+  const surges = new Int8Array(close.length);
+  let recentVolume = 0;
+  for (let bar = 0; bar < close.length; bar++) {
+    if (bar >= RULE.averageDays) {
+      const isSettled = day[bar] - day[bar - RULE.reopeningDays] === RULE.reopeningDays;
+      if (isSettled && !exceeds(RULE.multiple * recentVolume, RULE.averageDays * volume[bar])) {
+        surges[bar] =
+          sideOf(close[bar], close[bar - 1], close[bar]) || sideOf(close[bar], open[bar], close[bar]);
+      }
+      recentVolume -= volume[bar - RULE.averageDays];
+    }
+    recentVolume += volume[bar];
+  }
+  return surges;
+}
+
 /** Volume of three times the recent average. It leans with the day's change or, failing that, with its body. */
 export const volumeSurge: Condition = {
   types: ['volume_surge'],
   thresholds: RULE,
-  detect({ upright: { day, open, close, volume } }) {
-    const surges = new Int8Array(close.length);
-    let recentVolume = 0;
-    for (let bar = 0; bar < close.length; bar++) {
-      if (bar >= RULE.averageDays) {
-        const isSettled = day[bar] - day[bar - RULE.reopeningDays] === RULE.reopeningDays;
-        if (isSettled && !exceeds(RULE.multiple * recentVolume, RULE.averageDays * volume[bar])) {
-          surges[bar] = sideOf(close[bar], close[bar - 1]) || sideOf(close[bar], open[bar]);
-        }
-        recentVolume -= volume[bar - RULE.averageDays];
-      }
-      recentVolume += volume[bar];
-    }
-    return eventsOf(surges, close, {
+  detect({ upright }) {
+    const { close, volume } = upright;
+    return eventsOf(surgesOf(upright), close, {
       upper: 'volume_surge',
       lower: 'volume_surge',
       figuresAt: (bar) => ({

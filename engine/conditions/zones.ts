@@ -1,5 +1,5 @@
 import { SIGNAL_CATALOGUE, type Direction, type SignalKey } from '@/domain/signals';
-import { exceeds } from '@/engine/series';
+import { tieMargin } from '@/engine/series';
 import type { Detection } from '@/engine/types';
 
 /** For each bar: 1 where a rule's upper condition holds, -1 where its lower one does, and otherwise 0. */
@@ -12,15 +12,36 @@ export interface ZoneSignals {
   figuresAt: (bar: number) => Record<string, number>;
 }
 
-/** 1 if `a` is above `b` and -1 if below; 0 for a tie, and for the NaN of a warm-up. */
-export function sideOf(a: number, b: number): number {
-  if (exceeds(a, b)) return 1;
-  return exceeds(b, a) ? -1 : 0;
+/** 1 if `a` is above `b` and -1 if below; 0 for a tie at the size of `price`, and for the NaN of a warm-up. */
+export function sideOf(a: number, b: number, price: number): number {
+  const margin = tieMargin(price);
+  return +(a - b > margin) - +(b - a > margin);
 }
 
-/** 1 at or above `upper` and -1 at or below `lower`; 0 between them, and where they coincide or are NaN. */
-export function limitReached(value: number, lower: number, upper: number): number {
-  return (exceeds(value, lower) ? 1 : 0) - (exceeds(upper, value) ? 1 : 0);
+/** On which side of `others` each value lies; without `others`, on which side of zero. */
+export function sidesOf(close: Float64Array, values: Float64Array, others?: Float64Array): Zones {
+  const sides = new Int8Array(close.length);
+  for (let bar = 0; bar < sides.length; bar++)
+    sides[bar] = sideOf(values[bar], others ? others[bar] : 0, close[bar]);
+  return sides;
+}
+
+/** A line that is a multiple of a column. */
+type Limit = readonly [column: Float64Array, times: number];
+
+/** Where the close is at or beyond a limit. Limits that coincide or are NaN are never reached. */
+export function limitsReached(
+  close: Float64Array,
+  [lower, lowerTimes]: Limit,
+  [upper, upperTimes]: Limit,
+): Zones {
+  const zones = new Int8Array(close.length);
+  for (let bar = 0; bar < zones.length; bar++) {
+    const price = close[bar];
+    const margin = tieMargin(price);
+    zones[bar] = +(price - lower[bar] * lowerTimes > margin) - +(upper[bar] * upperTimes - price > margin);
+  }
+  return zones;
 }
 
 /** Marks each bar whose side is opposite to the last side taken. To touch and turn back is not to cross. */

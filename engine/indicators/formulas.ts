@@ -1,62 +1,71 @@
-import { IndicatorsSync } from '@ixjb94/indicators';
+import { meanOver, tieMargin } from '@/engine/series';
 
-// Each formula gives one value for every bar after its warm-up, and none for a series that is too short.
+// Each formula fills `out` from the end of its warm-up. They are written here because the fastest library,
+// @ixjb94/indicators, takes nearly three times as long, seeds MACD unlike TA-Lib, and on flat prices gives no
+// RSI and bands that stand apart.
 
-const library = new IndicatorsSync();
+type Column = Float64Array;
 
 const NEUTRAL_RSI = 50;
 
-export function simpleAverage(values: number[], period: number): number[] {
-  return values.length < period ? [] : library.sma(values, period);
+export function simpleAverage(values: Column, period: number, out: Column): Column {
+  for (let bar = 0, sum = 0; bar < values.length; bar++) {
+    sum += values[bar];
+    if (bar < period - 1) continue;
+    out[bar] = sum / period;
+    sum -= values[bar - period + 1];
+  }
+  return out;
 }
 
-/** Starts from the plain average of the first `period` values, as TA-Lib does; the library starts from one value. */
-function exponentialAverage(values: number[], period: number): number[] {
-  if (values.length < period) return [];
-  const seeded = values.slice(period - 1);
-  [seeded[0]] = library.sma(values, period, period);
-  return library.ema(seeded, period);
+/** Starts on the bar `first`, from the plain average of the `period` values that end there. */
+export function exponentialAverage(values: Column, period: number, first: number, out: Column): Column {
+  if (first >= values.length) return out;
+  const weight = 2 / (period + 1);
+  let average = meanOver(values, first - period + 1, first);
+  out[first] = average;
+  for (let bar = first + 1; bar < values.length; bar++) {
+    average += weight * (values[bar] - average);
+    out[bar] = average;
+  }
+  return out;
 }
 
 /** Wilder's RSI. Until the price first moves it is 0 ÷ 0, which reads as neutral. */
-export function relativeStrength(closes: number[], period: number): number[] {
-  const values = closes.length <= period ? [] : library.rsi(closes, period);
-  for (let at = 0; Number.isNaN(values[at]); at++) values[at] = NEUTRAL_RSI;
-  return values;
-}
-
-/** The library's own MACD is seeded unlike TA-Lib's, which moves a new listing's crosses by days. */
-export function macdLines(
-  closes: number[],
-  fastPeriod: number,
-  slowPeriod: number,
-  signalPeriod: number,
-): { line: number[]; signal: number[] } {
-  const slow = exponentialAverage(closes, slowPeriod);
-  const line = exponentialAverage(closes.slice(slowPeriod - fastPeriod), fastPeriod);
-  for (let at = 0; at < line.length; at++) line[at] -= slow[at];
-  return { line: line.slice(signalPeriod - 1), signal: exponentialAverage(line, signalPeriod) };
-}
-
-/**
- * Bands `width` population deviations either side of `means`, the moving average. The library's running sum
- * of squares cancels badly: on flat prices its bands come out apart or NaN.
- */
-export function bollingerBands(
-  closes: number[],
-  means: number[],
-  period: number,
-  width: number,
-): { upper: number[]; lower: number[] } {
-  const upper = means.slice();
-  const lower = means.slice();
-  for (let first = 0; first < means.length; first++) {
-    const mean = means[first];
-    let squares = 0;
-    for (let at = first; at < first + period; at++) squares += (closes[at] - mean) * (closes[at] - mean);
-    const reach = width * Math.sqrt(squares / period);
-    upper[first] += reach;
-    lower[first] -= reach;
+export function relativeStrength(closes: Column, period: number, out: Column): Column {
+  const decay = (period - 1) / period;
+  for (let bar = 1, gains = 0, losses = 0; bar < closes.length; bar++) {
+    if (bar > period) {
+      gains *= decay;
+      losses *= decay;
+    }
+    const change = closes[bar] - closes[bar - 1];
+    const size = Math.abs(change);
+    // Adjustment can leave equal prices a last digit apart, which is no move.
+    if (size > tieMargin(closes[bar])) {
+      gains += (size + change) / 2;
+      losses += (size - change) / 2;
+    }
+    if (bar >= period) out[bar] = gains + losses > 0 ? 100 * (gains / (gains + losses)) : NEUTRAL_RSI;
   }
-  return { upper, lower };
+  return out;
+}
+
+/** The population deviation of each `period` values from `means`, their moving average. */
+export function deviation(values: Column, means: Column, period: number, out: Column): Column {
+  // The sum of squares slides along, and starts afresh once a period so that rounding cannot build up.
+  for (let first = period - 1; first < values.length; first += period) {
+    let squares = 0;
+    for (let bar = first - period + 1; bar <= first; bar++) {
+      const distance = values[bar] - means[first];
+      squares += distance * distance;
+    }
+    out[first] = Math.sqrt(squares / period);
+    for (let bar = first + 1; bar < Math.min(first + period, values.length); bar++) {
+      const dropped = values[bar - period];
+      squares += (values[bar] - dropped) * (values[bar] - means[bar] + (dropped - means[bar - 1]));
+      out[bar] = Math.sqrt(Math.max(0, squares) / period);
+    }
+  }
+  return out;
 }

@@ -1,6 +1,4 @@
-import { exceeds } from '@/engine/series/compare';
-
-import { bollingerBands, macdLines, relativeStrength, simpleAverage } from './formulas';
+import { deviation, exponentialAverage, relativeStrength, simpleAverage } from './formulas';
 
 export const RSI = { rsiDays: 14 } as const;
 export const MACD = { fastDays: 12, slowDays: 26, signalDays: 9 } as const;
@@ -12,38 +10,36 @@ export type Indicators = Record<
   Float64Array
 >;
 
-/** Adjustment can leave equal prices a last digit apart, which RSI would take for a move. */
-function withoutNoise(closes: ArrayLike<number>): number[] {
-  const steady = new Array<number>(closes.length);
-  let previous = closes[0];
-  for (let bar = 0; bar < closes.length; bar++) {
-    if (exceeds(closes[bar], previous) || exceeds(previous, closes[bar])) previous = closes[bar];
-    steady[bar] = previous;
-  }
-  return steady;
+/** The nine indicators, the slow average and the deviation. */
+const COLUMN_COUNT = 11;
+
+/** Hands out columns of NaN from one buffer, since allocating a column takes longer than filling it. */
+function columnSource(length: number): () => Float64Array {
+  const cells = new Float64Array(COLUMN_COUNT * length).fill(NaN);
+  let used = 0;
+  return () => cells.subarray(used, (used += length));
 }
 
 /** TA-Lib's formulas over adjusted closes, oldest first. The scan and the chart's panes both use this. */
 export function computeIndicators(adjustedCloses: ArrayLike<number>): Indicators {
-  const closes = withoutNoise(adjustedCloses);
-  const column = (values: number[]): Float64Array => {
-    const warmUp = closes.length - values.length;
-    const padded = new Float64Array(closes.length).fill(NaN, 0, warmUp);
-    padded.set(values, warmUp);
-    return padded;
-  };
-  const macd = macdLines(closes, MACD.fastDays, MACD.slowDays, MACD.signalDays);
-  const ma20 = simpleAverage(closes, BOLLINGER.bandDays);
-  const bands = bollingerBands(closes, ma20, BOLLINGER.bandDays, BOLLINGER.deviations);
-  return {
-    rsi: column(relativeStrength(closes, RSI.rsiDays)),
-    macd: column(macd.line),
-    macdSignal: column(macd.signal),
-    bollingerUpper: column(bands.upper),
-    bollingerLower: column(bands.lower),
-    ma5: column(simpleAverage(closes, 5)),
-    ma20: column(ma20),
-    ma60: column(simpleAverage(closes, 60)),
-    ma120: column(simpleAverage(closes, 120)),
-  };
+  const closes = new Float64Array(adjustedCloses);
+  const column = columnSource(closes.length);
+  const [ma5, ma20, ma60, ma120] = [5, 20, 60, 120].map((days) => simpleAverage(closes, days, column()));
+  const rsi = relativeStrength(closes, RSI.rsiDays, column());
+
+  const firstAverage = MACD.slowDays - 1;
+  const firstSignal = firstAverage + MACD.signalDays - 1;
+  const slow = exponentialAverage(closes, MACD.slowDays, firstAverage, column());
+  const macd = exponentialAverage(closes, MACD.fastDays, firstAverage, column());
+  for (let bar = 0; bar < closes.length; bar++) macd[bar] -= slow[bar];
+  const macdSignal = exponentialAverage(macd, MACD.signalDays, firstSignal, column());
+  macd.fill(NaN, 0, firstSignal);
+
+  const spread = deviation(closes, ma20, BOLLINGER.bandDays, column());
+  const [bollingerUpper, bollingerLower] = [column(), column()];
+  for (let bar = 0; bar < closes.length; bar++) {
+    bollingerUpper[bar] = ma20[bar] + BOLLINGER.deviations * spread[bar];
+    bollingerLower[bar] = ma20[bar] - BOLLINGER.deviations * spread[bar];
+  }
+  return { rsi, macd, macdSignal, bollingerUpper, bollingerLower, ma5, ma20, ma60, ma120 };
 }
