@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
-import type { ViewportControl } from '@/components/chart/candles/useViewport';
 import { FEWEST_BARS, zoomViewport } from '@/components/chart/geometry';
 import { Live } from '@/components/chart/parts/Live';
 import { useMirrored } from '@/components/chart/parts/useMirrored';

@@ -40,6 +40,7 @@ function LoadedChart({ data, signalId, isFull, stock }: LoadedProps): ReactNode 
 
 function ListedStock({ stock, signalId, fromResults }: Opening & { stock: Stock }): ReactNode {
   const { code } = stock;
+  const { t } = useText();
   const [isFull, setFull] = useFullScreen();
   const read = useChart(code);
   const { data } = read;
