@@ -101,11 +101,11 @@ export const morningStar = candles(
   ],
 );
 export const threeSoldiers = candles(
-  QUIET,
-  ['18 45 15 43', '37 66 34 64', '58 87 55 85'],
+  DECLINE,
+  ['44 68 41 66', '59 83 56 81', '74 98 71 96'],
   [
-    ['higherCloses', 2, 83],
-    ['opensWithin', 1, 37],
+    ['higherCloses', 2, 94],
+    ['opensWithin', 1, 59],
   ],
 );
 export const longCandle = candles(
