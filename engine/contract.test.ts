@@ -8,9 +8,13 @@ import { groupBy } from '@/utils/collections';
 
 import { detectSignals } from './index';
 
-// Coarse ticks make exact ties as common as they are in real prices.
+// Coarse ticks make exact ties as common as they are in real prices; every eighth bar gets a long wick.
 const MARKET = Array.from({ length: 200 }, (_, seed) => {
   const walk = randomWalk(600, { seed, tick: seed % 2 ? 10 : 50, shocks: 0.02 });
+  for (let bar = 0; bar < 600; bar += 8) {
+    if (bar % 16) walk.high[bar] += 2 * (walk.high[bar] - Math.max(walk.open[bar], walk.close[bar]));
+    else walk.low[bar] -= 2 * (Math.min(walk.open[bar], walk.close[bar]) - walk.low[bar]);
+  }
   const bars = withHalt(walk, 100 + seed, seed % 15);
   return { bars, detections: detectSignals(bars) };
 });

@@ -5,13 +5,12 @@ import { barsAlong, mirrorBars } from './syntheticBars';
 
 const START = 70;
 const BASE = 10_000;
-const NOISE = 0.008;
 
-/** Length in bars and height as a share of the price: about 4, 7 and 15 average ranges. */
+/** Length in bars; height and noise as shares of the price. */
 export const SIZES = [
-  { days: 24, height: 0.09 },
-  { days: 50, height: 0.14 },
-  { days: 140, height: 0.25 },
+  { days: 24, height: 0.09, noise: 0.008 },
+  { days: 50, height: 0.14, noise: 0.008 },
+  { days: 140, height: 0.25, noise: 0.011 },
 ];
 
 /**
@@ -19,7 +18,7 @@ export const SIZES = [
  * `turns` are its evenly spaced turning points (or `[share of its length, price]` pairs), and `after` is where
  * the last leg ends.
  */
-export function plant({ before, turns, after }, { days, height } = SIZES[1], seed = 1) {
+export function plant({ before, turns, after }, { days, height, noise } = SIZES[1], seed = 1) {
   const leg = Math.round(days / (turns.length - 1));
   const placed = turns.map((turn, position) =>
     Array.isArray(turn) ? turn : [position / (turns.length - 1), turn],
@@ -31,7 +30,7 @@ export function plant({ before, turns, after }, { days, height } = SIZES[1], see
     [START + days + Math.min(40, Math.round(1.3 * leg)), after],
   ];
   const path = corners.map(([bar, level]) => [bar, BASE * (1 + level * height)]);
-  return { bars: barsAlong(path, { seed, noise: NOISE }), startBar: START, endBar: START + days };
+  return { bars: barsAlong(path, { seed, noise }), startBar: START, endBar: START + days };
 }
 
 /** Each shape breaking upward, with the type that it has upside down. */

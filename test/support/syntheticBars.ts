@@ -30,7 +30,7 @@ function barsAround(closes, noise, random) {
 
 /**
  * Bars whose closes follow straight legs between `[bar, price]` corners, the first at bar 0, each up to `noise`
- * times the price off the path. The average true range is about twice `noise`, and more on steep legs.
+ * times the price off the path. The average true range is about 1.6 times `noise`, and more on steep legs.
  */
 export function barsAlong(corners, { seed = 1, noise = 0.01 } = {}) {
   const random = seededRandom(seed);

@@ -49,6 +49,7 @@ function admit(lives: Life[], newcomer: Life): void {
     if (lives.some((life) => life.since === since && life.type === type)) return;
     lives.push(newcomer);
   }
+  // The rivals were moved on to this bar above, but its close is the one that ends them.
   for (const rival of rivals) Object.assign(rival, { state: 'expired', at: since - 1 });
 }
 

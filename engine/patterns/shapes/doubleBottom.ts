@@ -2,7 +2,15 @@ import { balance, type PatternDetector, type Shape } from '@/engine/patterns/cor
 import { amongFloors, lowerOf, REVERSAL_RULE, reversalShape, type Floor } from '@/engine/patterns/reversals';
 import { exceeds, highestPoint, type Side } from '@/engine/series';
 
-const RULE = { ...REVERSAL_RULE, maxLegRatio: 4, maxUnevenPct: 20, minQuality: 45 };
+const RULE = {
+  ...REVERSAL_RULE,
+  maxLegRatio: 4,
+  maxUnevenPct: 20,
+  maxSetbackPct: 46,
+  leadSlackRanges: 0.6,
+  minApproachPct: 45,
+  minQuality: 45,
+};
 const ROLES = ['trough', 'peak', 'trough'] as const;
 
 function shapeOf(side: Side, { from, to }: Floor): Shape | undefined {
