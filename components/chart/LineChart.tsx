@@ -11,6 +11,7 @@ import { alignSeries, type AlignedSeries, type LineSeries } from './lineSeries';
 import { Measured } from './parts/Measured';
 import type { Cursor, Stage } from './parts/stage';
 import { useMirrored } from './parts/useMirrored';
+import { FIGURES_REST_MS } from './parts/usePaced';
 
 interface Props {
   /** The first is drawn boldest. A single one gets an area under it; several get a legend. */
@@ -27,7 +28,7 @@ function Legend({
   cursor,
 }: Props & { dates: string[]; cursor: Stage['cursor'] }): ReactNode {
   const bar = useDerivedValue(() => cursor.get()?.bar ?? null);
-  const day = dates[useMirrored(bar, null) ?? dates.length - 1];
+  const day = dates[useMirrored(bar, null, FIGURES_REST_MS) ?? dates.length - 1];
   return series.map(({ label, points, color }, at) => {
     const point = points.findLast(({ date }) => date <= day);
     return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useMirrored } from './useMirrored';
-import type { Readable } from './usePaced';
+import { FIGURES_REST_MS, type Readable } from './usePaced';
 
 export interface LiveProps {
   value: Readable<number | null>;
@@ -10,6 +10,6 @@ export interface LiveProps {
 
 /** A shared number as words inside a `Text`. Only the string renders again, not the `Text` around it. */
 export function Live({ value, format }: LiveProps): ReactNode {
-  const mirrored = useMirrored(value, null);
+  const mirrored = useMirrored(value, null, FIGURES_REST_MS);
   return mirrored === null ? '' : format(mirrored);
 }

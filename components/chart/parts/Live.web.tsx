@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 
 import type { LiveProps } from './Live';
-import { usePaced } from './usePaced';
+import { FIGURES_REST_MS, usePaced } from './usePaced';
 
 /** A browser has one thread, so the words can change in the gesture's own frame, with no render. */
 export function Live({ value, format }: LiveProps): ReactNode {
@@ -13,7 +13,7 @@ export function Live({ value, format }: LiveProps): ReactNode {
     if (node) node.nodeValue = next === null ? '' : latest.current.format(next);
   }, []);
 
-  usePaced(value, write);
+  usePaced(value, write, FIGURES_REST_MS);
   useEffect(() => {
     latest.current.format = format;
     write(latest.current.value);

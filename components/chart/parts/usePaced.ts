@@ -4,10 +4,14 @@ import { scheduleOnRN } from 'react-native-worklets';
 export type Readable<Value> = Pick<DerivedValue<Value>, 'get'>;
 
 /** Laying out text is the dearest part of a frame, and nobody reads figures that change faster than this. */
-const REST_MS = 70;
+export const FIGURES_REST_MS = 90;
 
-/** Hands a small shared value over when its content changes: at once, and then no oftener than it can be read. */
-export function usePaced<Value>(source: Readable<Value>, deliver: (value: Value) => void): void {
+/** Hands a small shared value over when its content changes: at once, and then at most every `restMs`. */
+export function usePaced<Value>(
+  source: Readable<Value>,
+  deliver: (value: Value) => void,
+  restMs: number,
+): void {
   const isResting = useSharedValue(false);
   const delivered = useSharedValue('');
   useAnimatedReaction(
@@ -16,7 +20,7 @@ export function usePaced<Value>(source: Readable<Value>, deliver: (value: Value)
       if (content === null || content === delivered.get()) return;
       delivered.set(content);
       isResting.set(true);
-      setTimeout(() => isResting.set(false), REST_MS);
+      setTimeout(() => isResting.set(false), restMs);
       scheduleOnRN(deliver, source.get());
     },
   );
