@@ -57,11 +57,15 @@ function cupBetween(side: Side, left: BarPoint, lowest: BarPoint, right: BarPoin
   return { left, right, bowl, lowest: lowest.price, depthPct, rimGapPct, leadPct };
 }
 
-/** Of the cups whose right rim is the peak at `position`, the one with the most level rims. */
-export function cupEndingAt(side: Side, position: number): Cup | undefined {
+/** Of the cups whose right rim is the peak at `position` and holds for `holdDays`, the one with the most level rims. */
+export function cupEndingAt(side: Side, position: number, holdDays: number): Cup | undefined {
   const { peaks } = side;
   if (peaks[position].reach < MIN_REACH.right) return undefined;
   const right = trimmedTurn(side, peaks[position].bar, 1);
+  const heldTo = right.bar + holdDays;
+  if (heldTo >= side.close.length || exceeds(highestClose(side, right.bar + 1, heldTo), right.price))
+    return undefined;
+
   let best: Cup | undefined;
   let highestInside = -Infinity;
   let lowest = right;

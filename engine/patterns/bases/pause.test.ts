@@ -62,3 +62,17 @@ describe.each([
     expect(timesFound(type, (seed) => plantPause(miss, size, seed), 'completed')).toBe(0);
   });
 });
+
+test('a pause that narrows while both lines lean against the pole is a flag', () => {
+  const plant = (seed) => plantPause({ upper: [1.02, 0.72], lower: [0.72, 0.57] }, MEDIUM, seed);
+  expect(timesFound('bull_flag', plant, 'completed')).toBeGreaterThanOrEqual(17);
+});
+
+test('a wick above the pole, two days into the pause, does not hide the flag', () => {
+  const bars = plantPause(FLAG, MEDIUM, 1);
+  const topBar = POLE_FOOT + MEDIUM.poleDays;
+  bars.high[topBar + 2] = 1.001 * bars.high[topBar];
+  expect(patternsOf('bull_flag', bars)).toMatchObject([
+    { pattern: { state: 'completed', startBar: topBar } },
+  ]);
+});

@@ -70,11 +70,12 @@ export function poleInto(side: Side, { bar, reach }: Turn): Pole | undefined {
   const topBar = topBarOf(side, bar);
   const crest = highestClose(side, topBar - 1, topBar);
   const footBar = footBarOf(side, topBar, crest);
+  if (footBar === topBar) return undefined;
+
   const price = side.close[footBar];
   const height = crest - price;
   const range = side.atr[footBar];
   const fallsShort =
-    footBar === topBar ||
     exceeds(POLE_RULE.minPoleRanges * range, height) ||
     exceeds(POLE_RULE.minPolePct, percentMove(price, crest)) ||
     exceeds(highestClose(side, footBar, topBar), crest) ||

@@ -93,7 +93,7 @@ export const cupHandle: PatternDetector = {
   find(side) {
     const shapes: Shape[] = [];
     for (let position = 0; position < side.peaks.length; position++) {
-      const cup = cupEndingAt(side, position);
+      const cup = cupEndingAt(side, position, RULE.minHandleDays);
       if (cup) shapes.push(...followHandle(side, cup));
     }
     return shapes;

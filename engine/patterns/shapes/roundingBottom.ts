@@ -11,7 +11,7 @@ import {
   type PatternDetector,
   type Shape,
 } from '@/engine/patterns/core';
-import { exceeds, meanOver, percentApart, type Side } from '@/engine/series';
+import { meanOver, percentApart, tieMargin, type Side } from '@/engine/series';
 
 const RULE = {
   ...SIZE_LIMITS,
@@ -75,17 +75,18 @@ function shapeOf(side: Side, left: BarPoint, low: BarPoint, right: BarPoint): Sh
 function followRim(side: Side, left: BarPoint, shapes: Shape[]): void {
   const { close } = side;
   const finalBar = Math.min(left.bar + RULE.maxDays, close.length - 1);
+  const margin = tieMargin(left.price);
   let lowBar = left.bar;
   let lowest = Infinity;
   let toBeat = Infinity;
   for (let bar = left.bar + 1; bar <= finalBar; bar++) {
     const price = close[bar];
-    if (exceeds(price, left.price)) return;
-    if (exceeds(lowest, price)) {
+    if (price > left.price + margin) return;
+    if (price < lowest - margin) {
       lowBar = bar;
       lowest = price;
       toBeat = lowest + (RULE.minRecoveryPct / 100) * (left.price - lowest);
-    } else if (exceeds(price, toBeat)) {
+    } else if (price > toBeat + margin) {
       toBeat = price + REFIT_STEP * (left.price - lowest);
       const shape =
         bar - left.bar >= RULE.minDays && shapeOf(side, left, { bar: lowBar, price: lowest }, { bar, price });
