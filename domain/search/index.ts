@@ -2,6 +2,6 @@ export * from './advice';
 export { leadingSignal, matchedSignals, matchStocks } from './match';
 export { newToday } from './news';
 export * from './query';
-export { LARGE_CAP_FLOOR, MID_CAP_FLOOR, type GroupCodes } from './scope';
+export { capBandOf, LARGE_CAP_FLOOR, MID_CAP_FLOOR, type GroupCodes } from './scope';
 export * from './sort';
 export * from './savedScreens';

@@ -33,6 +33,10 @@ export function packPath({ date, version }: SnapshotRef, name: PackName, part: n
   return `snapshots/${date}/packs/${version}-${name}${part > 0 ? `-${part + 1}` : ''}`;
 }
 
+export function packPaths(header: SnapshotHeader, name: PackName): string[] {
+  return Array.from({ length: header.packParts[name] }, (_, part) => packPath(header, name, part));
+}
+
 export function chartPath({ date, version }: SnapshotRef, code: string): string {
   return `snapshots/${date}/charts/${version}-${code}`;
 }
