@@ -1,6 +1,6 @@
 import { useCallback, useId, useMemo, type ReactNode } from 'react';
-import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
-import { Defs, LinearGradient, Stop } from 'react-native-svg';
+import { useDerivedValue } from 'react-native-reanimated';
+import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import {
   bandPath,
@@ -15,11 +15,10 @@ import {
 import type { AlignedSeries } from './lineSeries';
 import { DateHair } from './parts/Crosshair';
 import { DATE_AXIS_HEIGHT, DateAxis } from './parts/DateAxis';
-import { LivePath } from './parts/LivePath';
 import type { Size } from './parts/Measured';
 import { Pane } from './parts/Pane';
 import { SeriesLine } from './parts/SeriesLine';
-import { labelWidth, timelineOf, useLabelSize, type Stage } from './parts/stage';
+import { labelWidth, timelineOf, useLabelSize, type Stage, type Timeline } from './parts/stage';
 import { Surface } from './parts/Surface';
 import { useCrosshair } from './parts/useCrosshair';
 
@@ -28,7 +27,7 @@ const POINTS_A_TICK = 26;
 const FINEST_TICK = 0.01;
 
 interface AreaProps {
-  frame: DerivedValue<Frame>;
+  frame: Frame;
   values: number[];
   color: string;
   height: number;
@@ -36,10 +35,7 @@ interface AreaProps {
 
 function Area({ frame, values, color, height }: AreaProps): ReactNode {
   const id = useId();
-  const paths = useDerivedValue(() => {
-    const floor = invert(frame.get().y, height);
-    return { area: bandPath(values, values.slice().fill(floor), frame.get()) };
-  });
+  const floor = values.map(() => invert(frame.y, height));
   return (
     <>
       <Defs>
@@ -48,7 +44,7 @@ function Area({ frame, values, color, height }: AreaProps): ReactNode {
           <Stop offset={1} stopColor={color} stopOpacity={0} />
         </LinearGradient>
       </Defs>
-      <LivePath paths={paths} name="area" fill={`url(#${id})`} />
+      <Path d={bandPath(values, floor, frame)} fill={`url(#${id})`} />
     </>
   );
 }
@@ -63,18 +59,19 @@ interface Props extends AlignedSeries, Size {
 export function LinePlot({ dates, columns, colors, cursor, format, summary, ...size }: Props): ReactNode {
   const { digitWidth } = useLabelSize();
   const total = dates.length;
-  const calendar = useMemo(() => calendarTicks(dates), [dates]);
   const extent = useMemo(() => extentOf(columns, { first: 0, last: total - 1 }), [columns, total]);
   const axisWidth = Math.max(...[extent.low, extent.high].map((end) => labelWidth(format(end), digitWidth)));
   const [width, height] = [size.width - axisWidth, size.height - DATE_AXIS_HEIGHT];
 
-  const timeline = useDerivedValue(() =>
-    timelineOf({ end: total, count: total }, total, calendar, width, digitWidth),
+  const fixed = useMemo(
+    () => ({
+      ...timelineOf({ end: total, count: total }, total, calendarTicks(dates), width, digitWidth),
+      y: valueScale(extent, INSET, height - INSET),
+    }),
+    [total, dates, width, height, digitWidth, extent],
   );
-  const frame = useDerivedValue<Frame>(() => ({
-    ...timeline.get(),
-    y: valueScale(extent, INSET, height - INSET),
-  }));
+  const timeline = useDerivedValue<Timeline>(() => fixed);
+  const frame = useDerivedValue<Frame>(() => fixed);
   const ticks = useDerivedValue(() => niceTicks(extent, Math.ceil(height / POINTS_A_TICK), FINEST_TICK));
   const stage = useMemo(() => ({ width, axisWidth, timeline, cursor }), [width, axisWidth, timeline, cursor]);
   const levelAt = useCallback(
@@ -89,7 +86,7 @@ export function LinePlot({ dates, columns, colors, cursor, format, summary, ...s
   return (
     <Surface testID="line-chart" summary={summary} gesture={crosshair.gesture} crosshair={crosshair}>
       <Pane stage={stage} frame={frame} ticks={ticks} top={0} height={height} format={format}>
-        {columns.length === 1 && <Area frame={frame} values={columns[0]} color={colors[0]} height={height} />}
+        {columns.length === 1 && <Area frame={fixed} values={columns[0]} color={colors[0]} height={height} />}
         {columns
           .map((values, at) => (
             <SeriesLine

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
 import { FEWEST_BARS, zoomViewport } from '@/components/chart/geometry';
@@ -73,19 +73,19 @@ export function ZoomButtons({ chart: { viewport, cursor } }: { chart: StockChart
 export function ChartCaption({ date }: { date: string }): ReactNode {
   const { t } = useText();
   return (
-    <Row wrap style={styles.caption}>
+    <View style={styles.caption}>
       <Text variant="caption" tone="dim">
         {t('chart.adjusted')}
       </Text>
       <Text variant="caption" tone="dim">
         {t('data.asOf', { date })}
       </Text>
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   chip: { flexGrow: 1 },
   count: { minWidth: 36, textAlign: 'center' },
-  caption: { flexShrink: 1, rowGap: 0 },
+  caption: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: 8 },
 });

@@ -2,9 +2,10 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { useText } from '@/contexts/LanguageContext';
 import type { ChartData } from '@/domain/snapshot';
+
+import { ChartSkeleton } from './ChartSkeleton';
 
 /** What stands in for a chart that is loading, could not be loaded or has no candles. */
 export function ChartFallback({ read }: { read: UseQueryResult<ChartData> }): ReactNode {
@@ -18,7 +19,7 @@ export function ChartFallback({ read }: { read: UseQueryResult<ChartData> }): Re
       />
     );
   }
-  if (!read.isError || read.isFetching) return <Skeleton rows={2} rowHeight={420} />;
+  if (!read.isError || read.isFetching) return <ChartSkeleton />;
   return (
     <EmptyState
       tone="attention"

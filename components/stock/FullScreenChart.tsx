@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { flex, Row } from '@/components/ui/Row';
+import { flex } from '@/components/ui/Row';
 import { SPACE } from '@/constants/layout';
 
 import { ChartCanvas } from './ChartCanvas';
@@ -16,14 +16,22 @@ export function FullScreenChart({ chart }: { chart: StockChart }): ReactNode {
   const hasRoom = useWindowDimensions().width >= WIDTH_FOR_ZOOM_BUTTONS;
   return (
     <>
-      <Row wrap style={styles.headline}>
+      <View style={styles.headline}>
         <ChartHeadline chart={chart} />
         {hasRoom && <ZoomButtons chart={chart} />}
         <StudyChips chart={chart} />
-      </Row>
+      </View>
       <ChartCanvas chart={chart} style={flex.fill} />
     </>
   );
 }
 
-const styles = StyleSheet.create({ headline: { paddingLeft: SPACE.gutter, paddingRight: 8, rowGap: 0 } });
+const styles = StyleSheet.create({
+  headline: {
+    paddingLeft: SPACE.gutter,
+    paddingRight: 8,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 8,
+  },
+});

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -32,7 +32,7 @@ export function FullScreenFrame({ stock, date, actions, onClose, children }: Pro
     <SafeAreaView testID="chart-full-screen" style={styles.screen}>
       <StatusBar hidden />
       <Row gap={0} style={styles.bar}>
-        <Row wrap style={[flex.fill, styles.facts]}>
+        <View style={[flex.fill, styles.facts]}>
           <Text variant="title" role="heading" numberOfLines={1} style={flex.shrink}>
             {stock.name}
           </Text>
@@ -41,7 +41,7 @@ export function FullScreenFrame({ stock, date, actions, onClose, children }: Pro
             <DayChange stock={stock} />
           </Row>
           <ChartCaption date={date} />
-        </Row>
+        </View>
         {actions}
         <IconButton icon="contract" tone="accent" label={t('chart.collapse')} onPress={onClose} />
       </Row>
@@ -54,5 +54,5 @@ const makeStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.card },
     bar: { paddingLeft: SPACE.gutter, paddingRight: 4, borderBottomWidth: 1, borderColor: colors.border },
-    facts: { rowGap: 0, paddingVertical: 2 },
+    facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, paddingVertical: 2 },
   });

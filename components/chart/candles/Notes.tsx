@@ -57,12 +57,13 @@ interface Props {
   bars: Plot['bars'];
   focus?: Focus;
   width: number;
+  height: number;
 }
 
 /** The names of a pattern's levels, and the highest and lowest price in view. */
-export const Notes = memo(function Notes({ frame, markers, bars, focus, width }: Props): ReactNode {
+export const Notes = memo(function Notes({ frame, markers, bars, focus, width, height }: Props): ReactNode {
   const { t } = useText();
-  const { height, digitWidth } = useLabelSize();
+  const { height: noteHeight, digitWidth } = useLabelSize();
   const levels = focus?.levels;
   const patternStart = focus?.firstBar ?? 0;
   const levelNotes = useMemo<Note[]>(
@@ -95,7 +96,7 @@ export const Notes = memo(function Notes({ frame, markers, bars, focus, width }:
         candle: { bar: bars.low.indexOf(low.get(), first), side: 'under' },
       },
     );
-    const room = { width, noteHeight: height, patternLeft: project(frame.get().x, patternStart) - 4 };
+    const room = { width, height, noteHeight, patternLeft: project(frame.get().x, patternStart) - 4 };
     return layOutNotes(notes, markers.get(), bars, frame.get(), room);
   });
 

@@ -2,7 +2,6 @@ import { useMemo, type ReactNode } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 
 import {
-  bandPath,
   invert,
   niceTicks,
   project,
@@ -10,7 +9,6 @@ import {
   type Frame,
   type Marker,
 } from '@/components/chart/geometry';
-import { LivePath } from '@/components/chart/parts/LivePath';
 import { Pane } from '@/components/chart/parts/Pane';
 import { SeriesLine } from '@/components/chart/parts/SeriesLine';
 import { useLabelSize, type Stage } from '@/components/chart/parts/stage';
@@ -19,7 +17,6 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { BOLLINGER } from '@/hooks/useIndicators';
 import { formatNumber } from '@/utils/format';
 
-import { Candles } from './Candles';
 import { LEVELS, toneOfLevel, type Focus } from './focus';
 import { Markers } from './Markers';
 import { Notes } from './Notes';
@@ -27,27 +24,12 @@ import { Shade } from './Overlay';
 import { PaneLegend, type LegendItem } from './PaneLegend';
 import type { Plot } from './plot';
 import { PriceTag } from './PriceTag';
+import { Bands, Candles } from './series';
 import { SignalLayer } from './SignalLayer';
 import { averagesFor } from './usePriceFrame';
 
 const AVERAGE_COLORS = { ma5: 'linePink', ma20: 'lineGold', ma60: 'lineViolet', ma120: 'muted' } as const;
 const POINTS_A_TICK = 36;
-
-function Bands({
-  frame,
-  upper,
-  lower,
-}: {
-  frame: DerivedValue<Frame>;
-  upper: number[];
-  lower: number[];
-}): ReactNode {
-  const color = useTheme().colors.lineTeal;
-  const paths = useDerivedValue(() => ({ band: bandPath(upper, lower, frame.get()) }));
-  return (
-    <LivePath paths={paths} name="band" fill={color} fillOpacity={0.07} stroke={color} strokeOpacity={0.6} />
-  );
-}
 
 interface Props {
   stage: Stage;
@@ -89,7 +71,7 @@ export function PricePane({
   }, [bars, focus]);
   const places = useDerivedValue(() => {
     const wanted = tags.map((tag) => project(frame.get().y, tag.price));
-    return spreadLabels(wanted, tagHeight, tagHeight / 2, height - tagHeight / 2 - 1);
+    return spreadLabels(wanted, tagHeight, height);
   });
   const ticks = useDerivedValue(() => {
     const { y } = frame.get();
@@ -103,7 +85,7 @@ export function PricePane({
   const labels = (
     <>
       <PaneLegend cursor={stage.cursor} items={legend} format={formatNumber} />
-      <Notes frame={frame} markers={markers} bars={bars} focus={focus} width={stage.width} />
+      <Notes frame={frame} markers={markers} bars={bars} focus={focus} width={stage.width} height={height} />
       {tags.map((tag, at) => (
         <PriceTag key={at} stage={stage} places={places} position={at} {...tag} />
       ))}

@@ -17,11 +17,11 @@ import { useLabelSize, type Stage } from '@/components/chart/parts/stage';
 import { useText } from '@/contexts/LanguageContext';
 import { useTheme } from '@/contexts/ThemeContext';
 
-import { Columns } from './Candles';
 import type { Focus } from './focus';
 import { Overlay, Shade } from './Overlay';
 import { PaneLegend } from './PaneLegend';
 import type { Plot } from './plot';
+import { Columns } from './series';
 import { contentOf, type PaneStudy } from './studyContent';
 
 const FOOT = 7;
@@ -75,7 +75,7 @@ export function StudyPane({ study, stage, plot, focus, top, height }: Props): Re
     <Pane testID={`pane-${study}`} {...{ stage, frame, ticks, top, height, format, labels }}>
       {zone && <LivePath paths={paths} name="zone" fill={colors.lineViolet} fillOpacity={0.09} />}
       {focus?.days && <Shade frame={frame} days={focus.days} height={height} />}
-      {columns && <Columns frame={frame} values={columns} />}
+      {columns && <Columns frame={frame} {...columns} />}
       {lines.map(({ label, values, color }) => (
         <SeriesLine key={label} frame={frame} values={values} color={color} width={1.2} />
       ))}

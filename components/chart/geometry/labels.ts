@@ -2,17 +2,20 @@ import type { Ohlc } from './paths';
 import { invert, type Frame } from './scale';
 import { barAt } from './viewport';
 
-/** Moves labels apart until their centres are `gap` apart and between `top` and `bottom`, keeping their order. */
-export function spreadLabels(wanted: readonly number[], gap: number, top: number, bottom: number): number[] {
+/** The middles of labels `gap` high, parted and kept whole within `height`. One off the scale stays out of sight. */
+export function spreadLabels(wanted: readonly number[], gap: number, height: number): number[] {
   'worklet';
-  const order = wanted.map((_, label) => label).sort((a, b) => wanted[a] - wanted[b]);
-  const placed = wanted.slice();
-  let limit = top;
+  const placed = wanted.map((middle) => (middle >= 0 && middle <= height ? middle : -gap));
+  const order = placed
+    .map((_, label) => label)
+    .filter((label) => placed[label] >= 0)
+    .sort((a, b) => wanted[a] - wanted[b]);
+  let limit = gap / 2;
   for (const label of order) {
     placed[label] = Math.max(placed[label], limit);
     limit = placed[label] + gap;
   }
-  limit = bottom;
+  limit = height - gap / 2;
   for (const label of order.reverse()) {
     placed[label] = Math.min(placed[label], limit);
     limit = placed[label] - gap;

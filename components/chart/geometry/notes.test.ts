@@ -16,12 +16,16 @@ const frame = {
   y: valueScale({ low: 0, high: 100 }, 0, 200),
   span: { first: 0, last: 99 },
 };
-const room = { width: 300, noteHeight: 16, patternLeft: 250 };
+const room = { width: 300, height: 200, noteHeight: 16, patternLeft: 250 };
 
 it('slides a level’s name along its line until it hides no candle, but not onto the pattern', () => {
   const notes = [{ price: 50, width: 60 }];
   expect(layOutNotes(notes, [], bars, frame, room)).toEqual([{ left: 72, top: 92, width: 60, height: 16 }]);
   expect(layOutNotes(notes, [], bars, frame, { ...room, patternLeft: 100 })[0].left).toBe(40);
+});
+
+it('drops the name of a level that is out of view', () => {
+  expect(layOutNotes([{ price: 1, width: 60 }], [], bars, frame, room)).toEqual([null]);
 });
 
 it('moves a candle’s note aside for a marker, and drops one that has no room', () => {

@@ -14,6 +14,7 @@ export interface Note {
 
 export interface NoteRoom {
   width: number;
+  height: number;
   noteHeight: number;
   /** Where the pattern's drawing begins; a level's name stays to its left if it can. */
   patternLeft: number;
@@ -37,6 +38,8 @@ function placesFor({ price, candle, width }: Note, frame: Frame, room: NoteRoom)
     const right = room.patternLeft > width + EDGE ? room.patternLeft : room.width;
     for (let left = EDGE; left + width <= right; left += STEP) lefts.push(left);
   }
+  // The pane's first line is its legend's.
+  if (top < height || top + height > room.height) return [];
   return lefts.map((left) => ({ left: clamp(left, 0, room.width - width), top, width, height }));
 }
 

@@ -2,16 +2,15 @@ import { project, type Frame, type Series } from './scale';
 
 export type Ohlc = Record<'open' | 'high' | 'low' | 'close', Series>;
 
-/** Bodies are filled and wicks are stroked. */
+/** Bodies are filled. Wicks are stroked, and cross the body so that a doji shows at any scale. */
 export type CandlePaths = Record<'riseBodies' | 'riseWicks' | 'fallBodies' | 'fallWicks', string>;
 
 const BODY_SHARE = 0.72;
-const THINNEST_BODY = 1;
 
-/** A length to a tenth of a point. Whole tenths with an exponent print much faster than fractions do. */
-export function coordinate(points: number): string {
+/** A length to a tenth of a point, which keeps paths short. */
+export function coordinate(points: number): number {
   'worklet';
-  return Math.round(points * 10) + 'e-1';
+  return Math.round(points * 10) / 10;
 }
 
 export function segmentPath(x1: number, y1: number, x2: number, y2: number): string {
@@ -33,21 +32,20 @@ export function circlePath(x: number, y: number, radius: number): string {
 
 /** A candle that closes at its open takes the colour of its move from the close before. */
 export function isRising({ open, close }: Ohlc, bar: number): boolean {
-  'worklet';
   return close[bar] === open[bar] ? !(close[bar] < close[bar - 1]) : close[bar] > open[bar];
 }
 
 export function candlePaths(bars: Ohlc, { x, y, span }: Frame): CandlePaths {
-  'worklet';
   const paths = { riseBodies: '', riseWicks: '', fallBodies: '', fallWicks: '' };
   const width = x.slope * BODY_SHARE;
   for (let bar = span.first; bar <= span.last; bar++) {
     const middle = project(x, bar);
     const open = project(y, bars.open[bar]);
     const close = project(y, bars.close[bar]);
-    const height = Math.max(THINNEST_BODY, Math.abs(open - close));
-    const body = boxPath(middle - width / 2, (open + close - height) / 2, width, height);
-    const wick = `M${coordinate(middle)} ${coordinate(project(y, bars.high[bar]))}V${coordinate(project(y, bars.low[bar]))}`;
+    const body = boxPath(middle - width / 2, Math.min(open, close), width, Math.abs(open - close));
+    const wick =
+      segmentPath(middle, project(y, bars.high[bar]), middle, project(y, bars.low[bar])) +
+      segmentPath(middle - width / 2, (open + close) / 2, middle + width / 2, (open + close) / 2);
     if (isRising(bars, bar)) {
       paths.riseBodies += body;
       paths.riseWicks += wick;
@@ -61,7 +59,6 @@ export function candlePaths(bars: Ohlc, { x, y, span }: Frame): CandlePaths {
 
 /** Filled columns from zero, as for volume or a histogram. */
 export function columnPath(values: Series, { x, y, span }: Frame): string {
-  'worklet';
   const width = x.slope * BODY_SHARE;
   let path = '';
   for (let bar = span.first; bar <= span.last; bar++) {
@@ -70,12 +67,9 @@ export function columnPath(values: Series, { x, y, span }: Frame): string {
   return path;
 }
 
-/** Reaches one bar past each end of the span, so that a line runs off the pane's edges. */
 function linePoints(values: Series, { x, y, span }: Frame): string[] {
-  'worklet';
   const points: string[] = [];
-  const last = Math.min(values.length - 1, span.last + 1);
-  for (let bar = Math.max(0, span.first - 1); bar <= last; bar++) {
+  for (let bar = span.first; bar <= span.last; bar++) {
     if (Number.isNaN(values[bar])) continue;
     points.push(`${coordinate(project(x, bar))} ${coordinate(project(y, values[bar]))}`);
   }
@@ -83,14 +77,12 @@ function linePoints(values: Series, { x, y, span }: Frame): string[] {
 }
 
 export function linePath(values: Series, frame: Frame): string {
-  'worklet';
   const points = linePoints(values, frame);
   return points.length > 1 ? `M${points.join('L')}` : '';
 }
 
 /** The closed area between two lines. */
 export function bandPath(upper: Series, lower: Series, frame: Frame): string {
-  'worklet';
   const points = linePoints(upper, frame).concat(linePoints(lower, frame).reverse());
   return points.length > 2 ? `M${points.join('L')}z` : '';
 }

@@ -66,3 +66,17 @@ export function valueScale({ low, high }: Extent, top: number, bottom: number): 
   const slope = (top - bottom) / (high - low);
   return { slope, offset: bottom - slope * low };
 }
+
+/** A frame for every bar, fine enough that a drawing in it can be stretched to any zoom. */
+export function wholeFrame(seriesList: readonly Series[]): Frame {
+  const span = { first: 0, last: seriesList[0].length - 1 };
+  return { span, x: { slope: 10, offset: 0 }, y: valueScale(extentOf(seriesList, span), 0, 10_000) };
+}
+
+/** The SVG matrix that carries a drawing from one frame into another. */
+export function matrixBetween(from: Frame, to: Frame): number[] {
+  'worklet';
+  const across = to.x.slope / from.x.slope;
+  const down = to.y.slope / from.y.slope;
+  return [across, 0, 0, down, to.x.offset - across * from.x.offset, to.y.offset - down * from.y.offset];
+}

@@ -26,10 +26,11 @@ export function niceTicks({ low, high }: Extent, most: number, unit: number): nu
   return ticks;
 }
 
-/** The first bar of every month and of every month's second half. */
+/** The first bar of all, of every month and of every month's second half. */
 export function calendarTicks(dates: readonly string[]): DateTick[] {
   return dates.flatMap((date, bar) => {
-    const before = dates[bar - 1] ?? date;
+    if (bar === 0) return [{ bar, date, months: 0.5 }];
+    const before = dates[bar - 1];
     if (date.slice(0, 7) === before.slice(0, 7)) {
       return date.slice(8) >= MID_MONTH && before.slice(8) < MID_MONTH ? [{ bar, date, months: 0.5 }] : [];
     }

@@ -1,9 +1,17 @@
-import type { ReactNode } from 'react';
-import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
+import { memo, type ReactNode } from 'react';
+import type { DerivedValue } from 'react-native-reanimated';
+import { Path } from 'react-native-svg';
 
-import { linePath, type Frame } from '@/components/chart/geometry';
+import { linePath, wholeFrame, type Frame } from '@/components/chart/geometry';
 
-import { LivePath } from './LivePath';
+import { Stretched } from './Stretched';
+
+/** For a stroke inside `Stretched`. */
+export const STEADY_STROKE = {
+  fill: 'none',
+  strokeLinejoin: 'bevel',
+  vectorEffect: 'non-scaling-stroke',
+} as const;
 
 interface Props {
   frame: DerivedValue<Frame>;
@@ -13,7 +21,23 @@ interface Props {
   opacity?: number;
 }
 
-export function SeriesLine({ frame, values, color, width = 1, opacity }: Props): ReactNode {
-  const paths = useDerivedValue(() => ({ line: linePath(values, frame.get()) }));
-  return <LivePath paths={paths} name="line" stroke={color} strokeWidth={width} strokeOpacity={opacity} />;
-}
+export const SeriesLine = memo(function SeriesLine({
+  frame,
+  values,
+  color,
+  width = 1,
+  opacity,
+}: Props): ReactNode {
+  const whole = wholeFrame([values]);
+  return (
+    <Stretched from={whole} to={frame}>
+      <Path
+        {...STEADY_STROKE}
+        d={linePath(values, whole)}
+        stroke={color}
+        strokeWidth={width}
+        strokeOpacity={opacity}
+      />
+    </Stretched>
+  );
+});
