@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+import { basename } from 'node:path';
 import { expect, test } from 'vitest';
 
 import { readHistory } from '@/server/files';
@@ -8,13 +10,23 @@ import { openProject } from './support/project';
 import { dataOf, expectPublished, latestHeader, packsOf } from './support/published';
 
 const CONSOLIDATED = '011930';
-const isChosen = ({ code }) => code.startsWith('011') || code === '0126Z0';
+/** Also a preferred share, a code with a letter, a stock that never trades, and one whose 대비 misses its consolidation. */
+const CHOSEN = [CONSOLIDATED, '005930', '086520', '263750', '005935', '0126Z0', '005030', '052670'];
+const isChosen = ({ code }) => CHOSEN.includes(code);
+
+function readUntil(lastFile, dayCount) {
+  const days = readdirSync(realData('market/daily'), { recursive: true })
+    .filter((file) => file.endsWith('.gz') && basename(file) <= lastFile)
+    .sort()
+    .slice(-dayCount);
+  const files = [...days.map((file) => `daily/${file}`), 'sectors.csv', 'kospi.csv', 'kosdaq.csv'];
+  return readHistory(files.map((file) => realData('market', file)));
+}
 
 describeOnRealData('publishing real days', () => {
   test('ten nights across a consolidation end as one import of them all does', async () => {
-    const whole = await readHistory([realData('market')]);
-    const days = whole.days.filter(({ date }) => date <= '2026-05-21').slice(-270);
-    const market = { ...whole, days: days.map((day) => withRows(day, isChosen)) };
+    const whole = await readUntil('20260521.csv.gz', 270);
+    const market = { ...whole, days: whole.days.map((day) => withRows(day, isChosen)) };
     const now = morningAfter(lastDateOf(market));
     const [nightly, atOnce] = [await openProject({ now }), await openProject({ now })];
     const earlyClose = async () =>

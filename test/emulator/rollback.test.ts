@@ -51,13 +51,7 @@ test.each([
 test.each([
   ['that day corrected', withVolumes(today, -1, 2)],
   ['an earlier day corrected', withVolumes(today, -5, 2)],
-  [
-    'an index corrected',
-    edited(
-      today,
-      ({ indices }) => (indices[0].points.at(-2).close = Math.ceil(indices[0].points.at(-2).close) + 1),
-    ),
-  ],
+  ['an index corrected', edited(today, ({ indices }) => indices[0].points.at(-2).close++)],
   ['the next day', tomorrow],
 ])('publishing resumes with %s, under a version never used before', async (_, market) => {
   const project = await publishedInTurn(yesterday, today);

@@ -8,8 +8,14 @@ export const LAST_DAY = '2025-06-27';
 /** The instant of the nightly run that follows a day. */
 export const morningAfter = (date) => Date.parse(`${addDays(date, 1)}T05:00:00+09:00`);
 
-export const smallMarket = (options = {}) =>
-  sampleMarket({ stocks: 12, days: 45, lastDay: LAST_DAY, ...options });
+export function smallMarket(options = {}) {
+  const market = sampleMarket({ stocks: 12, days: 45, lastDay: LAST_DAY, ...options });
+  // An index of so few stocks can leap further than an import allows.
+  market.indices.forEach(({ points }, index) =>
+    points.forEach((point, at) => (point.close = 2500 - 1700 * index + at)),
+  );
+  return market;
+}
 
 export const lastDateOf = (market) => market.days.at(-1).date;
 
