@@ -1,6 +1,19 @@
-import { collection, doc, getDoc, getDocs, limit, orderBy, query, Timestamp } from 'firebase/firestore/lite';
+import {
+  collection,
+  doc,
+  getDoc,
+  getDocs,
+  limit,
+  orderBy,
+  query,
+  setLogLevel,
+  Timestamp,
+} from 'firebase/firestore/lite';
 
 import { firestore } from './connection';
+
+// The client logs every read made offline as an error. That is an ordinary state here, and the read rejects too.
+setLogLevel('silent');
 
 /** The app's three reads. What they give is unchecked; a missing document is `undefined`. */
 export interface SnapshotSource {
