@@ -73,6 +73,7 @@ export function LinePlot({ dates, columns, colors, cursor, format, summary, ...s
   const timeline = useDerivedValue<Timeline>(() => fixed);
   const frame = useDerivedValue<Frame>(() => fixed);
   const ticks = useDerivedValue(() => niceTicks(extent, Math.ceil(height / POINTS_A_TICK), FINEST_TICK));
+  const tags = useDerivedValue(() => [cursor.get()?.y ?? NaN]);
   const stage = useMemo(() => ({ width, axisWidth, timeline, cursor }), [width, axisWidth, timeline, cursor]);
   const levelAt = useCallback(
     (bar: number) => {
@@ -85,7 +86,7 @@ export function LinePlot({ dates, columns, colors, cursor, format, summary, ...s
 
   return (
     <Surface testID="line-chart" summary={summary} gesture={crosshair.gesture} crosshair={crosshair}>
-      <Pane stage={stage} frame={frame} ticks={ticks} top={0} height={height} format={format}>
+      <Pane stage={stage} frame={frame} ticks={ticks} tags={tags} top={0} height={height} format={format}>
         {columns.length === 1 && <Area frame={fixed} values={columns[0]} color={colors[0]} height={height} />}
         {columns
           .map((values, at) => (

@@ -15,6 +15,9 @@ import { useSectorName } from '@/hooks/useSectorName';
 import { useOverview } from '@/hooks/useSnapshot';
 import { formatNumber, formatWon } from '@/utils/format';
 
+/** From seven digits on, a full-size price would crowd out the sector on a small phone. */
+const LONG_PRICE = 1_000_000;
+
 export function DayChange({ stock }: { stock: Stock }): ReactNode {
   const { t } = useText();
   return stock.traded ? (
@@ -34,7 +37,7 @@ export function Hero({ stock }: { stock: Stock }): ReactNode {
     <View testID="stock-hero" style={styles.hero}>
       <Row spread style={styles.row}>
         <Row>
-          <Text variant="hero">{formatNumber(stock.close)}</Text>
+          <Text variant={stock.close < LONG_PRICE ? 'hero' : 'display'}>{formatNumber(stock.close)}</Text>
           <DayChange stock={stock} />
         </Row>
         {sector && (
@@ -69,5 +72,5 @@ const styles = StyleSheet.create({
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
   },
-  sectorName: { textAlign: 'right' },
+  sectorName: { minWidth: 0, textAlign: 'right' },
 });

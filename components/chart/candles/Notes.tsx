@@ -1,5 +1,4 @@
 import { memo, useMemo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useAnimatedStyle, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 
 import {
@@ -11,10 +10,10 @@ import {
   type Marker,
   type Note,
 } from '@/components/chart/geometry';
+import { Caption } from '@/components/chart/parts/Caption';
 import { Live } from '@/components/chart/parts/Live';
 import { Pinned, pinnedAt } from '@/components/chart/parts/Pinned';
 import { labelWidth, useLabelSize } from '@/components/chart/parts/stage';
-import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/palette';
 import { useText } from '@/contexts/LanguageContext';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -38,15 +37,8 @@ function PlacedNote({ boxes, position, width, tone, children }: NoteProps): Reac
     return pinnedAt(box?.left ?? 0, box?.top ?? 0, Boolean(box));
   });
   return (
-    <Pinned style={[styles.note, { width }, place]}>
-      <Text
-        variant="caption"
-        tone={tone}
-        numberOfLines={1}
-        style={[styles.words, { backgroundColor: `${colors.card}D9` }]}
-      >
-        {children}
-      </Text>
+    <Pinned style={[{ width, alignItems: 'center' }, place]}>
+      <Caption color={colors[tone]}>{children}</Caption>
     </Pinned>
   );
 }
@@ -122,9 +114,4 @@ export const Notes = memo(function Notes({ frame, markers, bars, focus, width, h
       </PlacedNote>
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  note: { alignItems: 'center' },
-  words: { paddingHorizontal: 3, borderRadius: 4 },
 });

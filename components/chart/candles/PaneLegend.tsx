@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
+import { Caption, CAPTION_PADDING } from '@/components/chart/parts/Caption';
 import { Live } from '@/components/chart/parts/Live';
 import type { Stage } from '@/components/chart/parts/stage';
 import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/layout';
 
 export interface LegendItem {
@@ -25,16 +25,16 @@ export function PaneLegend({ cursor, items, format }: Props): ReactNode {
   const bar = useDerivedValue(() => cursor.get()?.bar ?? -1);
   const after = (value = NaN): string => (Number.isNaN(value) ? '' : ` ${format(value)}`);
   return (
-    <Row style={styles.legend}>
+    <Row gap={2} style={styles.legend}>
       {items.map(({ label, color, values }) => (
-        <Text key={label} variant="caption" style={{ color }}>
+        <Caption key={label} color={color}>
           <Live value={bar} format={(at) => label + after(values?.at(at))} />
-        </Text>
+        </Caption>
       ))}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { position: 'absolute', top: 2, left: SPACE.gutter, pointerEvents: 'none' },
+  legend: { position: 'absolute', top: 2, left: SPACE.gutter - CAPTION_PADDING, pointerEvents: 'none' },
 });

@@ -50,7 +50,7 @@ export function StudyPane({ study, stage, plot, focus, top, height }: Props): Re
     [lines, columns],
   );
   // A low pane has no room to keep its drawing under the legend.
-  const head = height > 3 * labelHeight ? labelHeight + 2 : FOOT;
+  const head = height > 2.8 * labelHeight ? labelHeight + 2 : FOOT;
   const bottom = height - (study === 'volume' ? 1 : FOOT);
   const outline = study === 'volume' ? undefined : focus?.outlines[study];
 

@@ -20,7 +20,8 @@ export function usePaced<Value>(
       if (content === null || content === delivered.get()) return;
       delivered.set(content);
       isResting.set(true);
-      setTimeout(() => isResting.set(false), restMs);
+      // Waking with a frame lets the change share that frame's layout.
+      setTimeout(() => requestAnimationFrame(() => isResting.set(false)), restMs);
       scheduleOnRN(deliver, source.get());
     },
   );
