@@ -8,10 +8,7 @@ const RULE = {
   ...RSI,
   minDays: 5,
   maxDays: 30,
-  /** The first low comes with a weak RSI, and the first high with a strong one. */
-  weakRsi: 35,
-  strongRsi: 65,
-  minRsiGap: 2,
+  minRsiGap: 1,
   /** The first turning point is the extreme of at least this many days before it. */
   leadDays: 10,
   /** How far RSI stands above its second low at some point between the two. */
@@ -31,8 +28,7 @@ function lowestCloseNear({ close }: Side, { bar }: Turn): number {
 function makesHigherLow({ sign }: Side, rsi: Float64Array, from: number, to: number): boolean {
   const first = sign * rsi[from];
   const second = sign * rsi[to];
-  const weakBelow = sign > 0 ? RULE.weakRsi : -RULE.strongRsi;
-  if (!exceeds(weakBelow, first) || !exceeds(second, first + RULE.minRsiGap)) return false;
+  if (!exceeds(second, first + RULE.minRsiGap)) return false;
   let rebounds = false;
   for (let bar = from + 1; bar < to; bar++) {
     const onLine = first + ((second - first) * (bar - from)) / (to - from);
@@ -49,8 +45,6 @@ function diverges(side: Side, rsi: Float64Array, first: Turn, second: Turn): boo
   const to = lowestCloseNear(side, second);
   const slope = (second.price - first.price) / (second.bar - first.bar);
   return (
-    // A lower wick alone says nothing about an indicator of closes.
-    exceeds(close[from], close[to]) &&
     exceeds(sign * rsi[second.bar], sign * rsi[first.bar] + RULE.minRsiGap) &&
     makesHigherLow(side, rsi, from, to) &&
     !close.subarray(first.bar, second.bar).some((price, step) => exceeds(first.price + slope * step, price))

@@ -17,9 +17,9 @@ export const indicatorRules = {
   'rule.rsi_oversold': `${RSI}\nA reading below {oversold} is oversold.\n${ONE_RUN}`,
   'rule.rsi_overbought': `${RSI}\nA reading above {overbought} is overbought.\n${ONE_RUN}`,
   'rule.rsi_bull_divergence':
-    'The price makes a lower low while RSI makes a low more than {minRsiGap} points higher.\nThe lows are {minDays} to {maxDays} trading days apart, with a rebound between them.\nRSI is below {weakRsi} at the first low.\nThe signal comes a day or two after the second low, once that low is confirmed.',
+    'The price makes a lower low while RSI makes a low that is higher by more than {minRsiGap}.\nThe lows are {minDays} to {maxDays} trading days apart, with a rebound between them.\nThe signal comes a day or two after the second low, once that low is confirmed.',
   'rule.rsi_bear_divergence':
-    'The price makes a higher high while RSI makes a high more than {minRsiGap} points lower.\nThe highs are {minDays} to {maxDays} trading days apart, with a pullback between them.\nRSI is above {strongRsi} at the first high.\nThe signal comes a day or two after the second high, once that high is confirmed.',
+    'The price makes a higher high while RSI makes a high that is lower by more than {minRsiGap}.\nThe highs are {minDays} to {maxDays} trading days apart, with a pullback between them.\nThe signal comes a day or two after the second high, once that high is confirmed.',
 
   'rule.macd_golden_cross': `${MACD}\n${SIGNAL_LINE}\nThe signal comes on the day MACD crosses above that line.`,
   'rule.macd_dead_cross': `${MACD}\n${SIGNAL_LINE}\nThe signal comes on the day MACD crosses below that line.`,

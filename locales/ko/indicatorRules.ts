@@ -14,9 +14,9 @@ export const indicatorRules = {
   'rule.rsi_oversold': `${RSI}\n이 값이 {oversold}보다 낮으면 과매도 구간입니다.\n${ONE_RUN}`,
   'rule.rsi_overbought': `${RSI}\n이 값이 {overbought}보다 높으면 과매수 구간입니다.\n${ONE_RUN}`,
   'rule.rsi_bull_divergence':
-    '주가의 저점은 낮아졌는데 RSI의 저점은 {minRsiGap}포인트 넘게 높아진 경우입니다.\n두 저점은 {minDays}~{maxDays}거래일 떨어져 있고, 그 사이에 반등이 있어야 합니다.\n첫 저점의 RSI는 {weakRsi}보다 낮아야 합니다.\n두 번째 저점이 확인되는 1~2거래일 뒤에 신호가 나옵니다.',
+    '주가의 저점은 낮아졌는데 RSI의 저점은 {minRsiGap}포인트 넘게 높아진 경우입니다.\n두 저점은 {minDays}~{maxDays}거래일 떨어져 있고, 그 사이에 반등이 있어야 합니다.\n두 번째 저점이 확인되는 1~2거래일 뒤에 신호가 나옵니다.',
   'rule.rsi_bear_divergence':
-    '주가의 고점은 높아졌는데 RSI의 고점은 {minRsiGap}포인트 넘게 낮아진 경우입니다.\n두 고점은 {minDays}~{maxDays}거래일 떨어져 있고, 그 사이에 조정이 있어야 합니다.\n첫 고점의 RSI는 {strongRsi}보다 높아야 합니다.\n두 번째 고점이 확인되는 1~2거래일 뒤에 신호가 나옵니다.',
+    '주가의 고점은 높아졌는데 RSI의 고점은 {minRsiGap}포인트 넘게 낮아진 경우입니다.\n두 고점은 {minDays}~{maxDays}거래일 떨어져 있고, 그 사이에 조정이 있어야 합니다.\n두 번째 고점이 확인되는 1~2거래일 뒤에 신호가 나옵니다.',
 
   'rule.macd_golden_cross': `${MACD}\n${SIGNAL_LINE}\nMACD가 시그널선을 아래에서 위로 넘어선 날 신호가 나옵니다.`,
   'rule.macd_dead_cross': `${MACD}\n${SIGNAL_LINE}\nMACD가 시그널선 위에서 아래로 내려간 날 신호가 나옵니다.`,
