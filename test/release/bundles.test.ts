@@ -4,23 +4,16 @@ import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 
+import { BYTECODE_FLAGS, PLACEHOLDER_SETTINGS as SETTINGS } from '@/dev/launch/releaseBuild';
 import { exportWeb } from '@/dev/launch/webBuild';
 
 import { runExpo } from './expoCli';
 
 const PLATFORMS = ['ios', 'android', 'web'];
-const SETTINGS = {
-  EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'placeholder-project',
-  EXPO_PUBLIC_FIREBASE_API_KEY: 'placeholder-api-key',
-  EXPO_PUBLIC_FIREBASE_APP_ID: 'placeholder-app-id',
-};
 
 /** A string from each of the stand-ins in the control build. */
 const MARKERS = { ads: 'Placeholder ad', emulator: 'demo-neckline', sample: 'fictional stocks' };
 const EMULATOR_ADDRESS = /connectFirestoreEmulator|EMULATOR_HOST|localhost|127\.0\.0\.1|10\.0\.2\.2/;
-
-/** Hermes has no compiler for Linux on Arm. */
-const BYTECODE_FLAGS = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 
 const folder = mkdtempSync(join(tmpdir(), 'neckline-release-'));
 afterAll(() => rmSync(folder, { recursive: true, force: true }));
