@@ -1,15 +1,15 @@
 import spawn from 'cross-spawn';
-import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { findOnPath } from '@/dev/launch/findOnPath';
 
 /** The last release that runs on Node 20 and Java 17. */
 const FIREBASE_TOOLS = 'firebase-tools@14.27.0';
 
 /** An installed Firebase CLI, or else one that npx fetches. */
 export function firebaseCommand(): string[] {
-  const folders = (process.env.PATH ?? '').split(delimiter);
-  const isInstalled = folders.some((folder) => existsSync(join(folder, 'firebase')));
-  return isInstalled ? ['firebase'] : ['npx', '--yes', FIREBASE_TOOLS];
+  return findOnPath('firebase') ? ['firebase'] : ['npx', '--yes', FIREBASE_TOOLS];
 }
 
 export function exitWithoutJava(): void {

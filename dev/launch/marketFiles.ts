@@ -15,7 +15,7 @@ interface Launch {
 }
 
 /** Reads a launcher's arguments, and writes the sample market unless they name real files. */
-export async function prepareLaunch(name: string): Promise<Launch> {
+export async function prepareLaunch(name: string, sample?: { stocks: number }): Promise<Launch> {
   const command = new Command(name)
     .description('Serves the app. Other options, such as --port and --localhost, go to `expo start`.')
     .option('--data <paths...>', 'exchange files to use in place of the sample market')
@@ -35,6 +35,6 @@ export async function prepareLaunch(name: string): Promise<Launch> {
   console.error('Generating the sample market…');
   const folder = scratchPath('sample-market');
   await rm(folder, { recursive: true, force: true });
-  await writeSampleMarket(folder);
+  await writeSampleMarket(folder, sample);
   return { paths: [folder], standIns: ['ads', 'sample'], expoArgs };
 }
