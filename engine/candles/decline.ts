@@ -1,4 +1,4 @@
-import { lowestPoint, percentMove, tieMargin, type Side } from '@/engine/series';
+import { lowestPoint, percentMove, type Side } from '@/engine/series';
 
 import { atLeast, atMost } from './measure';
 
@@ -13,25 +13,34 @@ const MAX_REBOUND = 0.3;
 /** How far above the decline's low a pattern may sit, in average ranges. */
 const LOW_TOLERANCE = 0.3;
 
-/** Whether any of the `bars` closes before `first` reached `level`. It runs on every bar, so it does not branch. */
-function reached({ close }: Side, first: number, bars: number, level: number): boolean {
-  const least = level - tieMargin(level);
-  let count = 0;
-  for (let bar = first - bars; bar < first - 1; bar++) count += Number(close[bar] >= least);
-  return count > 0;
+function isUnderWay({ close, atr }: Side, first: number): boolean {
+  const level = close[first - 1] + RECENT.ranges * atr[first - 1];
+  for (let bar = first - RECENT.bars; bar < first - 1; bar++) if (atLeast(close[bar], level)) return true;
+  return false;
 }
 
-/** Whether the closes before `first` make a decline. */
-export function followsDecline(side: Side, first: number): boolean {
-  const latest = side.close[first - 1];
-  const range = side.atr[first - 1];
-  return (
-    reached(side, first, DECLINE.trendDays, latest + DECLINE.minTrendRanges * range) &&
-    reached(side, first, RECENT.bars, latest + RECENT.ranges * range)
-  );
+/** The readable bars whose previous closes make a decline. */
+export function barsAfterDecline(side: Side): number[] {
+  const { close, atr, readable } = side;
+  const { trendDays, minTrendRanges } = DECLINE;
+  const found: number[] = [];
+  // No close of the trend's days is above it, which spares most bars the search for a high one.
+  let ceiling = Infinity;
+  for (let first = trendDays; first < close.length; first++) {
+    const level = close[first - 1] + minTrendRanges * atr[first - 1];
+    if (close[first - 2] > ceiling) ceiling = close[first - 2];
+    if (!atLeast(ceiling, level) || readable[first] === 0) continue;
+
+    let top = -Infinity;
+    for (let bar = first - trendDays; bar < first - 1 && top < level; bar++)
+      if (close[bar] > top) top = close[bar];
+    if (!atLeast(top, level)) ceiling = top;
+    else if (isUnderWay(side, first)) found.push(first);
+  }
+  return found;
 }
 
-/** The size of that decline in percent, if it is a trend and the candles `first`..`last` lie at its low. */
+/** The size of the decline before `first` in percent, if it is a trend and the candles `first`..`last` lie at its low. */
 export function declineEndingIn(side: Side, first: number, last: number): number | undefined {
   const start = first - DECLINE.trendDays;
   const nearLow = lowestPoint(side, start, first - 1).price + LOW_TOLERANCE * side.atr[first - 1];

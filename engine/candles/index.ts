@@ -2,8 +2,8 @@ import type { BarAnchor, SignalKey } from '@/domain/signals';
 import type { Series, Side } from '@/engine/series';
 import type { Detection, Thresholds } from '@/engine/types';
 
-import { DECLINE, declineEndingIn, followsDecline } from './decline';
-import { isUnbroken } from './measure';
+import { barsAfterDecline, DECLINE, declineEndingIn } from './decline';
+import { fallOf, isSolid, isUnbroken } from './measure';
 import type { CandleShape } from './shape';
 import { dragonflyDoji } from './shapes/dragonflyDoji';
 import { engulfing } from './shapes/engulfing';
@@ -15,8 +15,12 @@ import { morningStar } from './shapes/morningStar';
 import { piercingLine } from './shapes/piercingLine';
 import { threeSoldiers } from './shapes/threeSoldiers';
 
+/** One candle that is mostly shadow. */
+const PINS = [hammer, invertedHammer, dragonflyDoji];
+/** A falling candle and the answer to it. */
+const ANSWERS = [engulfing, harami, piercingLine, morningStar];
 /** These count only at the end of a decline. */
-const REVERSALS = [hammer, invertedHammer, dragonflyDoji, engulfing, harami, piercingLine, morningStar];
+const REVERSALS = [...PINS, ...ANSWERS];
 
 export const CANDLE_THRESHOLDS: Partial<Record<SignalKey, Thresholds>> = Object.fromEntries(
   [...REVERSALS, threeSoldiers, longCandle].flatMap((shape) => {
@@ -40,10 +44,10 @@ function detectionOf(
   return { type, direction: side.direction, since: last, at: last, anchors, figures };
 }
 
-/** Adds the reversals that start on `first`. */
-function addReversals(side: Side, first: number, detections: Detection[]): void {
+/** Adds those of `shapes` that start on `first`. */
+function addReversals(shapes: CandleShape[], side: Side, first: number, detections: Detection[]): void {
   const { readable } = side;
-  for (const shape of REVERSALS) {
+  for (const shape of shapes) {
     const last = first + shape.bars - 1;
     if (last >= readable.length || !shape.matches(side, last)) continue;
     const fallPct = declineEndingIn(side, first, last);
@@ -54,15 +58,26 @@ function addReversals(side: Side, first: number, detections: Detection[]): void 
   }
 }
 
+/** Adds the shapes that end on a rising candle, which a bar is on only one of the `sides`. */
+function addSurges(sides: Side[], detections: Detection[]): void {
+  const { open, close, readable } = sides[0];
+  for (let bar = 0; bar < readable.length; bar++) {
+    if (readable[bar] === 0) continue;
+    const side = sides[Number(close[bar] < open[bar])];
+    if (longCandle.matches(side, bar)) detections.push(detectionOf(longCandle, side, bar));
+    if (threeSoldiers.matches(side, bar)) detections.push(detectionOf(threeSoldiers, side, bar));
+  }
+}
+
 /** Every candlestick pattern in a stock's history. */
 export function detectCandles({ upright, mirrored }: Series): Detection[] {
   const detections: Detection[] = [];
-  for (const side of [upright, mirrored]) {
-    for (let bar = 0; bar < side.readable.length; bar++) {
-      if (side.readable[bar] === 0) continue;
-      if (longCandle.matches(side, bar)) detections.push(detectionOf(longCandle, side, bar));
-      if (threeSoldiers.matches(side, bar)) detections.push(detectionOf(threeSoldiers, side, bar));
-      if (followsDecline(side, bar)) addReversals(side, bar, detections);
+  const sides = [upright, mirrored];
+  addSurges(sides, detections);
+  for (const side of sides) {
+    for (const first of barsAfterDecline(side)) {
+      if (!isSolid(side, first)) addReversals(PINS, side, first, detections);
+      if (fallOf(side, first) > 0) addReversals(ANSWERS, side, first, detections);
     }
   }
   return detections;

@@ -1,4 +1,4 @@
-import { exceeds, type Side } from '@/engine/series';
+import { tieMargin, type Side } from '@/engine/series';
 
 /** Close less open: positive for a candle that rises on its side. */
 export const riseOf = (side: Side, bar: number): number => side.close[bar] - side.open[bar];
@@ -27,5 +27,6 @@ export const isSolid = (side: Side, bar: number): boolean =>
 export const regainedPct = (side: Side, fallen: number, bar: number): number =>
   (100 * (side.close[bar] - side.close[fallen])) / fallOf(side, fallen);
 
-export const atLeast = (value: number, limit: number): boolean => !exceeds(limit, value);
-export const atMost = (value: number, limit: number): boolean => !exceeds(value, limit);
+// A tie meets its limit, whatever rounding did to it.
+export const atLeast = (value: number, limit: number): boolean => value >= limit - tieMargin(limit);
+export const atMost = (value: number, limit: number): boolean => value <= limit + tieMargin(limit);
