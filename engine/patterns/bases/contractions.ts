@@ -6,9 +6,9 @@ import { trimmedTurn } from './tips';
 export const CONTRACTION_RULE = {
   /** Each pullback's depth against that of the one before. */
   minShrinkPct: 22,
-  maxShrinkPct: 75,
+  maxShrinkPct: 80,
   /** How far under and over the base's first high a later one may be, against the first pullback. */
-  maxShortfallPct: 35,
+  maxShortfallPct: 40,
   maxOvershootPct: 25,
 };
 

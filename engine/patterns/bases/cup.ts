@@ -1,91 +1,90 @@
 import type { BarPoint } from '@/domain/signals';
 import { riseInto } from '@/engine/patterns/core';
-import { exceeds, percentApart, type Side } from '@/engine/series';
+import { exceeds, percentApart, tieMargin, type Side } from '@/engine/series';
 
 import { bowlBetween, type Bowl } from './bowl';
-import { highestClose, lowestClose } from './closes';
+import { highestClose } from './closes';
+import { flawOf, type Tolerance } from './flaws';
 import { trimmedTurn } from './tips';
 
-export const CUP_RULE = {
-  minCupDays: 22,
-  maxCupDays: 170,
-  minDepthPct: 8,
-  maxDepthPct: 50,
-  minDepthRanges: 3.5,
-  /** How far the right rim may stop short of the left, and pass it, against the depth. */
-  maxShortfallPct: 30,
-  maxOvershootPct: 28,
-  /** The rise into the left rim, from close to close, against the depth. */
-  minLeadPct: 25,
-  minFloorPct: 37,
-  maxHumpPct: 62,
-  maxStepPct: 50,
-  maxLurchPct: 76,
-  minWallPct: 6,
-  minBalancePct: 40,
-  minRoundnessPct: 68,
-};
+export const CUP_RULE = { minCupDays: 20, maxCupDays: 170, minDepthPct: 8, maxDepthPct: 50, maxFlaws: 1 };
+
+/** In percent of the cup's depth. They add to the flaws of its bowl. */
+const TOLERANCES = {
+  /** How far the right rim stops short of the left, or passes it. */
+  shortfall: { fine: 18, fatal: 39 },
+  overshoot: { fine: 10, fatal: 38 },
+  /** The rise into the left rim, from close to close. */
+  lead: { fine: 45, fatal: 0 },
+} satisfies Record<string, Tolerance>;
 
 /** The bars before it that each rim must top. */
-const MIN_REACH = { left: 12, right: 15 };
+const MIN_REACH = { left: 10, right: 14 };
 
 export interface Cup {
   left: BarPoint;
   right: BarPoint;
   bowl: Bowl;
+  /** The highest close at the right rim, and the lowest in the bowl. */
+  crest: number;
   lowest: number;
   depthPct: number;
   rimGapPct: number;
   leadPct: number;
+  flaws: number;
 }
 
-function cupBetween(side: Side, left: BarPoint, lowest: BarPoint, right: BarPoint): Cup | undefined {
+const crestAt = (side: Side, bar: number): number => highestClose(side, bar - 1, bar + 1);
+
+function cupBetween(side: Side, left: BarPoint, lowest: number, right: BarPoint): Cup | undefined {
   const top = Math.max(left.price, right.price);
-  const depth = top - lowest.price;
-  const depthPct = percentApart(top, lowest.price);
-  const rimGapPct = (100 * Math.abs(left.price - right.price)) / depth;
+  const depthPct = percentApart(right.price, lowest);
+  const rimGapPct = (100 * Math.abs(left.price - right.price)) / (top - lowest);
+  const gapFlaw = flawOf(rimGapPct, left.price > right.price ? TOLERANCES.shortfall : TOLERANCES.overshoot);
   const isMissized = exceeds(CUP_RULE.minDepthPct, depthPct) || exceeds(depthPct, CUP_RULE.maxDepthPct);
-  const maxGapPct = left.price > right.price ? CUP_RULE.maxShortfallPct : CUP_RULE.maxOvershootPct;
-  if (isMissized || exceeds(rimGapPct, maxGapPct)) return undefined;
+  if (isMissized || exceeds(gapFlaw, CUP_RULE.maxFlaws)) return undefined;
 
-  const bowl = bowlBetween(side, left, lowest, right, CUP_RULE);
+  const bowl = bowlBetween(side, left, lowest, right, CUP_RULE.maxFlaws - gapFlaw);
   if (!bowl) return undefined;
-  const rise =
-    highestClose(side, left.bar - 1, left.bar + 1) - side.close[riseInto(side, left.bar, right.bar).bar];
-  const leadPct = (100 * rise) / depth;
-  if (exceeds(CUP_RULE.minLeadPct, leadPct)) return undefined;
-  return { left, right, bowl, lowest: lowest.price, depthPct, rimGapPct, leadPct };
+  const rise = crestAt(side, left.bar) - side.close[riseInto(side, left.bar, right.bar).bar];
+  const leadPct = (100 * rise) / (top - lowest);
+  const flaws = bowl.flaws + gapFlaw + flawOf(leadPct, TOLERANCES.lead);
+  if (exceeds(flaws, CUP_RULE.maxFlaws)) return undefined;
+  return { left, right, bowl, crest: crestAt(side, right.bar), lowest, depthPct, rimGapPct, leadPct, flaws };
 }
 
-/** Of the cups whose right rim is the peak at `position` and holds for `holdDays`, the one with the most level rims. */
+/** Of the cups whose right rim is the peak at `position` and holds for `holdDays`, the least flawed. */
 export function cupEndingAt(side: Side, position: number, holdDays: number): Cup | undefined {
-  const { peaks } = side;
+  const { peaks, close } = side;
   if (peaks[position].reach < MIN_REACH.right) return undefined;
   const right = trimmedTurn(side, peaks[position].bar, 1);
   const heldTo = right.bar + holdDays;
-  if (heldTo >= side.close.length || exceeds(highestClose(side, right.bar + 1, heldTo), right.price))
+  if (heldTo >= close.length || exceeds(highestClose(side, right.bar + 1, heldTo), right.price))
     return undefined;
 
+  const margin = tieMargin(right.price);
   let best: Cup | undefined;
-  let highestInside = -Infinity;
-  let lowest = right;
-  let readFrom = right.bar;
+  let lowest = right.price;
+  // The highest close since the walk back from the right rim last met a new low.
+  let wall = -Infinity;
+  let inside = right.bar - 1;
   for (let earlier = position - 1; earlier >= 0; earlier--) {
     const { bar, price, reach } = peaks[earlier];
     if (right.bar - bar > CUP_RULE.maxCupDays) break;
-    if (!exceeds(price, highestInside)) continue;
-    const left = trimmedTurn(side, bar, 1);
-    if (!exceeds(left.price, highestInside)) continue;
-    highestInside = left.price;
-
-    const low = lowestClose(side, bar + 1, readFrom);
-    if (!exceeds(low.price, lowest.price)) lowest = low;
-    readFrom = bar;
-    const highestLeft = lowest.price + (right.price - lowest.price) / (1 - CUP_RULE.maxShortfallPct / 100);
-    if (exceeds(left.price, highestLeft)) break;
     if (right.bar - bar < CUP_RULE.minCupDays || reach < MIN_REACH.left) continue;
-    const cup = cupBetween(side, left, lowest, right);
-    if (cup && (!best || exceeds(best.rimGapPct, cup.rimGapPct))) best = cup;
+    // A peak that is not even halfway from the middle close up to the right rim needs no closer look.
+    if (exceeds(close[(bar + right.bar) >> 1] + right.price, 2 * price)) continue;
+
+    for (; inside > bar; inside--) {
+      if (close[inside] < lowest - margin) {
+        if (wall > right.price + margin) return best;
+        lowest = wall = close[inside];
+      } else if (close[inside] > wall) wall = close[inside];
+    }
+    if (exceeds(100 * (wall - right.price), TOLERANCES.shortfall.fatal * (wall - lowest))) break;
+    const left = trimmedTurn(side, bar, 1);
+    const cup = !exceeds(wall, left.price) && cupBetween(side, left, lowest, right);
+    if (cup && (!best || exceeds(best.flaws, cup.flaws))) best = cup;
   }
   return best;
 }

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { outlineOf } from '@/domain/signals';
 import { patternsOf, plantPause, POLE_FOOT, timesFound } from '@/test/support/plantedBases';
-import { mirrorBars } from '@/test/support/syntheticBars';
+import { mirrorBars, randomWalk } from '@/test/support/syntheticBars';
 
 const SIZES = [
   { rise: 0.12, poleDays: 3, pauseDays: 5 },
@@ -75,4 +75,17 @@ test('a wick above the pole, two days into the pause, does not hide the flag', (
   expect(patternsOf('bull_flag', bars)).toMatchObject([
     { pattern: { state: 'completed', startBar: topBar } },
   ]);
+});
+
+test('one pole is never a flag and a pennant at once', () => {
+  const lastShown = ({ at, pattern }) => (pattern.state === 'completed' ? Infinity : at);
+  const overlaps = (a, b) => a.anchors[0].bar < b.pattern.startBar && a.since <= lastShown(b);
+  const pairs = Array.from({ length: 100 }, (_, seed) => randomWalk(1500, { seed, shocks: 0.05 })).flatMap(
+    (bars) => {
+      const pennants = patternsOf('bull_pennant', bars);
+      return patternsOf('bull_flag', bars).flatMap((flag) => pennants.map((pennant) => [flag, pennant]));
+    },
+  );
+  expect(pairs.length).toBeGreaterThan(100);
+  expect(pairs.filter(([flag, pennant]) => overlaps(flag, pennant) && overlaps(pennant, flag))).toEqual([]);
 });

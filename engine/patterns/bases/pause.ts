@@ -12,20 +12,20 @@ export const PAUSE_RULE = {
   /** How much of the pole a close may give back. */
   maxRetracePct: 50,
   /** The distance between its lines, halfway along, against the pole. */
-  maxWidthPct: 45,
+  maxWidthPct: 50,
   /** How much of the room between the lines the candles must take up. */
   minFillPct: 50,
   /** It tapers when its latest width is at most this share of its first. */
   maxTaperPct: 55,
-  /** With both lines leaning against the pole, the eye takes it for a flag until it is this narrow. */
-  maxWedgeTaperPct: 33,
 };
 
 /** How many points past a limit a pause may go once it is known, so that its reading does not flicker. */
-const SLACK = { width: 8, fill: 6, taper: 10 };
+const SLACK = { width: 5, fill: 6, taper: 10 };
 
-/** The lower line leans too once it falls at this share of the upper one's rate. */
-const WEDGE_SLOPE_SHARE = 0.3;
+/** How long the lines stand if they cannot be redrawn around a newer bar. */
+export const LINGER_BARS = 2;
+/** Once the lower line falls at this share of the upper one's rate, the eye sees a flag, however it narrows. */
+const WEDGE_SLOPE_SHARE = 0.2;
 /** A chartist draws through a stray wick: one longer than this share of the pole. */
 const WICK_SHARE = 0.15;
 /** A level pause may close this share of the pole above its top. Any more, and the pole is still growing. */
@@ -56,23 +56,22 @@ function enclose(pole: Pole, highs: number[], lows: number[], before: Pause | un
   const lowerEdge = edgeAround(lows, topBar + 1, -1);
   const upper = lineThrough(upperEdge[0], upperEdge[1]);
   const lower = lineThrough(lowerEdge[0], lowerEdge[1]);
-  const widthOn = (bar: number): number => priceOn(upper, bar) - priceOn(lower, bar);
-  const width = widthOn((topBar + 1 + lastBar) / 2);
+  const mouth = priceOn(upper, topBar) - priceOn(lower, topBar);
+  const gap = priceOn(upper, lastBar) - priceOn(lower, lastBar);
+  const width = (mouth + gap + upper.slope - lower.slope) / 2;
   const hasRoom = exceeds(priceOn(upper, lastBar + 1), priceOn(lower, lastBar + 1));
   const maxWidthPct = PAUSE_RULE.maxWidthPct + (before ? SLACK.width : 0);
   if (!hasRoom || exceeds(100 * width, maxWidthPct * height)) return undefined;
 
-  const filled = lows.reduce((sum, low, day) => sum + highs[day + 1] - low, 0);
+  let filled = 0;
+  for (let day = 0; day < lows.length; day++) filled += highs[day + 1] - lows[day];
   const fillPct = (100 * filled) / (width * lows.length);
   if (exceeds(PAUSE_RULE.minFillPct - (before ? SLACK.fill : 0), fillPct)) return undefined;
   const top = { bar: topBar, price: highs[0] };
   const lowest = Math.min(...lows);
-  const mouth = widthOn(topBar);
-  const gap = widthOn(lastBar);
   const leeway = before ? SLACK.taper * (before.tapers ? 1 : -1) : 0;
   const bothFall = exceeds((WEDGE_SLOPE_SHARE * upper.slope) / height, lower.slope / height);
-  const maxTaperPct = bothFall ? PAUSE_RULE.maxWedgeTaperPct : PAUSE_RULE.maxTaperPct + leeway;
-  const tapers = !exceeds(100 * gap, maxTaperPct * mouth);
+  const tapers = !bothFall && !exceeds(100 * gap, (PAUSE_RULE.maxTaperPct + leeway) * mouth);
   return { pole, top, lastBar, lowest, upperEdge, lowerEdge, upper, lower, mouth, gap, fillPct, tapers };
 }
 
@@ -80,8 +79,12 @@ export function deepestAllowed({ foot, height }: Pole): number {
   return foot.price + height * (1 - PAUSE_RULE.maxRetracePct / 100);
 }
 
-function breaksOut({ close }: Side, { upper }: Pause, bar: number): boolean {
-  return exceeds(close[bar], Math.max(priceOn(upper, bar), close[bar - 1]));
+function breaksOut({ close }: Side, { upper, lastBar }: Pause, bar: number): boolean {
+  return (
+    bar - lastBar <= LINGER_BARS &&
+    exceeds(close[bar], priceOn(upper, bar)) &&
+    exceeds(close[bar], close[bar - 1])
+  );
 }
 
 /** The pause as it stands on each day, until price breaks out of it or gives back too much. */
@@ -95,22 +98,26 @@ function followPause(side: Side, pole: Pole): Pause[] {
   for (let bar = topBar + 1; bar <= finalBar; bar++) {
     const close = side.close[bar];
     if (exceeds(deepestAllowed(pole), close) || exceeds(close, highs[0] + OVERRUN_SHARE * height)) break;
-    const before = pauses.at(-1);
-    if (before && breaksOut(side, before, bar)) break;
+    if (pauses.some((pause) => breaksOut(side, pause, bar))) break;
     highs.push(tipOf(side, bar, 1, wick));
     lows.push(tipOf(side, bar, -1, wick));
-    const pause = lows.length >= PAUSE_RULE.minPauseDays && enclose(pole, highs, lows, before);
+    const pause = lows.length >= PAUSE_RULE.minPauseDays && enclose(pole, highs, lows, pauses.at(-1));
     if (pause) pauses.push(pause);
   }
   return pauses;
 }
 
+/** Every pause on every day. Of two poles that share days, only the one whose pause is seen first counts. */
 export const pausesOf = oncePer((side: Side): Pause[] => {
-  const pauses: Pause[] = [];
+  const readings: Pause[] = [];
   for (const top of side.peaks) {
     const pole = poleInto(side, top);
-    // A wick that tops a running pause is part of that pause.
-    if (pole && !pauses.some(({ lastBar }) => lastBar === top.bar)) pauses.push(...followPause(side, pole));
+    if (pole) readings.push(...followPause(side, pole));
+  }
+  const pauses: Pause[] = [];
+  for (const pause of readings.sort((a, b) => a.lastBar - b.lastBar)) {
+    const latest = pauses.at(-1);
+    if (!latest || latest.pole === pause.pole || latest.top.bar <= pause.pole.foot.bar) pauses.push(pause);
   }
   return pauses;
 });

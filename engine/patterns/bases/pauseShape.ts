@@ -2,7 +2,7 @@ import { anchorAt, levelLine, mark, priceOn, SIZE_LIMITS, type Shape } from '@/e
 import { meanOver, percentMove, type Side } from '@/engine/series';
 
 import { lowestClose } from './closes';
-import { deepestAllowed, PAUSE_RULE, type Pause } from './pause';
+import { deepestAllowed, LINGER_BARS, PAUSE_RULE, type Pause } from './pause';
 import { POLE_RULE } from './pole';
 
 /** What flags and pennants share. The pause's length limits them, not the span of their turning points. */
@@ -14,9 +14,6 @@ export const POLE_AND_PAUSE = {
   /** A close this far under the pause, against the pole, ends it. A smaller slip only redraws the lines. */
   maxSlipPct: 10,
 };
-
-/** How long the lines stand if they cannot be redrawn around a newer bar. */
-const LINGER_BARS = 2;
 
 /** A flag or pennant as it stands on one day. */
 export function pauseShape(side: Side, pause: Pause, symmetry: number): Shape {

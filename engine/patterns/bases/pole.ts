@@ -31,13 +31,18 @@ export interface Pole {
   range: number;
 }
 
-/** Where the strongest of the steep runs to `crest` starts; `topBar` if none is steep. */
+/** Where the strongest of the tall, steep runs to `crest` starts; `topBar` if there is none. */
 function footBarOf({ close, atr }: Side, topBar: number, crest: number): number {
   let footBar = topBar;
   let bestThrust = 0;
   for (let days = 1; days <= POLE_RULE.maxPoleDays; days++) {
     const rise = crest - close[topBar - days];
-    if (exceeds(POLE_RULE.minPoleRangesADay * days * atr[topBar - days], rise)) continue;
+    const range = atr[topBar - days];
+    if (
+      !exceeds(rise, POLE_RULE.minPoleRanges * range) ||
+      exceeds(POLE_RULE.minPoleRangesADay * days * range, rise)
+    )
+      continue;
     const thrust = rise / Math.sqrt(days + GRACE_BARS);
     if (!exceeds(thrust, bestThrust)) continue;
     bestThrust = thrust;
@@ -76,7 +81,6 @@ export function poleInto(side: Side, { bar, reach }: Turn): Pole | undefined {
   const height = crest - price;
   const range = side.atr[footBar];
   const fallsShort =
-    exceeds(POLE_RULE.minPoleRanges * range, height) ||
     exceeds(POLE_RULE.minPolePct, percentMove(price, crest)) ||
     exceeds(highestClose(side, footBar, topBar), crest) ||
     exceeds(highestClose(side, footBar, topBar - STALL.bars), price + STALL.share * height) ||

@@ -44,6 +44,28 @@ test('a stray wick in the bowl does not deepen the cup', () => {
   expect(patternsOf('cup_handle', { ...bars, low })).toEqual([patternsOf('cup_handle', bars)[0]]);
 });
 
+test('a crash of two days in the bowl does not make it a V', () => {
+  const corners = CUP.corners.map(([share, level]) => [share, share === 0.5 ? -0.3 : level]);
+  const plant = (seed) => plantBase({ ...CUP, corners }, MEDIUM, seed);
+  expect(timesFound('cup_handle', plant, 'completed')).toBeGreaterThanOrEqual(18);
+});
+
+test('a low right rim or a weak rise is forgiven, but not both', () => {
+  const lowRim = {
+    corners: CUP.corners.map(([share, level]) => [share, share > 0.5 ? 0.67 * level : level]),
+    after: [
+      [6, 0.48],
+      [6, 1.25],
+    ],
+  };
+  const weakRise = { before: 0.95 };
+  const found = (flaws) =>
+    timesFound('cup_handle', (seed) => plantBase({ ...CUP, ...flaws }, SIZES[2], seed));
+  expect(found(lowRim)).toBeGreaterThanOrEqual(16);
+  expect(found(weakRise)).toBeGreaterThanOrEqual(16);
+  expect(found({ ...lowRim, ...weakRise })).toBeLessThanOrEqual(2);
+});
+
 test.each([
   ['a V', { ...CUP, corners: bowlCorners(1) }, MEDIUM],
   [

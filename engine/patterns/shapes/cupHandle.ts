@@ -1,5 +1,4 @@
 import type { BarPoint } from '@/domain/signals';
-import { lowestClose } from '@/engine/patterns/bases/closes';
 import { CUP_RULE, cupEndingAt, type Cup } from '@/engine/patterns/bases/cup';
 import { trimmedTurn } from '@/engine/patterns/bases/tips';
 import {
@@ -19,15 +18,18 @@ const RULE = {
   /** Nor may the handle last more than half as long as the cup. */
   maxHandleDays: 30,
   /** The handle's depth against the cup's. */
-  minHandlePct: 18,
+  minHandlePct: 16,
   maxHandlePct: 50,
 };
 
+/** A fall this far down the cup is a handle only once it has paused for a day. */
+const PLUNGE_PCT = 42;
 /** The handle's volume is compared with that of so many bars up to the right rim. */
 const RIM_BARS = 10;
 
-const handleLevel = ({ right, lowest }: Cup, pct: number): number =>
-  right.price - (pct / 100) * (right.price - lowest);
+/** The lowest that the handle may close. */
+const deepestAllowed = ({ crest, lowest }: Cup): number =>
+  crest - (RULE.maxHandlePct / 100) * (crest - lowest);
 
 function shapeOf(side: Side, cup: Cup, handle: BarPoint, seenAt: number, staleAfter: number): Shape {
   const { left, right, bowl, lowest, depthPct, rimGapPct, leadPct } = cup;
@@ -44,7 +46,7 @@ function shapeOf(side: Side, cup: Cup, handle: BarPoint, seenAt: number, staleAf
       anchorAt(handle, 'handle'),
     ],
     trigger: levelLine(right),
-    invalidation: levelLine({ bar: right.bar, price: handleLevel(cup, RULE.maxHandlePct) }),
+    invalidation: levelLine({ bar: right.bar, price: deepestAllowed(cup) }),
     height: right.price - lowest,
     staleAfter,
     qualityParts: {
@@ -64,23 +66,20 @@ function shapeOf(side: Side, cup: Cup, handle: BarPoint, seenAt: number, staleAf
 
 /** A sighting for each new low of the handle. */
 function followHandle(side: Side, cup: Cup): Shape[] {
-  const { left, right } = cup;
+  const { close } = side;
+  const { left, right, lowest } = cup;
   const staleAfter = right.bar + Math.min(RULE.maxHandleDays, Math.floor((right.bar - left.bar) / 2));
+  const deepest = deepestAllowed(cup);
   const shapes: Shape[] = [];
-  for (let bar = right.bar + 1; bar <= Math.min(staleAfter, side.close.length - 1); bar++) {
-    if (
-      exceeds(side.close[bar], right.price) ||
-      exceeds(handleLevel(cup, RULE.maxHandlePct), side.close[bar])
-    )
-      break;
-    const handle = trimmedTurn(side, lowestClose(side, right.bar + 1, bar).bar, -1);
-    const isHandle =
-      bar - right.bar >= RULE.minHandleDays &&
-      handle.bar > right.bar + 1 &&
-      !exceeds(handle.price, handleLevel(cup, RULE.minHandlePct)) &&
-      !exceeds(handleLevel(cup, RULE.maxHandlePct), handle.price);
-    if (isHandle && handle.bar !== shapes.at(-1)?.endBar)
-      shapes.push(shapeOf(side, cup, handle, bar, staleAfter));
+  let lowBar = right.bar + 2;
+  for (let bar = right.bar + 1; bar <= Math.min(staleAfter, close.length - 1); bar++) {
+    if (exceeds(close[bar], right.price) || exceeds(deepest, close[bar])) break;
+    if (bar > lowBar && exceeds(close[lowBar], close[bar])) lowBar = bar;
+    if (bar - right.bar < RULE.minHandleDays || lowBar === shapes.at(-1)?.endBar) continue;
+    const price = Math.max(deepest, trimmedTurn(side, lowBar, -1).price);
+    const depthPct = (100 * (right.price - price)) / (right.price - lowest);
+    if (exceeds(RULE.minHandlePct, depthPct) || (bar === lowBar && exceeds(depthPct, PLUNGE_PCT))) continue;
+    shapes.push(shapeOf(side, cup, { bar: lowBar, price }, bar, staleAfter));
   }
   return shapes;
 }

@@ -6,13 +6,13 @@ import { exceeds, lowestPoint, type Side } from '@/engine/series';
 const RULE = {
   ...POLE_AND_PAUSE,
   /** Its first width against the pole. */
-  maxMouthPct: 65,
+  maxMouthPct: 80,
   /** How much of that width price may leave empty in the first third of its days. */
   maxEmptyPct: 22,
 };
 
 /** It may lean against the pole, but hardly with it. */
-const TILT = { min: -1.35, max: 1.1 };
+const MAX_TILT = 1.1;
 
 /** 0 when the lines close in equally, 1 when the upper one is level, and -1 when the lower one is. */
 function tiltOf({ upper, lower }: Pause): number {
@@ -34,8 +34,7 @@ function isPennant(side: Side, pause: Pause): boolean {
   return (
     tapers &&
     !exceeds(100 * mouth, RULE.maxMouthPct * pole.height) &&
-    !exceeds(TILT.min, tiltOf(pause)) &&
-    !exceeds(tiltOf(pause), TILT.max) &&
+    !exceeds(tiltOf(pause), MAX_TILT) &&
     fillsMouth(side, pause)
   );
 }

@@ -1,5 +1,6 @@
 import type { BarPoint } from '@/domain/signals';
 import { bowlBetween } from '@/engine/patterns/bases/bowl';
+import { flawOf } from '@/engine/patterns/bases/flaws';
 import { trimmedTurn } from '@/engine/patterns/bases/tips';
 import {
   anchorAt,
@@ -17,33 +18,28 @@ const RULE = {
   ...SIZE_LIMITS,
   minDays: 30,
   minHeightPct: 8,
-  minDepthRanges: 4,
   /** How far back up to the left rim a close must come before the bowl counts. */
   minRecoveryPct: 50,
   /** A close back under this share of the depth ends it. */
   relapsePct: 25,
   maxWaitDays: 15,
-  minFloorPct: 40,
-  maxHumpPct: 58,
-  maxStepPct: 42,
-  maxLurchPct: 68,
-  minWallPct: 10,
-  minBalancePct: 50,
-  minRoundnessPct: 77,
+  /** Its curve is all that it has, so it is allowed fewer flaws than a cup. */
+  maxFlaws: 0.6,
 };
 
+/** In days. A short bowl passes for an ordinary swing unless it is very smooth. */
+const LENGTH_TOLERANCE = { fine: 50, fatal: 18 };
 /** The bars before it that the left rim must top. */
-const MIN_REACH = 7;
+const MIN_REACH = 9;
 /** The bowl is measured afresh whenever its right wall has grown by this share of its depth. */
 const REFIT_STEP = 0.04;
 
-function shapeOf(side: Side, left: BarPoint, low: BarPoint, right: BarPoint): Shape | undefined {
-  const bowl = bowlBetween(side, left, low, right, RULE);
+function shapeOf(side: Side, left: BarPoint, lowest: number, right: BarPoint): Shape | undefined {
+  const days = right.bar - left.bar;
+  const bowl = bowlBetween(side, left, lowest, right, RULE.maxFlaws - flawOf(days, LENGTH_TOLERANCE));
   if (!bowl) return undefined;
 
-  const lowest = low.price;
   const height = left.price - lowest;
-  const days = right.bar - left.bar;
   const third = Math.floor(days / 3);
   const middleVolume = meanOver(side.volume, left.bar + third, right.bar - third);
   const leadIn = declineInto(side, left.bar, right.bar).price - riseInto(side, left.bar, right.bar).price;
@@ -67,7 +63,11 @@ function shapeOf(side: Side, left: BarPoint, low: BarPoint, right: BarPoint): Sh
       trend: mark(leadIn / height, 0, 1.5),
       volume: mark(middleVolume / meanOver(side.volume, left.bar, right.bar), 1.5, 0.4),
     },
-    figures: { days, heightPct: percentApart(left.price, lowest), roundnessPct: bowl.roundnessPct },
+    figures: {
+      days,
+      heightPct: percentApart(left.price, lowest),
+      roundnessPct: bowl.roundnessPct,
+    },
   };
 }
 
@@ -76,20 +76,17 @@ function followRim(side: Side, left: BarPoint, shapes: Shape[]): void {
   const { close } = side;
   const finalBar = Math.min(left.bar + RULE.maxDays, close.length - 1);
   const margin = tieMargin(left.price);
-  let lowBar = left.bar;
   let lowest = Infinity;
   let toBeat = Infinity;
   for (let bar = left.bar + 1; bar <= finalBar; bar++) {
     const price = close[bar];
     if (price > left.price + margin) return;
     if (price < lowest - margin) {
-      lowBar = bar;
       lowest = price;
       toBeat = lowest + (RULE.minRecoveryPct / 100) * (left.price - lowest);
     } else if (price > toBeat + margin) {
       toBeat = price + REFIT_STEP * (left.price - lowest);
-      const shape =
-        bar - left.bar >= RULE.minDays && shapeOf(side, left, { bar: lowBar, price: lowest }, { bar, price });
+      const shape = bar - left.bar >= RULE.minDays && shapeOf(side, left, lowest, { bar, price });
       if (shape) shapes.push(shape);
     }
   }

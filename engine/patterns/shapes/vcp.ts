@@ -1,4 +1,4 @@
-import type { BarPoint } from '@/domain/signals';
+import type { BarAnchor, BarPoint } from '@/domain/signals';
 import { highestClose, largestStep, lowestClose } from '@/engine/patterns/bases/closes';
 import {
   CONTRACTION_RULE,
@@ -6,6 +6,7 @@ import {
   pullbackFrom,
   type Pullback,
 } from '@/engine/patterns/bases/contractions';
+import { flawOf, type Tolerance } from '@/engine/patterns/bases/flaws';
 import { trimmedTurn } from '@/engine/patterns/bases/tips';
 import {
   anchorAt,
@@ -30,29 +31,39 @@ const RULE = {
   ...SIZE_LIMITS,
   maxDays: 130,
   ...CONTRACTION_RULE,
-  /** The base starts at the highest high of so many days, which rose by so much. */
+  /** The base starts at the highest high of so many days, after a rise of so much. */
   trendDays: 50,
   minRisePct: 20,
-  /** The first pullback against that rise. */
-  maxRetracePct: 67,
   minPullbacks: 2,
-  minFirstDays: 3,
   minFirstPct: 8,
   maxFirstPct: 35,
-  /** From close to close, so that a lone spike makes no pullback. */
-  minFirstRanges: 2.4,
-  maxLastPct: 12,
-  /** The last pullback against the first, in depth and in daily volume. */
-  maxLastSharePct: 60,
-  maxVolumePct: 100,
-  /** Against the first pullback: the largest one-day move, and how far a close may slip under the last low. */
-  maxStepPct: 65,
+  maxLastPct: 15,
+  /** How far a close may slip under the last low, against the first pullback. */
   maxSlipPct: 10,
-  /** The largest swing, against the first pullback, that may hide inside one of the drawn legs. */
-  maxSetbackPct: 62,
   /** Long enough for another pullback, though never longer than the base so far. */
   maxWaitDays: 40,
+  maxFlaws: 0.8,
 };
+
+const TOLERANCES = {
+  /** The first pullback, in percent of the rise before it. */
+  retrace: { fine: 60, fatal: 108 },
+  /** How far its mean close is above that of the trend's days, in percent of the first pullback. */
+  advance: { fine: 55, fatal: 0 },
+  /** How far the last high is from the first, in percent of the first pullback. */
+  offset: { fine: 12, fatal: 42 },
+  /** From close to close, so that a lone spike makes no pullback. */
+  firstRanges: { fine: 3, fatal: 1.4 },
+  /** The last pullback in percent of the first, in depth and in daily volume. */
+  lastShare: { fine: 45, fatal: 75 },
+  volume: { fine: 80, fatal: 114 },
+  /** In percent of the first pullback: the largest one-day move, and the largest swing hidden in a drawn leg. */
+  step: { fine: 50, fatal: 105 },
+  setback: { fine: 45, fatal: 85 },
+} satisfies Record<string, Tolerance>;
+
+/** The last low lies at least this share of the first pullback above the first low. */
+const MIN_LIFT_SHARE = 0.25;
 
 const depthPctOf = ({ high, low }: Pullback): number => percentApart(high.price, low.price);
 
@@ -67,17 +78,22 @@ function shapeOf(side: Side, lead: BarPoint, first: Pullback, trough: Turn): Sha
     meanOver(side.volume, startBar, first.low.bar);
   const closingDepth =
     highestClose(side, startBar - 1, startBar + 1) - lowestClose(side, startBar, trough.bar).price;
-  const turns = pullbacks.flatMap(({ high, low }) => [anchorAt(high, 'peak'), anchorAt(low, 'trough')]);
-  const fallsShort =
-    first.low.bar - startBar < RULE.minFirstDays ||
-    exceeds(RULE.minFirstPct, depthPctOf(first)) ||
-    exceeds(RULE.minFirstRanges * meanOver(side.atr, startBar, trough.bar), closingDepth) ||
-    exceeds(depthPctOf(last), RULE.maxLastPct) ||
-    exceeds(lastSharePct, RULE.maxLastSharePct) ||
-    exceeds(volumePct, RULE.maxVolumePct) ||
-    exceeds(100 * largestStep(side, startBar, trough.bar), RULE.maxStepPct * first.depth) ||
-    exceeds(100 * largestSetback(side, turns), RULE.maxSetbackPct * first.depth);
-  if (fallsShort) return undefined;
+  const turns: BarAnchor[] = [];
+  for (const { high, low } of pullbacks) turns.push(anchorAt(high, 'peak'), anchorAt(low, 'trough'));
+  const pctOfFirst = (move: number): number => (100 * move) / first.depth;
+  const offsetPct = pctOfFirst(Math.abs(last.high.price - first.high.price));
+  const advance =
+    meanOver(side.close, startBar, trough.bar) - meanOver(side.close, startBar - RULE.trendDays, startBar);
+  const flaws =
+    flawOf(pctOfFirst(advance), TOLERANCES.advance) +
+    flawOf(offsetPct, TOLERANCES.offset) +
+    flawOf((100 * first.depth) / (first.high.price - lead.price), TOLERANCES.retrace) +
+    flawOf(closingDepth / meanOver(side.atr, startBar, trough.bar), TOLERANCES.firstRanges) +
+    flawOf(lastSharePct, TOLERANCES.lastShare) +
+    flawOf(volumePct, TOLERANCES.volume) +
+    flawOf(pctOfFirst(largestStep(side, startBar, trough.bar)), TOLERANCES.step) +
+    flawOf(pctOfFirst(largestSetback(side, turns)), TOLERANCES.setback);
+  if (exceeds(flaws, RULE.maxFlaws) || exceeds(depthPctOf(last), RULE.maxLastPct)) return undefined;
 
   const priorRisePct = percentMove(lead.price, first.high.price);
   return {
@@ -94,7 +110,7 @@ function shapeOf(side: Side, lead: BarPoint, first: Pullback, trough: Turn): Sha
     staleAfter: trough.bar + Math.min(RULE.maxWaitDays, trough.bar - startBar),
     qualityParts: {
       fit: mark(lastSharePct, 85, 25),
-      symmetry: mark(Math.abs(last.high.price - first.high.price) / first.depth, 0.5, 0),
+      symmetry: mark(offsetPct, 50, 0),
       trend: mark(priorRisePct, 0, 70),
       volume: mark(volumePct, 130, 30),
     },
@@ -111,17 +127,25 @@ function shapeOf(side: Side, lead: BarPoint, first: Pullback, trough: Turn): Sha
 function followBase(side: Side, top: Turn, shapes: Shape[]): void {
   const lead = lowestClose(side, top.bar - RULE.trendDays, top.bar - 1);
   if (exceeds(RULE.minRisePct, percentMove(lead.price, trimmedTurn(side, top.bar, 1).price))) return;
+  let first: Pullback | undefined;
   for (const trough of side.troughs) {
-    if (trough.bar - top.bar < RULE.minDays) continue;
-    if (trough.bar - top.bar > RULE.maxDays || exceeds(trough.price, top.price)) return;
-    const first = pullbackFrom(side, top.bar, trough.bar);
-    const isNoBase =
-      exceeds(depthPctOf(first), RULE.maxFirstPct) ||
-      exceeds(100 * first.depth, RULE.maxRetracePct * (first.high.price - lead.price)) ||
-      highestPoint(side, top.bar, first.low.bar).bar !== top.bar;
-    if (isNoBase) return;
-    const shape = shapeOf(side, lead, first, trough);
-    if (shape) shapes.push(shape);
+    const days = trough.bar - top.bar;
+    if (days <= 0) continue;
+    if (days > RULE.maxDays || exceeds(trough.price, top.price)) return;
+    if (!first || exceeds(side.low[first.low.bar], trough.price)) {
+      first = pullbackFrom(side, top.bar, trough.bar);
+      const isNoBase =
+        exceeds(depthPctOf(first), RULE.maxFirstPct) ||
+        exceeds(lead.price, first.low.price) ||
+        highestPoint(side, top.bar, first.low.bar).bar !== top.bar;
+      if (isNoBase) return;
+    } else if (
+      days >= RULE.minDays &&
+      exceeds(trough.price, first.low.price + MIN_LIFT_SHARE * first.depth)
+    ) {
+      const shape = !exceeds(RULE.minFirstPct, depthPctOf(first)) && shapeOf(side, lead, first, trough);
+      if (shape) shapes.push(shape);
+    }
   }
 }
 
