@@ -7,7 +7,7 @@ const GATE = {
   /** The daily limit is 30%; only listing days and the last days before delisting go beyond it. */
   maxMovePct: 31,
   windowBars: 20,
-  maxCoarseBars: 9,
+  maxCoarseBars: 6,
   minRangePct: 0.9,
 };
 

@@ -18,6 +18,8 @@ export interface Side extends Bars, Gate {
   atr: Float64Array;
   troughs: Turn[];
   peaks: Turn[];
+  /** Work that several detectors share, under the function that did it. */
+  findings: Map<unknown, unknown>;
 }
 
 export interface Series {
@@ -68,6 +70,7 @@ export function prepareSeries(bars: Bars): Series {
       readable,
       troughs,
       peaks,
+      findings: new Map(),
     };
   }
   return { upright: sideOf(bars, 1, lows, highs), mirrored: sideOf(flipped, -1, highs, lows) };

@@ -89,18 +89,24 @@ export function measuredShape(type, seed) {
   ];
   const shares = times.map((time) => time / total);
   const { levels, bounds = () => [-Infinity, Infinity] } = measured.draw(dice, height, shares);
-  const lead = levels[0] + (levels[1] - levels[0]) * spread([0.8, 1.4, 2.5]);
+  const lead = levels[0] + (levels[1] - levels[0]) * spread([0.7, 1.2, 2.2]);
+  const inward = (turn) => Math.sign(levels[1] - levels[0]) * (turn % 2 ? -1 : 1);
+  // A third of the turning points are spikes, which only a wick reaches.
+  const spikes = levels.map((_, turn) => (uniform() < 1 / 3 ? inward(turn) * 0.6 * uniform() : 0));
+  const turnBars = shares.map((share) => START + Math.round(share * days));
+  const breaksOut = uniform() < 0.75;
   const endBar = START + days;
   const corners = [
     [0, lead + 4 * normal()],
-    [START - Math.round(5 + 10 * uniform()), lead],
-    ...levels.map((level, turn) => [START + Math.round(shares[turn] * days), level]),
-    [endBar + 4, levels.at(-1) + (levels.at(-2) - levels.at(-1)) * (0.5 + 0.7 * uniform())],
+    [START - 35, lead + 3 * normal()],
+    [START - Math.round(5 + 10 * uniform()), lead + spikes[0]],
+    ...levels.map((level, turn) => [turnBars[turn], level + spikes[turn]]),
+    [endBar + 6, levels.at(-1) + (levels.at(-2) - levels.at(-1)) * (breaksOut ? 1.25 : 0.6)],
     [endBar + 60, levels.at(-2) + 4 * normal()],
   ];
   const path = corners.slice(1).flatMap((to, leg) =>
     bridge(normal, corners[leg], to, (bar) => {
-      if (leg === 0 || leg === corners.length - 2) return [-Infinity, Infinity];
+      if (leg < 2 || leg === corners.length - 2) return [-Infinity, Infinity];
       const [lower, upper] =
         bar >= START && bar < endBar ? bounds((bar - START) / days) : [-Infinity, Infinity];
       return [
@@ -113,7 +119,8 @@ export function measuredShape(type, seed) {
     const prices = path
       .slice(Math.max(0, (bar - 0.5) * STEPS_A_BAR), (bar + 0.5) * STEPS_A_BAR + 1)
       .map(priceOf);
-    return [prices[0], Math.max(...prices), Math.min(...prices), prices.at(-1)];
+    const reached = turnBars.includes(bar) ? [...prices, priceOf(levels[turnBars.indexOf(bar)])] : prices;
+    return [prices[0], Math.max(...reached), Math.min(...reached), prices.at(-1)];
   });
   return { bars: barsFromRows(rows), startBar: START, endBar };
 }

@@ -1,4 +1,4 @@
-import { overallQuality, type SignalKey } from '@/domain/signals';
+import type { SignalKey } from '@/domain/signals';
 import { exceeds, percentApart, type Series, type Side } from '@/engine/series';
 import type { Detection } from '@/engine/types';
 
@@ -6,11 +6,10 @@ import { followSightings } from './overlap';
 import { reportLife } from './report';
 import type { PatternDetector, Shape, Sighting } from './shape';
 
-function meetsLimits(
-  { startBar, endBar, anchors, qualityParts }: Shape,
-  { thresholds }: PatternDetector,
-): boolean {
-  if (thresholds.minQuality && overallQuality(qualityParts) < thresholds.minQuality) return false;
+/** Drift grows with the root of time, so a long shape must be taller than a short one to be more than drift. */
+const MIN_HEIGHT_PCT_A_ROOT_DAY = 0.9;
+
+function meetsLimits({ startBar, endBar, anchors }: Shape, { thresholds }: PatternDetector): boolean {
   if (endBar - startBar < thresholds.minDays || endBar - startBar > thresholds.maxDays) return false;
   let top = -Infinity;
   let bottom = Infinity;
@@ -19,7 +18,8 @@ function meetsLimits(
     top = Math.max(top, price);
     bottom = Math.min(bottom, price);
   }
-  return !exceeds(thresholds.minHeightPct, percentApart(top, bottom));
+  const driftPct = MIN_HEIGHT_PCT_A_ROOT_DAY * Math.sqrt(endBar - startBar);
+  return !exceeds(Math.max(thresholds.minHeightPct, driftPct), percentApart(top, bottom));
 }
 
 /** Runs detectors whose shapes are rival readings of a chart through the one life cycle. */

@@ -25,3 +25,7 @@ export function priceOn(line: Line, bar: number): number {
 export function lineOf(points: readonly BarPoint[]): Line {
   return points.length > 1 ? lineThrough(points[0], points[1]) : levelLine(points[0]);
 }
+
+export function gapBetween(upper: Line, lower: Line, bar: number): number {
+  return priceOn(upper, bar) - priceOn(lower, bar);
+}

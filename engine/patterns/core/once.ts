@@ -1,9 +1,9 @@
-/** Remembers work that several detectors share, for as long as its stock is in use. */
-export function oncePer<Key extends object, Result>(compute: (key: Key) => Result): (key: Key) => Result {
-  const results = new WeakMap<Key, Result>();
-  return (key) => {
-    const result = results.get(key) ?? compute(key);
-    results.set(key, result);
-    return result;
+import type { Side } from '@/engine/series';
+
+/** Remembers work that several detectors share. A WeakMap would keep it alive for extra rounds of collection. */
+export function oncePer<Result>(compute: (side: Side) => Result): (side: Side) => Result {
+  return (side) => {
+    if (!side.findings.has(compute)) side.findings.set(compute, compute(side));
+    return side.findings.get(compute) as Result;
   };
 }

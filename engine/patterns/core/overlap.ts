@@ -21,7 +21,8 @@ function coincide(a: Shape, b: Shape): boolean {
 function blocks(earlier: Life, { type, shape }: Life): boolean {
   if (!isStanding(earlier)) return earlier.type === type && coincide(earlier.shape, shape);
   const isShown = shape.seenAt - earlier.at < SHOWN_BARS;
-  if (earlier.type !== type) return isShown && coincide(earlier.shape, shape);
+  // A rival's breakout that a later turning point took back was only a swing of the newcomer.
+  if (earlier.type !== type) return isShown && shape.endBar <= earlier.at && coincide(earlier.shape, shape);
 
   const shorter = Math.min(spanOf(earlier.shape), spanOf(shape));
   const isSameScale = spanOf(shape) < OTHER_SCALE * shorter;

@@ -1,14 +1,20 @@
 import type { BarPoint } from '@/domain/signals';
-import { exceeds, type Side } from '@/engine/series';
+import type { Side } from '@/engine/series';
+
+import { flawOf } from './flaws';
 
 /** Daily bars blur any shape by about this many average ranges, which is much of a small one and little of a tall one. */
 const NOISE_RANGES = 0.35;
-/** However noisy the stock, its wicks may be no more than these multiples of their usual limit. */
-const WICK_MULTIPLES = { mean: 2, single: 4.5 };
+const TOLERANCE = {
+  /** Against the height, beyond the noise of daily bars. */
+  wickPct: { fine: 3, fatal: 22 },
+  /** The height without the wicks, against the price. Stray trades draw tall shapes on a stock that stands still. */
+  closingHeightPct: { fine: 4.5, fatal: 2.2 },
+};
 
-/** Whether a flaw is larger than daily noise plus a share of the pattern's height. */
-export function isBeyondNoise(flaw: number, maxPct: number, height: number, range: number): boolean {
-  return exceeds(flaw, NOISE_RANGES * range + (maxPct / 100) * height);
+/** What is left of a distance after the noise of daily bars, in percent of a pattern's height. */
+export function beyondNoisePct(distance: number, height: number, range: number): number {
+  return (100 * (distance - NOISE_RANGES * range)) / height;
 }
 
 /**
@@ -41,25 +47,29 @@ export function meanStray({ close }: Side, points: readonly BarPoint[]): number 
   return sum / (points[points.length - 1].bar - points[0].bar);
 }
 
-/** Whether a zigzag's turning points stand so far out from the closes around them that only stray wicks draw it. */
-export function isDrawnByWicks(
-  { close }: Side,
-  points: readonly BarPoint[],
-  maxPct: number,
-  height: number,
-  range: number,
-): boolean {
-  const lastBar = points[points.length - 1].bar + 1;
-  const allowed = (maxPct / 100) * height;
-  let sum = 0;
+/** How far a zigzag's turning points stand out from the closes around them, up to `lastBar`: a root mean square. */
+function typicalWick({ close }: Side, points: readonly BarPoint[], lastBar: number): number {
+  let squares = 0;
   for (const { bar, price } of points) {
     let wick = Infinity;
-    for (let each = bar - 2; each <= Math.min(bar + 2, lastBar); each++) {
-      wick = Math.min(wick, Math.abs(close[each] - price));
-    }
-    if (exceeds(wick, WICK_MULTIPLES.single * allowed)) return true;
-    sum += wick;
+    const end = Math.min(bar + 2, lastBar);
+    for (let each = bar - 2; each <= end; each++) wick = Math.min(wick, Math.abs(close[each] - price));
+    squares += wick * wick;
   }
-  const mean = sum / points.length;
-  return exceeds(mean, WICK_MULTIPLES.mean * allowed) || isBeyondNoise(mean, maxPct, height, range);
+  return Math.sqrt(squares / points.length);
+}
+
+/** How far a zigzag, as it stands on `lastBar`, is drawn by stray wicks alone. */
+export function wickFlaws(
+  side: Side,
+  points: readonly BarPoint[],
+  lastBar: number,
+  height: number,
+  range: number,
+): number {
+  const wick = typicalWick(side, points, lastBar);
+  return (
+    flawOf(beyondNoisePct(wick, height, range), TOLERANCE.wickPct) +
+    flawOf((100 * (height - 2 * wick)) / Math.abs(points[0].price), TOLERANCE.closingHeightPct)
+  );
 }

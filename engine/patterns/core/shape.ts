@@ -26,6 +26,8 @@ export interface Shape {
   staleAfter: number;
   qualityParts: QualityParts;
   figures: Record<string, number>;
+  /** Orders rival drawings of one type that are seen on the same bar; the least flawed is kept. */
+  flaws?: number;
   /** A close below this shows that it is getting nowhere, and it expires. */
   staleBelow?: Line;
 }
@@ -34,7 +36,6 @@ export interface PatternDetector {
   /** The type of a shape found on real prices, and on mirrored ones if it has a twin. */
   upright: SignalKey;
   mirrored?: SignalKey;
-  /** An optional `minQuality` turns down shapes that only just pass every rule. */
   thresholds: Thresholds & typeof SIZE_LIMITS;
   /** Every sighting over the stock's history. A later sighting of a forming pattern refits it. */
   find(side: Side, series: Series): Shape[];

@@ -1,13 +1,16 @@
-import type { PatternDetector, Shape } from '@/engine/patterns/core';
+import { byFlaws, type PatternDetector, type Shape } from '@/engine/patterns/core';
 import type { Side } from '@/engine/series';
 
 import { mirrorCorridor, type Corridor, type CorridorRule } from './corridor';
-import { corridorsFromPeaks } from './search';
+import { corridorsOf } from './search';
 import { corridorShape } from './shape';
+import { followsRise } from './trend';
 
 interface CorridorKind {
   /** Judges how far the two lines climb, in percent of their first distance. */
   slopes(upper: number, lower: number): boolean;
+  /** Whether it belongs only to the side on which price rose into it. */
+  leansWithTrend?: boolean;
   /** Turns a corridor with such slopes down, or redraws it. */
   refine?(side: Side, corridor: Corridor): Corridor | undefined;
 }
@@ -15,23 +18,21 @@ interface CorridorKind {
 /** A finder for one kind of corridor. */
 export function amongCorridors(
   rule: CorridorRule,
-  { slopes, refine }: CorridorKind,
+  { slopes, leansWithTrend, refine }: CorridorKind,
 ): PatternDetector['find'] {
-  return (side, { upright, mirrored }) => {
+  return (side, { upright }) => {
     const shapes: Shape[] = [];
-    function consider(candidate: Corridor): void {
+    const isUpright = side === upright;
+    for (const found of corridorsOf(upright)) {
+      const { touches, upperClimbPct, lowerClimbPct } = found;
+      const fits = isUpright ? slopes(upperClimbPct, lowerClimbPct) : slopes(-lowerClimbPct, -upperClimbPct);
+      if (!fits || touches.length < rule.minTouches) continue;
+      if (leansWithTrend && followsRise(upright, found) !== isUpright) continue;
+      const candidate = isUpright ? found : mirrorCorridor(found);
       const corridor = refine ? refine(side, candidate) : candidate;
       const shape = corridor && corridorShape(side, corridor, rule);
       if (shape) shapes.push(shape);
     }
-    for (const own of corridorsFromPeaks(side)) {
-      if (own.touches.length >= rule.minTouches && slopes(own.upperClimbPct, own.lowerClimbPct))
-        consider(own);
-    }
-    for (const other of corridorsFromPeaks(side === upright ? mirrored : upright)) {
-      if (other.touches.length >= rule.minTouches && slopes(-other.lowerClimbPct, -other.upperClimbPct))
-        consider(mirrorCorridor(other));
-    }
-    return shapes;
+    return shapes.sort(byFlaws);
   };
 }

@@ -3,8 +3,8 @@ import { SIZE_LIMITS } from '@/engine/patterns/core';
 
 export const CORRIDOR_RULE = {
   ...SIZE_LIMITS,
-  minHeightRanges: 2,
-  minQuality: 42,
+  /** The flaws that it starts with: more for a kind that chance draws easily. */
+  priorFlaws: 0.1,
   minTouches: 4,
   /** Beyond this length, two touches of each line are a coincidence. */
   maxFourTouchDays: 40,
@@ -12,15 +12,6 @@ export const CORRIDOR_RULE = {
   touchPct: 20,
   /** Between the first and last touch, a close may lie this many average ranges outside a line. */
   maxPokeRanges: 0.2,
-  /** Shares of the length: between each line's first and last touch, and for one crossing. */
-  minLineSpanPct: 42,
-  maxLegPct: 47,
-  /** Shares of the mean distance between the lines; the first two beyond the noise of daily bars. */
-  maxStrayPct: 15,
-  maxWickPct: 11,
-  maxOffCentrePct: 18,
-  /** The move into the first touch, against the swing that follows it. */
-  minLeadPct: 70,
   /** How many average ranges a later close may slip beyond the far line, which the next touch then redraws. */
   slipRanges: 0,
   /** How long it may wait for a breakout after its last touch: a share of its length, and a limit. */

@@ -1,68 +1,53 @@
-import { exceeds, type Side, type Turn } from '@/engine/series';
-
-import { CORRIDOR_RULE } from './corridor';
-
-/** A line may cut this many average ranges off a wick between its two ends. */
-const MAX_CUT_RANGES = 0.65;
+import type { Swing } from './swings';
 
 /** The convex hull over a growing run of peaks, or under one of troughs. Each of its edges is a trendline. */
 export class Envelope {
-  /** The two turning points and the slope of the edge last chosen. */
-  from!: Turn;
-  to!: Turn;
+  /** The edge last chosen: the position of its second corner, its outward slope, and its level on bar 0. */
+  private edge = 0;
   slope = NaN;
+  private origin = NaN;
 
-  private readonly corners: Turn[] = [];
+  private readonly corners: Swing[] = [];
   private size = 0;
-
-  /** `outward` is 1 for peaks and -1 for troughs. */
-  constructor(
-    private readonly side: Side,
-    private readonly outward: 1 | -1,
-  ) {}
 
   clear(): void {
     this.size = 0;
   }
 
-  add(turn: Turn): void {
-    const { corners, outward } = this;
-    while (this.size > 1) {
-      const near = corners[this.size - 1];
-      const far = corners[this.size - 2];
-      const chord = far.price + ((turn.price - far.price) * (near.bar - far.bar)) / (turn.bar - far.bar);
-      if (exceeds(outward * near.price, outward * chord) && !this.onlyClips(near, chord)) break;
-      this.size--;
+  add(swing: Swing): void {
+    const { corners } = this;
+    let { size } = this;
+    for (; size > 1; size--) {
+      const near = corners[size - 1];
+      const far = corners[size - 2];
+      if ((near.core - far.level) * (swing.bar - far.bar) > (swing.level - far.level) * (near.bar - far.bar))
+        break;
     }
-    corners[this.size++] = turn;
+    corners[size] = swing;
+    this.size = size + 1;
   }
 
   /** Chooses the edge that spans `bar`, and tells whether there is one at least `minBars` long. */
   chooseEdge(bar: number, minBars: number): boolean {
     const { corners, size } = this;
     if (size < 2 || corners[0].bar > bar || corners[size - 1].bar <= bar) return false;
-    let position = 1;
-    while (corners[position].bar <= bar) position++;
-    this.from = corners[position - 1];
-    this.to = corners[position];
-    this.slope = (this.to.price - this.from.price) / (this.to.bar - this.from.bar);
-    return this.to.bar - this.from.bar >= minBars;
+    let edge = 1;
+    while (corners[edge].bar <= bar) edge++;
+    const from = corners[edge - 1];
+    const to = corners[edge];
+    if (to.bar - from.bar < minBars) return false;
+    this.edge = edge;
+    this.slope = (to.level - from.level) / (to.bar - from.bar);
+    this.origin = from.level - this.slope * from.bar;
+    return true;
   }
 
-  priceAt(bar: number): number {
-    return this.from.price + this.slope * (bar - this.from.bar);
+  levelAt(bar: number): number {
+    return this.origin + this.slope * bar;
   }
 
-  private onlyClips({ bar, price }: Turn, line: number): boolean {
-    const { outward } = this;
-    const { close, atr } = this.side;
-    const outermostClose = Math.max(outward * close[bar - 1], outward * close[bar], outward * close[bar + 1]);
-    return exceeds(
-      outward * line,
-      Math.max(
-        outermostClose - CORRIDOR_RULE.maxPokeRanges * atr[bar],
-        outward * price - MAX_CUT_RANGES * atr[bar],
-      ),
-    );
+  /** The two turning points that the chosen edge joins. */
+  ends(): Swing['turn'][] {
+    return [this.corners[this.edge - 1].turn, this.corners[this.edge].turn];
   }
 }

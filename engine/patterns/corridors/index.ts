@@ -1,4 +1,3 @@
 export { amongCorridors } from './among';
 export { CORRIDOR_RULE } from './corridor';
 export { withLevelLine } from './level';
-export { followsRise } from './trend';

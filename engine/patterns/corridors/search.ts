@@ -1,49 +1,52 @@
-import { oncePer } from '@/engine/patterns/core';
-import { exceeds, type Side, type Turn } from '@/engine/series';
+import { isRuledOut, oncePer } from '@/engine/patterns/core';
+import { tieMargin, type Side } from '@/engine/series';
 
+import { withClosingTouch } from './closingTouch';
 import { CORRIDOR_RULE, type Corridor } from './corridor';
 import { CorridorFit } from './fit';
+import { spacingFlaws } from './spacing';
+import { swingsOf } from './swings';
 
 /** A turning point counts in a corridor up to this many times as long as the stretch that it outdoes. */
 const SPAN_PER_REACH = { first: 4, later: 12 };
-/** A later peak this many average ranges above the first ends the search. */
+/** The slightest turning point may start a corridor this long. */
+const SHORT_DAYS = 26;
+/** From this length, a closing touch can make a corridor long enough. */
+const MIN_FIT_DAYS = 11;
+/** A swing this many average ranges beyond the first ends the search. */
 const OVERSHOOT_RANGES = 0.8;
 
-/**
- * Every corridor that starts on its highest peak, or one nearly as high. Those that climb, or start on a trough,
- * are found on the other side.
- */
-export const corridorsFromPeaks = oncePer((side: Side): Corridor[] => {
-  const { peaks, troughs, atr, readable } = side;
-  const corridors: Corridor[] = [];
-  const fit = new CorridorFit(side);
-  let firstTrough = 0;
-  for (let start = 0; start < peaks.length; start++) {
-    const first = peaks[start];
-    const maxDays = Math.min(CORRIDOR_RULE.maxDays, SPAN_PER_REACH.first * first.reach);
-    if (maxDays < CORRIDOR_RULE.minDays || !readable[first.bar]) continue;
-    while (firstTrough < troughs.length && troughs[firstTrough].bar <= first.bar) firstTrough++;
+function isWellSpaced({ touches }: Corridor): boolean {
+  const days = touches[touches.length - 1].bar - touches[0].bar;
+  return days >= CORRIDOR_RULE.minDays && !isRuledOut(CORRIDOR_RULE.priorFlaws + spacingFlaws(touches), days);
+}
 
-    const ceiling = first.price + OVERSHOOT_RANGES * atr[first.bar];
+/** Every corridor that starts on its highest peak or its lowest trough, or one nearly so. */
+export const corridorsOf = oncePer((side: Side): Corridor[] => {
+  const swings = swingsOf(side);
+  const corridors: Corridor[] = [];
+  const fit = new CorridorFit();
+  for (let start = 0; start < swings.length; start++) {
+    const first = swings[start];
+    if (!side.readable[first.bar]) continue;
+    const maxDays = Math.min(
+      CORRIDOR_RULE.maxDays,
+      Math.max(SHORT_DAYS, SPAN_PER_REACH.first * first.turn.reach),
+    );
+    const ceiling = first.level + OVERSHOOT_RANGES * side.atr[first.bar] + tieMargin(first.level);
     fit.restart(first);
-    let peak = start + 1;
-    let trough = firstTrough;
-    while (peak < peaks.length || trough < troughs.length) {
-      const isPeak =
-        trough === troughs.length || (peak < peaks.length && comesFirst(peaks[peak], troughs[trough]));
-      const turn = isPeak ? peaks[peak++] : troughs[trough++];
-      const days = turn.bar - first.bar;
-      if (days > maxDays || exceeds(turn.price, ceiling)) break;
-      if (days > SPAN_PER_REACH.later * turn.reach) continue;
-      fit.add(turn, isPeak);
-      const corridor = days >= CORRIDOR_RULE.minDays && fit.corridor();
-      if (corridor) corridors.push(corridor);
+    for (let position = start + 1; position < swings.length; position++) {
+      const swing = swings[position];
+      const days = swing.bar - first.bar;
+      if (days > maxDays || Number(swing.line === first.line) & Number(swing.level > ceiling)) break;
+      if (days === 0 || days > SPAN_PER_REACH.later * swing.turn.reach) continue;
+      fit.add(swing);
+      const corridor = days >= MIN_FIT_DAYS && fit.corridor();
+      if (!corridor) continue;
+      if (isWellSpaced(corridor)) corridors.push(corridor);
+      const longer = withClosingTouch(side, corridor);
+      if (longer && isWellSpaced(longer)) corridors.push(longer);
     }
   }
   return corridors;
 });
-
-/** One wide bar can be both a peak and a trough; they are then taken in the order in which they became known. */
-function comesFirst(peak: Turn, trough: Turn): boolean {
-  return peak.bar === trough.bar ? peak.confirmedAt <= trough.confirmedAt : peak.bar < trough.bar;
-}

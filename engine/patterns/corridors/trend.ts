@@ -1,19 +1,24 @@
 import type { BarPoint } from '@/domain/signals';
-import { declineInto, riseInto } from '@/engine/patterns/core';
-import { exceeds, type Side } from '@/engine/series';
+import { leadStart } from '@/engine/patterns/core';
+import { exceeds, meanOver, tieMargin, type Side } from '@/engine/series';
 
 import type { Corridor } from './corridor';
 
-/** Where the move into the first touch began. */
-export function leadOf(side: Side, { touches, startsOnPeak }: Corridor): BarPoint {
-  return (startsOnPeak ? riseInto : declineInto)(side, touches[0].bar, touches[touches.length - 1].bar);
+/** Where the move into the first touch began: the close before it that is farthest from it. */
+export function leadOf(side: Side, { touches }: Corridor): BarPoint {
+  const { close } = side;
+  const first = touches[0];
+  const margin = tieMargin(first.price);
+  let best = leadStart(side, first.bar, touches[touches.length - 1].bar);
+  for (let bar = best + 1; bar < first.bar; bar++) {
+    if (Math.abs(close[bar] - first.price) > Math.abs(close[best] - first.price) + margin) best = bar;
+  }
+  return { bar: best, price: close[best] };
 }
 
-/** Whether price came to the corridor from below. It is true on exactly one of a stock's two sides. */
-export function followsRise(side: Side, { touches, startsOnPeak }: Corridor): boolean {
-  const [first, second] = touches;
-  const endBar = touches[touches.length - 1].bar;
-  const before = riseInto(side, first.bar, endBar).price + declineInto(side, first.bar, endBar).price;
-  const within = first.price + second.price;
-  return startsOnPeak ? !exceeds(before, within) : exceeds(within, before);
+/** Whether price came to the corridor from below. */
+export function followsRise(side: Side, { touches }: Corridor): boolean {
+  const first = touches[0];
+  const from = leadStart(side, first.bar, touches[touches.length - 1].bar);
+  return exceeds((first.price + touches[1].price) / 2, meanOver(side.close, from, first.bar - 1));
 }

@@ -1,39 +1,34 @@
 import type { BarPoint } from '@/domain/signals';
 import { leadStart } from '@/engine/patterns/core';
-import { exceeds, meanOver, type Side, type Turn } from '@/engine/series';
-
-import type { ReversalRule } from './rule';
+import { tieMargin, type Side, type Turn } from '@/engine/series';
 
 /** Over fewer bars than this, a bounce against the trend passes for the trend. */
 const MIN_TREND_BARS = 25;
-/** A quicker fall is only the far side of a spike. */
-const MIN_FALL_BARS = 5;
+
+function trendStart(side: Side, first: Turn, last: Turn): number {
+  return leadStart(side, first.bar, Math.max(last.bar, first.bar + MIN_TREND_BARS));
+}
 
 /** The highest close from which price fell to the first low without having been lower on the way. */
-function leadOf({ close }: Side, first: Turn, from: number): BarPoint {
+export function declineStart(side: Side, first: Turn, last: Turn): BarPoint {
+  const { close } = side;
+  const from = Math.max(trendStart(side, first, last), first.bar - first.reach);
+  const margin = tieMargin(first.price);
   let best = first.bar - 1;
-  for (let bar = best - 1; bar >= Math.max(from, first.bar - first.reach); bar--) {
-    if (exceeds(close[bar], close[best])) best = bar;
-  }
+  for (let bar = best - 1; bar >= from; bar--) if (close[bar] > close[best] + margin) best = bar;
   return { bar: best, price: close[best] };
 }
 
 /**
- * Where the decline into a reversal began, if it had one. Either price fell from above the pattern's peaks, which
- * stand `rally` over its first low, or it fell from near them and had mostly been well above that low.
+ * How far above the first low price had been in the weeks before it, on average, in percent of the height. No day
+ * counts for over 100, so that a spike cannot stand in for a trend.
  */
-export function declineStart(
-  side: Side,
-  first: Turn,
-  last: Turn,
-  rally: number,
-  rule: ReversalRule,
-): BarPoint | undefined {
-  const from = leadStart(side, first.bar, Math.max(last.bar, first.bar + MIN_TREND_BARS));
-  const lead = leadOf(side, first, from);
-  const decline = lead.price - first.price;
-  if (exceeds(rally, decline + rule.leadSlackRanges * side.atr[first.bar])) return undefined;
-  if (exceeds(decline, rally) && first.bar - lead.bar >= MIN_FALL_BARS) return lead;
-  const approach = meanOver(side.close, from, first.bar) - first.price;
-  return exceeds(rule.minApproachPct * rally, 100 * approach) ? undefined : lead;
+export function approachPct(side: Side, first: Turn, last: Turn, height: number): number {
+  const { close } = side;
+  const from = trendStart(side, first, last);
+  const top = first.price + height;
+  let shortfall = 0;
+  // Twice the distance of a close under the top and zero over it, written without a branch.
+  for (let bar = from; bar <= first.bar; bar++) shortfall += top - close[bar] + Math.abs(top - close[bar]);
+  return 100 - (50 * shortfall) / (height * (first.bar - from + 1));
 }

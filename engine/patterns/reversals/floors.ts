@@ -1,39 +1,52 @@
-import { oncePer, type PatternDetector, type Shape } from '@/engine/patterns/core';
-import { exceeds, type Side } from '@/engine/series';
+import { byFlaws, oncePer, type PatternDetector, type Shape } from '@/engine/patterns/core';
+import { exceeds, tieMargin, type Side, type Turn } from '@/engine/series';
 
-import { REVERSAL_RULE, widestLevelRanges } from './rule';
+import { REVERSAL_RULE } from './rule';
 
-/** Two troughs at roughly one level with nothing much lower between them, as positions in `side.troughs`. */
+/** Two troughs at roughly one level. */
 export interface Floor {
+  first: Turn;
+  last: Turn;
+  /** Their positions in `side.troughs`. */
   from: number;
   to: number;
+  /** The lowest trough between them, and how many average ranges it lies under both. */
+  lowest: Turn | undefined;
+  dipRanges: number;
 }
 
 /** A low bounds a stretch up to this many times as long as the one that it undercuts. */
-const SPAN_PER_REACH = { first: 3, last: 6 };
-const MAX_DIP_RANGES = 0.5;
+export const SPAN_PER_REACH = 7;
 
-const floorsOf = oncePer(({ troughs, atr }: Side): Floor[] => {
+/** The most average ranges by which level lows so many days apart can differ, before their height is known. */
+export function widestLevelRanges(days: number): number {
+  return Math.min(2, 0.6 + days / 50);
+}
+
+const floorsOf = oncePer(({ troughs, atr, readable }: Side): Floor[] => {
   const floors: Floor[] = [];
   for (let to = 1; to < troughs.length; to++) {
     const last = troughs[to];
+    if (!readable[last.bar]) continue;
     const range = atr[last.bar];
-    const maxDays = Math.min(REVERSAL_RULE.maxDays, SPAN_PER_REACH.last * last.reach);
-    let lowestBetween = last.price;
-    for (let from = to - 1; from >= 0; from--) {
+    const margin = tieMargin(last.price);
+    const earliest = last.bar - Math.min(REVERSAL_RULE.maxDays, SPAN_PER_REACH * last.reach);
+    let lowest: Turn | undefined;
+    let lowestPrice = Infinity;
+    for (let from = to - 1; from >= 0 && troughs[from].bar >= earliest; from--) {
       const first = troughs[from];
       const days = last.bar - first.bar;
-      const tolerance = widestLevelRanges(days) * range;
-      if (days > maxDays || exceeds(last.price - tolerance, first.price)) break;
       if (
+        !exceeds(Math.abs(first.price - last.price), widestLevelRanges(days) * range) &&
         days >= REVERSAL_RULE.minDays &&
-        days <= SPAN_PER_REACH.first * first.reach &&
-        !exceeds(first.price, last.price + tolerance) &&
-        !exceeds(Math.min(first.price, last.price), lowestBetween + MAX_DIP_RANGES * range)
+        days <= SPAN_PER_REACH * first.reach
       ) {
-        floors.push({ from, to });
+        const dipRanges = (Math.min(first.price, last.price) - lowestPrice) / range;
+        floors.push({ first, last, from, to, lowest, dipRanges });
       }
-      lowestBetween = Math.min(lowestBetween, first.price);
+      if (first.price > lowestPrice + margin) continue;
+      lowest = first;
+      lowestPrice = first.price;
     }
   }
   return floors;
@@ -43,8 +56,12 @@ const floorsOf = oncePer(({ troughs, atr }: Side): Floor[] => {
 export function amongFloors(
   shapeOf: (side: Side, floor: Floor) => Shape | undefined,
 ): PatternDetector['find'] {
-  return (side) =>
-    floorsOf(side)
-      .map((floor) => shapeOf(side, floor))
-      .filter((shape) => shape !== undefined);
+  return (side) => {
+    const shapes: Shape[] = [];
+    for (const floor of floorsOf(side)) {
+      const shape = shapeOf(side, floor);
+      if (shape) shapes.push(shape);
+    }
+    return shapes.sort(byFlaws);
+  };
 }

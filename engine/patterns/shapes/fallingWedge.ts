@@ -5,7 +5,6 @@ import { exceeds } from '@/engine/series';
 const RULE = {
   ...CORRIDOR_RULE,
   minTouches: 5,
-  minLeadPct: 40,
   minSlopePct: 20,
   maxSlopePct: 150,
   minNarrowingPct: 38,

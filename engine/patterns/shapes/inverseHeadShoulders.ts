@@ -1,78 +1,66 @@
-import { balance, lineThrough, priceOn, type PatternDetector, type Shape } from '@/engine/patterns/core';
-import { lowerOf, REVERSAL_RULE, reversalShape, widestLevelRanges } from '@/engine/patterns/reversals';
-import { exceeds, highestPoint, lowestPoint, type Side, type Turn } from '@/engine/series';
+import {
+  balance,
+  flawOf,
+  isRuledOut,
+  lineThrough,
+  priceOn,
+  type PatternDetector,
+  type Shape,
+} from '@/engine/patterns/core';
+import { amongFloors, lowerOf, REVERSAL_RULE, reversalShape, type Floor } from '@/engine/patterns/reversals';
+import { exceeds, highestPoint, lowestPoint, type Side } from '@/engine/series';
 
-const RULE = {
-  ...REVERSAL_RULE,
-  maxSpacingRatio: 2.5,
-  /** Shares of the height from the head to the line through both peaks. */
-  levelHeightPct: 22,
-  minHeadPct: 12,
-  minShoulderPct: 30,
-  maxNeckTiltPct: 38,
-  maxSetbackPct: 45,
-  maxStrayPct: 13,
+/** Percentages are of the height from the head to the line through both peaks, unless they are of days. */
+const RULE = { ...REVERSAL_RULE, levelHeightPct: 22, minHeadPct: 9, maxFormingFlaws: 0.4 };
+const TOLERANCE = {
+  /** The nearer shoulder's days from the head against the farther's. */
+  spacingPct: { fine: 60, fatal: 28 },
+  headPct: { fine: 18, fatal: 2 },
+  /** The shallower shoulder's depth under its peak, and the narrower one's days from it against the length. */
+  shoulderPct: { fine: 42, fatal: 20 },
+  widthPct: { fine: 9, fatal: 1 },
+  neckTiltPct: { fine: 20, fatal: 70 },
 };
 const ROLES = ['shoulder', 'peak', 'head', 'peak', 'shoulder'] as const;
-/** A shoulder narrower than this share of the pattern is a ripple on the head. */
-const SPAN_PER_REACH = 7;
 const MIN_HEAD_RANGES = 0.3;
 
-function shapeOf(side: Side, first: Turn, head: Turn, last: Turn): Shape | undefined {
-  const minWidth = Math.round((last.bar - first.bar) / SPAN_PER_REACH);
-  if (lowestPoint(side, first.bar, first.bar + minWidth).bar !== first.bar) return undefined;
-  const left = highestPoint(side, first.bar + 1, head.bar - 1);
+function shapeOf(side: Side, { first, last, lowest: head, dipRanges }: Floor): Shape | undefined {
+  if (!head || !exceeds(dipRanges, MIN_HEAD_RANGES)) return undefined;
+  const days = last.bar - first.bar;
+  let flaws = flawOf(100 * balance(head.bar - first.bar, last.bar - head.bar), TOLERANCE.spacingPct);
+  if (isRuledOut(flaws, days)) return undefined;
+
+  // Each shoulder is the lowest point on its side of a peak.
   const right = highestPoint(side, head.bar + 1, last.bar - 1);
-  const innerLeg = Math.min(left.bar - first.bar, last.bar - right.bar);
-  if (innerLeg < minWidth / 3 || last.bar - right.bar > last.reach + 1) return undefined;
+  if (last.bar - right.bar > last.reach + 1) return undefined;
+  const left = highestPoint(side, first.bar + 1, head.bar - 1);
+  if (lowestPoint(side, first.bar, left.bar).bar !== first.bar) return undefined;
 
-  const throughPeaks = lineThrough(left, right);
-  const height = priceOn(throughPeaks, head.bar) - head.price;
+  const height = priceOn(lineThrough(left, right), head.bar) - head.price;
   const support = lowerOf(first, last);
-  const shoulderDepth = Math.min(
-    Math.min(left.price, priceOn(throughPeaks, first.bar)) - first.price,
-    Math.min(right.price, priceOn(throughPeaks, last.bar)) - last.price,
-  );
-  if (
-    exceeds(RULE.minHeadPct * height, 100 * (support.price - head.price)) ||
-    exceeds(RULE.minShoulderPct * height, 100 * shoulderDepth) ||
-    exceeds(100 * Math.abs(left.price - right.price), RULE.maxNeckTiltPct * height) ||
-    lowestPoint(side, first.bar, left.bar).bar !== first.bar
-  ) {
-    return undefined;
-  }
+  const headPct = (100 * (support.price - head.price)) / height;
+  if (exceeds(RULE.minHeadPct, headPct)) return undefined;
+  const depth = Math.min(left.price - first.price, right.price - last.price);
+  const width = Math.min(left.bar - first.bar, last.bar - right.bar);
+  flaws +=
+    flawOf(headPct, TOLERANCE.headPct) +
+    flawOf((100 * depth) / height, TOLERANCE.shoulderPct) +
+    flawOf((100 * width) / days, TOLERANCE.widthPct) +
+    flawOf((100 * Math.abs(left.price - right.price)) / height, TOLERANCE.neckTiltPct);
 
-  // A rising neckline may never be crossed, so the right-hand peak stands in for it.
-  const neckline = exceeds(left.price, right.price) ? [left, right] : [right];
-  const between = [left, head, right];
-  return reversalShape(side, { first, between, last, roles: ROLES, neckline, support, height }, RULE);
-}
-
-function find(side: Side): Shape[] {
-  const { troughs, atr } = side;
-  const shapes: Shape[] = [];
-  for (let to = 2; to < troughs.length; to++) {
-    const last = troughs[to];
-    const earliest = last.bar - Math.min(RULE.maxDays, SPAN_PER_REACH * last.reach);
-    const shallowestHead = last.price - MIN_HEAD_RANGES * atr[last.bar];
-    let head = troughs[to - 1];
-    for (let from = to - 2; from >= 0 && troughs[from].bar >= earliest; from--) {
-      const first = troughs[from];
-      const days = last.bar - first.bar;
-      if (!exceeds(first.price, head.price)) head = first;
-      else if (
-        !exceeds(Math.abs(first.price - last.price), widestLevelRanges(days) * atr[last.bar]) &&
-        exceeds(shallowestHead, head.price) &&
-        days >= RULE.minDays &&
-        days <= SPAN_PER_REACH * first.reach &&
-        !exceeds(1, RULE.maxSpacingRatio * balance(head.bar - first.bar, last.bar - head.bar))
-      ) {
-        const shape = shapeOf(side, first, head, last);
-        if (shape) shapes.push(shape);
-      }
-    }
-  }
-  return shapes;
+  const reversal = {
+    first,
+    last,
+    points: [first, left, head, right, last],
+    roles: ROLES,
+    // A rising neckline may never be crossed, so the right-hand peak stands in for it.
+    neckline: exceeds(left.price, right.price) ? [left, right] : [right],
+    support,
+    height,
+    uneven: Math.abs(first.price - last.price),
+    flaws,
+  };
+  return reversalShape(side, reversal, RULE);
 }
 
 /** Three lows after a decline: the middle one clearly the deepest, the outer two alike in level and distance from it. */
@@ -80,5 +68,5 @@ export const inverseHeadShoulders: PatternDetector = {
   upright: 'inverse_head_shoulders',
   mirrored: 'head_shoulders',
   thresholds: RULE,
-  find,
+  find: amongFloors(shapeOf),
 };

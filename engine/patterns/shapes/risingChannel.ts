@@ -2,7 +2,7 @@ import type { PatternDetector } from '@/engine/patterns/core';
 import { amongCorridors, CORRIDOR_RULE } from '@/engine/patterns/corridors';
 import { exceeds } from '@/engine/series';
 
-const RULE = { ...CORRIDOR_RULE, minLeadPct: 40, minSlopePct: 60, maxWidthChangePct: 30 };
+const RULE = { ...CORRIDOR_RULE, minSlopePct: 60, maxWidthChangePct: 30 };
 
 /** Higher highs and higher lows between two near-parallel lines. It leans with its slope. */
 export const risingChannel: PatternDetector = {

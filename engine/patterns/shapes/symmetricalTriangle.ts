@@ -1,8 +1,8 @@
 import type { PatternDetector } from '@/engine/patterns/core';
-import { amongCorridors, CORRIDOR_RULE, followsRise } from '@/engine/patterns/corridors';
+import { amongCorridors, CORRIDOR_RULE } from '@/engine/patterns/corridors';
 import { exceeds } from '@/engine/series';
 
-const RULE = { ...CORRIDOR_RULE, minSlopePct: 12, minNarrowingPct: 40 };
+const RULE = { ...CORRIDOR_RULE, priorFlaws: 0.2, minSlopePct: 14, minNarrowingPct: 42 };
 
 /** Lower highs and higher lows between two converging lines. It leans with the trend that led into it. */
 export const symmetricalTriangle: PatternDetector = {
@@ -12,6 +12,6 @@ export const symmetricalTriangle: PatternDetector = {
   find: amongCorridors(RULE, {
     slopes: (upper, lower) =>
       exceeds(Math.min(-upper, lower), RULE.minSlopePct) && !exceeds(RULE.minNarrowingPct, lower - upper),
-    refine: (side, corridor) => (followsRise(side, corridor) ? corridor : undefined),
+    leansWithTrend: true,
   }),
 };

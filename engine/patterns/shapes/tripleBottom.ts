@@ -1,7 +1,6 @@
-import { balance, type PatternDetector, type Shape } from '@/engine/patterns/core';
+import { balance, flawOf, type PatternDetector, type Shape } from '@/engine/patterns/core';
 import {
   amongFloors,
-  areLevel,
   higherOf,
   lowerOf,
   REVERSAL_RULE,
@@ -11,58 +10,66 @@ import {
 } from '@/engine/patterns/reversals';
 import { exceeds, highestPoint, type Side, type Turn } from '@/engine/series';
 
-const RULE = {
-  ...REVERSAL_RULE,
-  maxSpacingRatio: 2.5,
-  minRallyPct: 64,
-  levelHeightPct: 15,
-  leadSlackRanges: 0.2,
-  minApproachPct: 55,
-  maxStrayPct: 11,
+const TOLERANCE = {
+  /** The shorter time between two lows against the longer. */
+  spacingPct: { fine: 60, fatal: 30 },
+  /** The weaker rally, above the highest low, against the height. */
+  rallyPct: { fine: 75, fatal: 42 },
 };
 const ROLES = ['trough', 'peak', 'trough', 'peak', 'trough'] as const;
+/** A middle low more than this many average ranges under the others is a head. */
+const MAX_DIP_RANGES = 0.5;
 
 /** The lowest of the troughs that would space the three evenly enough. */
-function middleOf({ troughs }: Side, { from, to }: Floor): Turn | undefined {
+function middleOf({ troughs }: Side, { first, last, from, to }: Floor): Turn | undefined {
   let middle: Turn | undefined;
   for (let position = from + 1; position < to; position++) {
     const trough = troughs[position];
-    const spacing = balance(trough.bar - troughs[from].bar, troughs[to].bar - trough.bar);
-    if (exceeds(1, RULE.maxSpacingRatio * spacing)) continue;
+    if (!exceeds(100 * balance(trough.bar - first.bar, last.bar - trough.bar), TOLERANCE.spacingPct.fatal))
+      continue;
     if (!middle || exceeds(middle.price, trough.price)) middle = trough;
   }
   return middle;
 }
 
 function shapeOf(side: Side, floor: Floor): Shape | undefined {
-  const first = side.troughs[floor.from];
-  const last = side.troughs[floor.to];
+  const { first, last, from, to, dipRanges } = floor;
+  if (exceeds(dipRanges, MAX_DIP_RANGES) || last.bar - first.bar > 3.5 * first.reach) return undefined;
   const middle = middleOf(side, floor);
   const tolerance = widestLevelRanges(last.bar - first.bar) * side.atr[last.bar];
   if (!middle || exceeds(middle.price, lowerOf(first, last).price + tolerance)) return undefined;
 
   const left = highestPoint(side, first.bar + 1, middle.bar - 1);
   const right = highestPoint(side, middle.bar + 1, last.bar - 1);
-  const neck = higherOf(left, right);
-  const support = lowerOf(lowerOf(first, middle), last);
-  const highestLow = higherOf(higherOf(first, middle), last);
-  const height = neck.price - support.price;
-  if (!areLevel(support, highestLow, side.atr[last.bar], height, RULE)) return undefined;
-  if (exceeds((RULE.minRallyPct / 100) * height, lowerOf(left, right).price - highestLow.price))
-    return undefined;
-  for (let position = floor.from + 1; position < floor.to; position++) {
+  for (let position = from + 1; position < to; position++) {
     const { bar, price } = side.troughs[position];
     if (exceeds((bar < left.bar ? first : bar < right.bar ? middle : last).price, price)) return undefined;
   }
 
-  const between = [left, middle, right];
-  return reversalShape(side, { first, between, last, roles: ROLES, neckline: [neck], support, height }, RULE);
+  const neck = higherOf(left, right);
+  const support = lowerOf(lowerOf(first, middle), last);
+  const highestLow = Math.max(first.price, middle.price, last.price);
+  const height = neck.price - support.price;
+  const reversal = {
+    first,
+    last,
+    points: [first, left, middle, right, last],
+    roles: ROLES,
+    neckline: [neck],
+    support,
+    height,
+    uneven: highestLow - support.price,
+    flaws:
+      flawOf(100 * balance(middle.bar - first.bar, last.bar - middle.bar), TOLERANCE.spacingPct) +
+      flawOf((100 * (lowerOf(left, right).price - highestLow)) / height, TOLERANCE.rallyPct),
+  };
+  return reversalShape(side, reversal, REVERSAL_RULE);
 }
 
 /** Three evenly spaced lows at one level after a decline. The neckline is the higher of the two rallies between them. */
 export const tripleBottom: PatternDetector = {
   upright: 'triple_bottom',
   mirrored: 'triple_top',
-  thresholds: RULE,
+  thresholds: REVERSAL_RULE,
   find: amongFloors(shapeOf),
 };
