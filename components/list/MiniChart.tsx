@@ -36,12 +36,14 @@ export function MiniChart({ code, signal }: { code: string; signal?: SignalSumma
         stroke={path.length > 0 ? colors.dim : colors.muted}
         strokeWidth={path.length > 0 ? 1 : 1.4}
       />
-      <Path
-        d={trace(lines, 2)}
-        stroke={pen}
-        strokeDasharray={signal?.status === 'forming' ? '3 2' : undefined}
-      />
-      <Path d={trace(path)} stroke={pen} strokeWidth={1.6} />
+      {lines.length > 0 && (
+        <Path
+          d={trace(lines, 2)}
+          stroke={pen}
+          strokeDasharray={signal?.status === 'forming' ? '3 2' : undefined}
+        />
+      )}
+      {path.length > 0 && <Path d={trace(path)} stroke={pen} strokeWidth={1.6} />}
     </Svg>
   );
 }

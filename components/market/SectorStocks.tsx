@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SortMenu } from '@/components/list/SortMenu';
-import { usePagePadding, usePullToRefresh } from '@/components/shell/Page';
+import { StockList } from '@/components/list/StockList';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { RowWithStar } from '@/components/watchlist/RowWithStar';
@@ -39,15 +38,11 @@ export function SectorStocks({ sector, trend }: { sector: Sector; trend: ClosePo
   );
 
   return (
-    <FlashList
+    <StockList
       testID="constituents"
       data={sorted}
-      keyExtractor={({ code }) => code}
       renderItem={({ item }) => <RowWithStar stock={item} />}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={usePagePadding()}
-      refreshControl={usePullToRefresh()}
     />
   );
 }

@@ -1,8 +1,8 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 
-import { usePagePadding, usePullToRefresh } from '@/components/shell/Page';
+import { StockList } from '@/components/list/StockList';
 import type { Stock } from '@/domain/market';
 import type { SearchQuery } from '@/domain/search';
 import { useLastViewedResult } from '@/hooks/useSearch';
@@ -15,9 +15,6 @@ interface Props {
   fresh: Set<Stock>;
   header: ReactElement;
 }
-
-const keyOf = (stock: Stock): string => stock.code;
-const FROM_THE_TOP = { disabled: true };
 
 export function ResultList({ results, query, fresh, header }: Props): ReactNode {
   const list = useRef<FlashListRef<Stock>>(null);
@@ -44,16 +41,12 @@ export function ResultList({ results, query, fresh, header }: Props): ReactNode 
   );
 
   return (
-    <FlashList
+    <StockList
       ref={list}
       testID="results"
       data={results}
-      keyExtractor={keyOf}
       renderItem={renderRow}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={FROM_THE_TOP}
-      contentContainerStyle={usePagePadding()}
-      refreshControl={usePullToRefresh()}
     />
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS } from '@/constants/layout';
@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** A small tinted label that cannot be tapped. */
-export function Badge({ label, tone = 'muted', testID }: Props): ReactNode {
+export const Badge = memo(function Badge({ label, tone = 'muted', testID }: Props): ReactNode {
   const { colors } = useTheme();
   return (
     <View testID={testID} style={[styles.badge, tint(colors[tone])]}>
@@ -23,7 +23,7 @@ export function Badge({ label, tone = 'muted', testID }: Props): ReactNode {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { Tone } from '@/constants/palette';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -13,6 +13,6 @@ interface Props {
 }
 
 /** Decoration: whatever holds an icon carries the label. */
-export function Icon({ name, size = 18, tone = 'muted' }: Props): ReactNode {
+export const Icon = memo(function Icon({ name, size = 18, tone = 'muted' }: Props): ReactNode {
   return <Ionicons aria-hidden name={name} size={size} color={useTheme().colors[tone]} />;
-}
+});
