@@ -37,22 +37,24 @@ export function acceptedGroups(index: SearchIndex, query: SearchQuery, type: Sig
 
 /** The stocks in scope that have an accepted signal for every condition, in no particular order. */
 export function matchStocks(index: SearchIndex, query: SearchQuery, groups?: GroupCodes): Stock[] {
+  const { stocks } = index;
   const { conditions } = query;
-  if (conditions.length === 0) return withinScope(index.stocks, query, groups);
+  if (conditions.length === 0) return withinScope(stocks, query, groups);
 
-  const conditionsMet = new Uint8Array(index.stocks.length);
+  const conditionsMet = new Uint8Array(stocks.length);
   const matches: Stock[] = [];
-  conditions.forEach((type, earlier) => {
-    const isLast = earlier === conditions.length - 1;
-    for (const { stock: stocks } of acceptedGroups(index, query, type)) {
-      for (let row = 0, rows = stocks.length; row < rows; row++) {
-        const stock = stocks[row];
-        if (conditionsMet[stock] !== earlier) continue;
-        conditionsMet[stock] = earlier + 1;
-        if (isLast) matches.push(index.stocks[stock]);
+  for (let earlier = 0; earlier < conditions.length; earlier++) {
+    const met = earlier + 1;
+    const isLast = met === conditions.length;
+    for (const { stock: positions } of acceptedGroups(index, query, conditions[earlier])) {
+      for (let row = 0, rows = positions.length; row < rows; row++) {
+        const position = positions[row];
+        if (conditionsMet[position] !== earlier) continue;
+        conditionsMet[position] = met;
+        if (isLast) matches.push(stocks[position]);
       }
     }
-  });
+  }
   return withinScope(matches, query, groups);
 }
 
