@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -7,12 +6,10 @@ import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { Welcome } from '@/components/settings/Welcome';
 import { useTheme } from '@/contexts/ThemeContext';
 
+import { SCREEN_OPTIONS, ScreenHost } from './ScreenHost';
 import { Toasts } from './Toasts';
 
-/** Each screen hosts its own sheets, so a screen pushed from a sheet covers it and going back finds it open. */
-const withSheets = ({ children }: { children: ReactNode }): ReactElement => (
-  <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-);
+const hosted = ({ children }: { children: ReactNode }): ReactElement => <ScreenHost>{children}</ScreenHost>;
 
 export function AppNavigator(): ReactNode {
   const { scheme, colors } = useTheme();
@@ -30,7 +27,7 @@ export function AppNavigator(): ReactNode {
   return (
     <ThemeProvider value={navigatorTheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <Stack screenOptions={{ headerShown: false }} screenLayout={withSheets} />
+      <Stack screenOptions={SCREEN_OPTIONS} screenLayout={hosted} />
       <Welcome />
       <Toasts />
     </ThemeProvider>
