@@ -5,7 +5,7 @@ import {
   joinParts,
   packChart,
   packDocuments,
-  packPath,
+  packPaths,
   readChart,
   readOverviewPack,
   readSearchPack,
@@ -60,11 +60,7 @@ export async function readVersion({ firestore, progress }: Run, header: Snapshot
       return document.get('data');
     });
   const readPack = async (name: PackName): Promise<string> =>
-    joinParts(
-      await readData(
-        Array.from({ length: header.packParts[name] }, (_, part) => packPath(header, name, part)),
-      ),
-    );
+    joinParts(await readData(packPaths(header, name)));
 
   const { stocks, stockPosition } = readSearchPack(await readPack('search'), header);
   const { sectors, indices } = readOverviewPack(await readPack('overview'));

@@ -1,22 +1,19 @@
-import type { MarketHistory } from '@/domain/market';
 import type { Signal } from '@/domain/signals';
 import { CHART_BARS, roundPrice, WARM_UP_BARS, type ChartData } from '@/domain/snapshot';
-
-import { stockHistory } from './stockHistories';
+import type { Bars } from '@/engine/types';
 
 /** A stock that has not traded within the window has a chart with no candles. */
-export function buildChart(window: MarketHistory, code: string, signals: Signal[]): ChartData {
-  const { days } = window;
-  const { day, open, high, low, close, volume } = stockHistory(window, code).bars;
+export function buildChart(code: string, bars: Bars, dates: string[], signals: Signal[]): ChartData {
+  const { day, open, high, low, close, volume } = bars;
   const first = Math.max(0, day.length - CHART_BARS);
   return {
     code,
-    date: days[days.length - 1].date,
+    date: dates[dates.length - 1],
     candles: Array.from({ length: day.length - first }, (_, offset) => {
       const bar = first + offset;
       return {
         code,
-        date: days[day[bar]].date,
+        date: dates[day[bar]],
         open: roundPrice(open[bar]),
         high: roundPrice(high[bar]),
         low: roundPrice(low[bar]),

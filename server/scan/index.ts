@@ -2,6 +2,6 @@ export { replayPatterns, type ReplayedPattern } from './replay';
 export { scanMarket, type MarketScan } from './scanMarket';
 export { SCAN_DAYS, scanWindow, type ScanOptions } from './scanWindow';
 export { stampNow, writeSnapshotFiles } from './snapshotFiles';
-export { stockHistories, stockHistory, type StockHistory } from './stockHistories';
+export { stockHistories, type StockHistory } from './stockHistories';
 export { surveyMarket, type Survey } from './survey';
 export { surveyInThreads } from './surveyInThreads';

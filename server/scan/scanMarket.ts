@@ -4,6 +4,7 @@ import { makeThumbnail, type ChartData, type SnapshotContent } from '@/domain/sn
 import { detectSignals } from '@/engine';
 import { holderScales } from '@/engine/adjust';
 import { TrackRecorder } from '@/engine/trackRecord';
+import type { Bars } from '@/engine/types';
 import { groupBy } from '@/utils/collections';
 
 import { buildChart } from './charts';
@@ -24,6 +25,7 @@ export function scanMarket(history: MarketHistory, options?: ScanOptions): Marke
   const tally = new SurveyTally(window);
   const recorder = new TrackRecorder(days.length);
   const thumbnails: SnapshotContent['thumbnails'] = {};
+  const barsOf = new Map<string, Bars>();
 
   for (const stock of stockHistories(window)) {
     const { code, rows, bars } = stock;
@@ -31,6 +33,7 @@ export function scanMarket(history: MarketHistory, options?: ScanOptions): Marke
     recorder.add(bars, holderScales(rows), detections);
     const current = tally.add(stock, detections);
     if (!current) continue;
+    barsOf.set(code, bars);
     thumbnails[code] = makeThumbnail(bars.close);
     for (const { type, since, at, anchors } of current.filter((detection) => detection.pattern)) {
       const id = signalId(code, type, days[bars.day[since]].date);
@@ -43,6 +46,6 @@ export function scanMarket(history: MarketHistory, options?: ScanOptions): Marke
   const signalsOf = groupBy(survey.signals, (signal) => signal.code);
   return {
     content: { ...survey, trackRecord, thumbnails },
-    chartOf: (code) => buildChart(window, code, signalsOf.get(code) ?? []),
+    chartOf: (code) => buildChart(code, barsOf.get(code)!, survey.tradingDates, signalsOf.get(code) ?? []),
   };
 }

@@ -71,7 +71,3 @@ export function* stockHistories({ days }: Pick<MarketHistory, 'days'>): Generato
     yield* gather(days, ordered.slice(first, first + BATCH_SIZE));
   }
 }
-
-export function stockHistory({ days }: Pick<MarketHistory, 'days'>, code: string): StockHistory {
-  return gather(days, [code])[0];
-}

@@ -4,7 +4,7 @@ import { SIGNAL_KEYS } from '@/domain/signals';
 import {
   chartPath,
   PACK_NAMES,
-  packPath,
+  packPaths,
   packSnapshot,
   readChart,
   snapshotHeaderSchema,
@@ -51,11 +51,7 @@ async function packedData({ firestore }, paths) {
 }
 
 export async function packsOf(project, header) {
-  const partsOf = (name) =>
-    packedData(
-      project,
-      Array.from({ length: header.packParts[name] }, (_, part) => packPath(header, name, part)),
-    );
+  const partsOf = (name) => packedData(project, packPaths(header, name));
   return Object.fromEntries(await Promise.all(PACK_NAMES.map(async (name) => [name, await partsOf(name)])));
 }
 
