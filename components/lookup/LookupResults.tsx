@@ -17,6 +17,9 @@ import { MemberRow } from './MemberRow';
 
 const MOST_TRADED_COUNT = 30;
 
+/** Each key typed then refills the rows, which is quicker than making new ones. */
+const byPosition = (_: Stock, position: number): string => String(position);
+
 interface Props {
   query: string;
   /** The watch group being filled, if any. */
@@ -48,7 +51,7 @@ export const LookupResults = memo(function LookupResults({ query, groupId }: Pro
       ref={list}
       testID="lookup-results"
       data={query ? found : mostTraded}
-      keyExtractor={({ code }) => code}
+      keyExtractor={byPosition}
       renderItem={({ item }) =>
         groupId === undefined ? <RowWithStar stock={item} /> : <MemberRow stock={item} groupId={groupId} />
       }
@@ -56,7 +59,7 @@ export const LookupResults = memo(function LookupResults({ query, groupId }: Pro
       ListEmptyComponent={
         <EmptyState icon="search" title={t('lookup.none.title')} message={t('lookup.none.message')} />
       }
-      windowSize={5}
+      windowSize={3}
       contentContainerStyle={usePagePadding()}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
