@@ -9,8 +9,8 @@ const PAUSE_DOWN =
   'It completes when a close falls through the lower line.\nIt is dropped on a close well above the pause, or if it loses its shape or lasts too long.';
 
 export const baseRules = {
-  'rule.bull_flag': `After a steep rise, the pole, price drifts sideways or down between parallel lines, usually read as a rest before the rise goes on.\n${POLE}\n${PAUSE_UP}`,
-  'rule.bear_flag': `After a steep fall, the pole, price drifts sideways or up between parallel lines, usually read as a rest before the fall goes on.\n${POLE}\n${PAUSE_DOWN}`,
+  'rule.bull_flag': `After a steep rise, the pole, price drifts sideways or down in a channel or a leaning wedge, usually read as a rest before the rise goes on.\n${POLE}\n${PAUSE_UP}`,
+  'rule.bear_flag': `After a steep fall, the pole, price drifts sideways or up in a channel or a leaning wedge, usually read as a rest before the fall goes on.\n${POLE}\n${PAUSE_DOWN}`,
   'rule.bull_pennant': `After a steep rise, the pole, price narrows into a small triangle, usually read as a rest before the rise goes on.\n${POLE}\n${PAUSE_UP}`,
   'rule.bear_pennant': `After a steep fall, the pole, price narrows into a small triangle, usually read as a rest before the fall goes on.\n${POLE}\n${PAUSE_DOWN}`,
   'rule.cup_handle':

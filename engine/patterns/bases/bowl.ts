@@ -1,10 +1,9 @@
 import type { BarPoint } from '@/domain/signals';
-import { balance } from '@/engine/patterns/core';
+import { balance, flawOf, type Tolerance } from '@/engine/patterns/core';
 import { exceeds, meanOver, type Side } from '@/engine/series';
 
 import { largestStep, lowestClose } from './closes';
 import { roundnessOf } from './curve';
-import { flawOf, type Tolerance } from './flaws';
 import { profileOf } from './profile';
 
 const TOLERANCES = {

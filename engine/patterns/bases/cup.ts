@@ -1,10 +1,9 @@
 import type { BarPoint } from '@/domain/signals';
-import { riseInto } from '@/engine/patterns/core';
+import { flawOf, riseInto, type Tolerance } from '@/engine/patterns/core';
 import { exceeds, percentApart, tieMargin, type Side } from '@/engine/series';
 
 import { bowlBetween, type Bowl } from './bowl';
 import { highestClose } from './closes';
-import { flawOf, type Tolerance } from './flaws';
 import { trimmedTurn } from './tips';
 
 export const CUP_RULE = { minCupDays: 20, maxCupDays: 170, minDepthPct: 8, maxDepthPct: 50, maxFlaws: 1 };

@@ -23,6 +23,7 @@ export function pauseShape(side: Side, pause: Pause, symmetry: number): Shape {
   const slipped = Math.min(lowest, priceOn(lower, lastBar + 1)) - (POLE_AND_PAUSE.maxSlipPct / 100) * height;
   const volumeShare =
     meanOver(side.volume, top.bar + 1, lastBar) / meanOver(side.volume, foot.bar + 1, top.bar);
+  const givenBack = foot.price + height - lowestClose(side, top.bar + 1, lastBar).price;
   return {
     seenAt: lastBar,
     startBar: top.bar,
@@ -48,7 +49,7 @@ export function pauseShape(side: Side, pause: Pause, symmetry: number): Shape {
       polePct: percentMove(foot.price, foot.price + height),
       poleDays: top.bar - foot.bar,
       pauseDays: lastBar - top.bar,
-      retracePct: (100 * (foot.price + height - lowestClose(side, top.bar, lastBar).price)) / height,
+      retracePct: (100 * Math.max(0, givenBack)) / height,
     },
   };
 }

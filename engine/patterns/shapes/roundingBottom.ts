@@ -1,18 +1,20 @@
 import type { BarPoint } from '@/domain/signals';
 import { bowlBetween } from '@/engine/patterns/bases/bowl';
-import { flawOf } from '@/engine/patterns/bases/flaws';
+import { largestStep } from '@/engine/patterns/bases/closes';
 import { trimmedTurn } from '@/engine/patterns/bases/tips';
 import {
   anchorAt,
   declineInto,
+  flawOf,
   levelLine,
   mark,
   riseInto,
   SIZE_LIMITS,
   type PatternDetector,
   type Shape,
+  type Tolerance,
 } from '@/engine/patterns/core';
-import { meanOver, percentApart, tieMargin, type Side } from '@/engine/series';
+import { exceeds, meanOver, percentApart, tieMargin, type Side } from '@/engine/series';
 
 const RULE = {
   ...SIZE_LIMITS,
@@ -24,22 +26,34 @@ const RULE = {
   relapsePct: 25,
   maxWaitDays: 15,
   /** Its curve is all that it has, so it is allowed fewer flaws than a cup. */
-  maxFlaws: 0.6,
+  maxFlaws: 0.55,
 };
 
-/** In days. A short bowl passes for an ordinary swing unless it is very smooth. */
-const LENGTH_TOLERANCE = { fine: 50, fatal: 18 };
-/** The bars before it that the left rim must top. */
-const MIN_REACH = 9;
+/** They add to the flaws of its bowl. */
+const TOLERANCES = {
+  /** A short bowl passes for an ordinary swing unless it is very smooth. */
+  days: { fine: 50, fatal: 18 },
+  /** The largest move within a tenth of its days, in percent of its depth: 36 for a parabola. */
+  lurch: { fine: 46, fatal: 82 },
+  /** A loose fit counts against it a second time. */
+  roundness: { fine: 83, fatal: 73 },
+} satisfies Record<string, Tolerance>;
+
+/** The bars before it that the left rim must top. A bowl often starts at the last minor high of a plateau. */
+const MIN_REACH = 3;
 /** The bowl is measured afresh whenever its right wall has grown by this share of its depth. */
 const REFIT_STEP = 0.04;
 
 function shapeOf(side: Side, left: BarPoint, lowest: number, right: BarPoint): Shape | undefined {
   const days = right.bar - left.bar;
-  const bowl = bowlBetween(side, left, lowest, right, RULE.maxFlaws - flawOf(days, LENGTH_TOLERANCE));
+  const bowl = bowlBetween(side, left, lowest, right, RULE.maxFlaws - flawOf(days, TOLERANCES.days));
   if (!bowl) return undefined;
-
   const height = left.price - lowest;
+  const lurchPct = (100 * largestStep(side, left.bar, right.bar, Math.round(days / 10))) / height;
+  const flaws =
+    bowl.flaws + flawOf(lurchPct, TOLERANCES.lurch) + flawOf(bowl.roundnessPct, TOLERANCES.roundness);
+  if (exceeds(flaws, RULE.maxFlaws)) return undefined;
+
   const third = Math.floor(days / 3);
   const middleVolume = meanOver(side.volume, left.bar + third, right.bar - third);
   const leadIn = declineInto(side, left.bar, right.bar).price - riseInto(side, left.bar, right.bar).price;

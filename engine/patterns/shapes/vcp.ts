@@ -6,16 +6,17 @@ import {
   pullbackFrom,
   type Pullback,
 } from '@/engine/patterns/bases/contractions';
-import { flawOf, type Tolerance } from '@/engine/patterns/bases/flaws';
 import { trimmedTurn } from '@/engine/patterns/bases/tips';
 import {
   anchorAt,
+  flawOf,
   largestSetback,
   levelLine,
   mark,
   SIZE_LIMITS,
   type PatternDetector,
   type Shape,
+  type Tolerance,
 } from '@/engine/patterns/core';
 import {
   exceeds,
@@ -149,7 +150,7 @@ function followBase(side: Side, top: Turn, shapes: Shape[]): void {
   }
 }
 
-/** Volatility contraction: after a rise, ever shallower pullbacks from about one level, on drying volume. */
+/** Volatility contraction: after a rise, ever shallower pullbacks from about one level, mostly on drying volume. */
 export const vcp: PatternDetector = {
   upright: 'vcp',
   thresholds: RULE,
