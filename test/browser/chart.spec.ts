@@ -2,7 +2,7 @@ import { FIRST_DAY, SCRIPTED, seedMarket } from '@/test/seed';
 
 import { expect, pointIn, test } from './support';
 
-const { completesNext } = SCRIPTED;
+const { completesNext, justListed, halted } = SCRIPTED;
 
 const dateUnderCrosshair = async (app) => (await app.part('chart-readout').textContent()).slice(0, 10);
 
@@ -103,4 +103,14 @@ test('Panes that were switched stay so in full screen and after a reload', async
   await expect(app.part('stock-hero')).toBeVisible();
   await page.reload();
   await expectPanes();
+});
+
+test('A stock with a single candle and a halted one are drawn in every pane', async ({ app, page }) => {
+  for (const study of ['Bollinger', 'RSI', 'MACD']) await app.role('switch', study).tap();
+  for (const { code } of [justListed, halted]) {
+    await page.goto(`/stock/${code}`);
+    await expect(app.part(/^pane-/)).toHaveCount(4);
+    await expect(app.part('pane-price')).toContainText(/High [\d,]+/);
+  }
+  await expect(app.part('stock-hero')).toContainText('Not traded');
 });

@@ -2,7 +2,7 @@ import { SCRIPTED } from '@/test/seed';
 
 import { phone, published } from './support/phone';
 
-const { completed } = SCRIPTED;
+const { completed, justListed, halted } = SCRIPTED;
 
 function gesture(testId, events) {
   const { fireGestureHandler, getByGestureTestId } = require('react-native-gesture-handler/jest-utils');
@@ -66,3 +66,37 @@ it('zooms between 60 and 250 days with a pinch', async () => {
     expect(phone.screen.getByTestId('chart-range')).toHaveTextContent(`${days} days`);
   }
 });
+
+it.each([justListed, halted])(
+  'draws the row and every pane of $code, which has one candle or a flat line',
+  async (stock) => {
+    await phone.firstLaunch(`/stock/${stock.code}`);
+    for (const study of ['Bollinger', 'RSI', 'MACD']) await phone.tap(study, 'switch');
+    expect(phone.screen.getAllByTestId(/^pane-/)).toHaveLength(4);
+
+    await phone.tap('Add to group');
+    await phone.createGroup('New group', 'Odd');
+    await phone.launch({ url: '/watchlist' });
+    expect(phone.screen.getByTestId('mini-chart', { includeHiddenElements: true })).toBeOnTheScreen();
+  },
+);
+
+if (require('react-native').Platform.OS === 'android') {
+  it('closes a sheet, then full screen, then the chart with the system’s Back button', async () => {
+    const pressBack = () =>
+      phone.act(() => require('react-native').DeviceEventEmitter.emit('hardwareBackPress'));
+    await phone.firstLaunch();
+    await phone.tap('Fresh W breakouts');
+    await phone.tap(completed.name);
+    await phone.tap('Full-screen chart');
+    await phone.tap('Add to group');
+
+    await pressBack();
+    expect(phone.screen.queryByRole('button', { name: 'Create' })).toBeNull();
+    expect(phone.screen.getByTestId('chart-full-screen')).toBeVisible();
+    await pressBack();
+    expect(phone.screen.getByTestId('stock-hero')).toBeVisible();
+    await pressBack();
+    expect(phone.screen).toHavePathname('/results');
+  });
+}

@@ -7,22 +7,17 @@ const { completed: first, completesNext: second } = SCRIPTED;
 const listedCodes = () =>
   phone.screen.getAllByTestId(/^stock-\w{6}$/).map(({ props }) => props.testID.slice(-6));
 
-async function createGroup(field, name) {
-  await phone.fire(phone.screen.getAllByLabelText(field).at(-1), 'changeText', name);
-  await phone.tap('Create');
-}
-
 it('stars a stock into a new group, keeps it over a relaunch and refuses the name a second time', async () => {
   await phone.firstLaunch(`/stock/${first.code}`);
   await phone.tap('Add to group');
-  await createGroup('New group', 'Semiconductors');
+  await phone.createGroup('New group', 'Semiconductors');
   expect(phone.screen.getByRole('checkbox', { name: 'Semiconductors' })).toBeChecked();
 
   await phone.launch();
   await phone.tap('Watchlist', 'tab');
   expect(listedCodes()).toEqual([first.code]);
   await phone.tap('New group');
-  await createGroup('Group name', 'semiconductors ');
+  await phone.createGroup('Group name', 'semiconductors ');
   expect(phone.screen.getByRole('alert')).toHaveTextContent('That name already exists.');
   await phone.tap('Close');
   expect(phone.screen.getAllByRole('tab', { name: /semiconductors/i })).toHaveLength(1);
@@ -31,7 +26,7 @@ it('stars a stock into a new group, keeps it over a relaunch and refuses the nam
 it('lifts a held stock with haptic feedback, and keeps the order that it is dropped in', async () => {
   await phone.firstLaunch('/watchlist');
   await phone.tap('New group');
-  await createGroup('Group name', 'Chips');
+  await phone.createGroup('Group name', 'Chips');
   await phone.tap('Add stocks');
   await phone.fire(phone.screen.getByRole('searchbox'), 'changeText', '9900');
   for (const { name } of [first, second]) await phone.tap(name, 'checkbox');

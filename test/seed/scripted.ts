@@ -1,4 +1,4 @@
-import { barsAlong, barsFromRows } from '@/test/support/syntheticBars';
+import { barsAlong, barsFromRows, sliceBars } from '@/test/support/syntheticBars';
 import { rawRowsOf } from '@/test/support/syntheticMarket';
 
 /**
@@ -34,12 +34,15 @@ export const SCRIPTED = {
     path: [...twoLows(-11), [-2, 11_100], [-1, 11_550], [1, 11_450]],
   },
   delistedNext: { code: '9900D0', name: '저녁테크', path: [[0, 9_000]] },
+  justListed: { code: '9900E0', name: '첫날로보틱스', path: [[1, 20_000]], firstTraded: 0 },
+  halted: { code: '9900F0', name: '쉼표산업', path: [[-20, 12_000]], listedUntil: 1 },
 };
 
 const WICK = 0.006;
 
 /** The exchange's rows for a scripted stock, where `dayZero` is day 0's position in the market. */
-export function scriptedRows({ path }, dayZero, listedShares) {
+export function scriptedRows(stock, dayZero, listedShares) {
+  const { path, firstTraded = -dayZero, listedUntil = path.at(-1)[0] } = stock;
   const corners = [[0, 12_000], ...path.map(([day, close]) => [dayZero + day, close])];
   const closes = [...barsAlong(corners, { noise: 0 }).close];
   const candles = closes.map((close, day) => {
@@ -48,5 +51,6 @@ export function scriptedRows({ path }, dayZero, listedShares) {
     const fadingVolume = 100_000 + 4_000 * Math.min(50, dayZero - day);
     return [open, high, low, close, fadingVolume].map(Math.round);
   });
-  return rawRowsOf(barsFromRows(candles), { shares: { 0: listedShares } });
+  const bars = sliceBars(barsFromRows(candles), dayZero + firstTraded);
+  return rawRowsOf(bars, { shares: { [bars.day[0]]: listedShares }, listedUntil: dayZero + listedUntil });
 }

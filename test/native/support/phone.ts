@@ -6,6 +6,8 @@ export const published = publishedSnapshot({ lastDay: FIRST_DAY, version: 1, mar
 
 const UPRIGHT = { width: 390, height: 844 };
 
+const { warn } = console;
+
 let library;
 let size;
 let laidOut;
@@ -29,10 +31,14 @@ function layOut() {
   }
 }
 
-/** Words outside a `Text`, which a browser shows and a phone does not. */
-function strayWords(node) {
-  if (typeof node === 'string') return [node];
-  return node?.type === 'Text' ? [] : (node?.children ?? []).flatMap(strayWords);
+/** What a browser puts up with and a phone does not: words outside a `Text`, and a path with a non-number. */
+function nativeFaults(node, inText = false) {
+  if (typeof node === 'string') return inText ? [] : [node];
+  const { type, props, children } = node;
+  const paths = [props.d, props.jestAnimatedProps?.value?.d].filter((path) =>
+    /NaN|Infinity|undefined/.test(path ?? ''),
+  );
+  return [...paths, ...(children ?? []).flatMap((child) => nativeFaults(child, type === 'Text'))];
 }
 
 function setWindow(next) {
@@ -57,10 +63,14 @@ export const phone = {
       await library.act(async () => layOut());
       await library.act(() => jest.advanceTimersByTimeAsync(250));
     }
-    expect([library.screen.toJSON()].flat().flatMap(strayWords)).toEqual([]);
+    expect([library.screen.toJSON()].flat().flatMap((root) => nativeFaults(root))).toEqual([]);
   },
   fire: (element, event, ...data) => phone.act(() => library.fireEvent(element, event, ...data)),
   tap: (name, role = 'button') => phone.fire(phone.screen.getByRole(role, { name }), 'press'),
+  async createGroup(field, name) {
+    await phone.fire(phone.screen.getAllByLabelText(field).at(-1), 'changeText', name);
+    await phone.tap('Create');
+  },
   rotate: () => phone.act(() => setWindow({ width: size.height, height: size.width })),
 
   /** Starts the app from its files, as after a force-quit: only the disk is left from an earlier launch. */
@@ -86,6 +96,10 @@ beforeEach(() => {
   eraseDisk();
   jest.useFakeTimers();
   jest.spyOn(console, 'error').mockClear();
+  // Under Jest no view has a native handle, which each sheet warns of.
+  jest
+    .spyOn(console, 'warn')
+    .mockImplementation((...parts) => /scrollable node handle/.test(parts[0]) || warn(...parts));
 });
 
 afterEach(() => {
