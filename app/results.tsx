@@ -5,11 +5,11 @@ import { SaveScreenButton } from '@/components/saved/SaveScreenButton';
 import { SnapshotGate } from '@/components/shell/SnapshotGate';
 import { StackScreen } from '@/components/shell/StackScreen';
 import { useText } from '@/contexts/LanguageContext';
-import { useSnapshotState } from '@/hooks/useSnapshot';
+import { useHasSnapshot } from '@/hooks/useSnapshot';
 
 export default function ResultsRoute(): ReactNode {
   const { t } = useText();
-  const hasData = useSnapshotState((state) => state.held !== null);
+  const hasData = useHasSnapshot();
   return (
     <StackScreen title={t('results.title')} actions={hasData && <SaveScreenButton />}>
       <SnapshotGate>

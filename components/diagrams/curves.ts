@@ -53,7 +53,7 @@ export function pointAt(curve: Curve, x: number): Point {
 }
 
 /** The part of a curve between two values of `x`. */
-export function stretch(curve: Curve, from: number, to: number): Point[] {
+function stretch(curve: Curve, from: number, to: number): Point[] {
   return [pointAt(curve, from), ...curve.filter(([x]) => x > from && x < to), pointAt(curve, to)];
 }
 

@@ -7,7 +7,7 @@ import { StackScreen } from '@/components/shell/StackScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useText } from '@/contexts/LanguageContext';
 import { useSectorName } from '@/hooks/useSectorName';
-import { useOverview, useSnapshotState } from '@/hooks/useSnapshot';
+import { useOverview, useHasSnapshot } from '@/hooks/useSnapshot';
 
 import { SectorStocks } from './SectorStocks';
 
@@ -42,5 +42,5 @@ function SectorOfSnapshot({ id }: { id: string }): ReactNode {
 }
 
 export function SectorScreen({ id }: { id: string }): ReactNode {
-  return useSnapshotState(({ held }) => held !== null) ? <SectorOfSnapshot id={id} /> : <UnknownSector />;
+  return useHasSnapshot() ? <SectorOfSnapshot id={id} /> : <UnknownSector />;
 }

@@ -5,7 +5,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { useText } from '@/contexts/LanguageContext';
 import type { Overview } from '@/domain/snapshot';
 import { useRefresh } from '@/hooks/useRefresh';
-import { useOverview, useSnapshotState } from '@/hooks/useSnapshot';
+import { useHasSnapshot, useOverview, useSnapshotState } from '@/hooks/useSnapshot';
 
 import { Page } from './Page';
 
@@ -32,7 +32,7 @@ function NoData({ reason }: { reason: keyof typeof ICONS }): ReactNode {
 
 /** Shows its children once there is a snapshot, so that having no data never looks like having no matches. */
 export function SnapshotGate({ children }: { children: ReactNode }): ReactNode {
-  const ready = useSnapshotState((state) => state.held !== null);
+  const ready = useHasSnapshot();
   const problem = useSnapshotState((state) => state.problem);
   if (ready) return children;
   return <Page>{problem && problem !== 'delayed' ? <NoData reason={problem} /> : <Skeleton />}</Page>;

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { ConfirmDelete } from '@/components/ui/Dialog';
+import { ConfirmDelete } from '@/components/ui/ConfirmDelete';
 import { NameForm } from '@/components/ui/NameForm';
 import { Sheet } from '@/components/ui/Sheet';
 import { useText } from '@/contexts/LanguageContext';

@@ -6,7 +6,7 @@ import { flex, Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/layout';
 import { useText } from '@/contexts/LanguageContext';
-import { useSnapshotState } from '@/hooks/useSnapshot';
+import { useHasSnapshot } from '@/hooks/useSnapshot';
 
 interface Props {
   code: string;
@@ -17,7 +17,7 @@ interface Props {
 /** A watched stock that the snapshot lacks. Without any snapshot, nothing is claimed about it. */
 export function MissingStock({ code, name, accessory }: Props): ReactNode {
   const { t } = useText();
-  const delisted = useSnapshotState(({ held }) => held !== null);
+  const delisted = useHasSnapshot();
   return (
     <Card variant="flush" testID={`stock-${code}`} style={styles.card}>
       <Row accessible style={flex.fill}>

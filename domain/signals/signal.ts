@@ -13,7 +13,7 @@ export const LINE_ROLES = ['neckline', 'upper', 'lower'] as const;
  * `pole` is the foot of a flag's pole; `candle` marks each bar of a candlestick pattern; `signal` is the close
  * at which an indicator condition held.
  */
-export const ANCHOR_ROLES = [
+const ANCHOR_ROLES = [
   ...TURNING_ROLES,
   ...LINE_ROLES,
   'lead',
@@ -61,8 +61,6 @@ export const signalSchema = z.object({
 });
 
 export type Signal = z.infer<typeof signalSchema>;
-export type SignalStatus = Signal['status'];
-export type Anchor = Signal['anchors'][number];
 export type PatternLevels = NonNullable<Signal['levels']>;
 
 /** A stock has at most one signal of a type first seen on a day, so this holds from forming to completed. */

@@ -14,7 +14,7 @@ export type RefreshStep = 'keep' | 'prompt' | 'replace';
 export type RefreshTrigger = 'launch' | 'foreground' | 'pull';
 
 /** Versions only rise, so a lower one on the server also means a rollback. */
-export function isWithdrawn(held: SnapshotHeader, latest: SnapshotHeader): boolean {
+function isWithdrawn(held: SnapshotHeader, latest: SnapshotHeader): boolean {
   return latest.version < held.version || latest.withdrawnVersions.includes(held.version);
 }
 

@@ -76,7 +76,7 @@ export function rowsOfStock(index: SearchIndex, group: IndexedGroup, code: strin
   return rows;
 }
 
-export function summariseSignal(index: SearchIndex, group: IndexedGroup, row: number): SignalSummary {
+function summariseSignal(index: SearchIndex, group: IndexedGroup, row: number): SignalSummary {
   const { code } = index.stocks[group.stock[row]];
   const since = index.dates[group.sinceAge[row]];
   return {

@@ -2,7 +2,7 @@
  * Each column's names in every source, the preferred first: the KRX portal's reports, data.go.kr, the
  * portal's JSON and the KRX Open API, then FinanceDataReader, pykrx and plain English.
  */
-export const COLUMN_NAMES = {
+const COLUMN_NAMES = {
   date: ['일자', '기준일자', '기준일', '날짜', 'basDt', 'BAS_DD', 'TRD_DD', 'Date'],
   // ISU_CD is the code in the Open API, but the ISIN wherever another of these names stands beside it.
   code: ['종목코드', '단축코드', 'srtnCd', 'ISU_SRT_CD', 'Code', '티커', 'Ticker', 'Symbol', 'ISU_CD'],

@@ -19,7 +19,7 @@ import { changePct } from './stocks';
 const TREND_START = 1000;
 
 /** Depends on the name alone, so saved screens and links outlive any snapshot. */
-export function sectorIdOf(name: string): string {
+function sectorIdOf(name: string): string {
   return createHash('sha256').update(name).digest('hex').slice(0, 10);
 }
 

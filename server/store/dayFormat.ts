@@ -4,7 +4,7 @@ import { marketsOf } from '@/server/checks';
 import { digestOf, packJson, unpackJson } from './documents';
 
 /** Well under Firestore's 1 MiB for a document. */
-export const DAY_PART_BYTES = 700_000;
+const DAY_PART_BYTES = 700_000;
 
 /** The document at `tradingDays/{date}`, which names the parts that hold the day's rows. */
 export interface StoredDay {

@@ -5,7 +5,7 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 import { Refusal } from '@/server/refusal';
 
 /** The layout of the private documents. A release that raises it must still open every lower one. */
-export const STORE_FORMAT = 1;
+const STORE_FORMAT = 1;
 
 /** Without `data`, the document is deleted. */
 export interface Write {

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { directionsOf, hasStatus, SIGNAL_CATALOGUE, signalId } from '@/domain/signals';
 
 /** Fourteen trading days across two weekends and three holidays. */
-export const TRADING_DATES = ['04-22', '04-23', '04-24', '04-27', '04-28', '04-29', '04-30']
+const TRADING_DATES = ['04-22', '04-23', '04-24', '04-27', '04-28', '04-29', '04-30']
   .concat(['05-06', '05-07', '05-08', '05-11', '05-12', '05-13', '05-14'])
   .map((day) => `2026-${day}`);
 const DATE = TRADING_DATES.at(-1);

@@ -11,7 +11,7 @@ const BREAKOUT_RADIUS = 5.5;
 const BOX_MARGIN = 2.5;
 const CROSS_ARM = 4.5;
 
-export function polylinePath(points: readonly BarPoint[], { x, y }: Frame): string {
+function polylinePath(points: readonly BarPoint[], { x, y }: Frame): string {
   'worklet';
   const places = points.map(
     (point) => `${coordinate(project(x, point.bar))} ${coordinate(project(y, point.price))}`,
@@ -19,7 +19,7 @@ export function polylinePath(points: readonly BarPoint[], { x, y }: Frame): stri
   return places.length > 1 ? `M${places.join('L')}` : '';
 }
 
-export function dotsPath(points: readonly BarPoint[], { x, y }: Frame, radius: number): string {
+function dotsPath(points: readonly BarPoint[], { x, y }: Frame, radius: number): string {
   'worklet';
   return points.map((point) => circlePath(project(x, point.bar), project(y, point.price), radius)).join('');
 }
