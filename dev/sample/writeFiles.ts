@@ -11,29 +11,27 @@ import { type SampleMarket, sampleMarket, type SampleOptions } from './sampleMar
 const FILES_AT_ONCE = 8;
 const ZIP_OPTIONS = { level: constants.Z_BEST_SPEED, chunkSize: 256 * 1024 };
 
-/** A day under data.go.kr's column names. */
+/** data.go.kr's name for each of a day's columns. */
+const COLUMNS = {
+  srtnCd: 'codes',
+  itmsNm: 'names',
+  mrktCtg: 'markets',
+  clpr: 'close',
+  vs: 'change',
+  mkp: 'open',
+  hipr: 'high',
+  lopr: 'low',
+  trqu: 'volume',
+  trPrc: 'tradedValue',
+  lstgStCnt: 'listedShares',
+  mrktTotAmt: 'marketCap',
+} as const;
+
 function dayCsv(day: TradingDay): string {
-  const {
-    codes,
-    names,
-    markets,
-    close,
-    change,
-    open,
-    high,
-    low,
-    volume,
-    tradedValue,
-    listedShares,
-    marketCap,
-  } = day;
   const date = day.date.replaceAll('-', '');
-  const lines = codes.map(
-    (code, at) =>
-      `${date},${code},${names[at]},${markets[at]},${close[at]},${change[at]},${open[at]},${high[at]},${low[at]},` +
-      `${volume[at]},${tradedValue[at]},${listedShares[at]},${marketCap[at]}\n`,
-  );
-  return `basDt,srtnCd,itmsNm,mrktCtg,clpr,vs,mkp,hipr,lopr,trqu,trPrc,lstgStCnt,mrktTotAmt\n${lines.join('')}`;
+  const columns = Object.values(COLUMNS).map((name) => day[name]);
+  const lines = day.codes.map((_, at) => `${date},${columns.map((column) => column[at]).join()}`);
+  return `basDt,${Object.keys(COLUMNS).join()}\n${lines.join('\n')}\n`;
 }
 
 /**
