@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { overallQuality } from '@/domain/signals';
 import { matches, plant, SHAPES, SIZES, upsideDown } from '@/test/support/plantedShapes';
-import { sliceBars } from '@/test/support/syntheticBars';
+import { barsAlong, sliceBars } from '@/test/support/syntheticBars';
 
 const SEEDS = Array.from({ length: 20 }, (_, seed) => seed);
 
@@ -96,4 +96,34 @@ test('a lopsided shape after a weak decline scores below a textbook one', () => 
   const qualityOf = (shape) => overallQuality(matches('double_bottom', plant(shape))[0].pattern.qualityParts);
   const lopsided = { before: 1.1, turns: [0, [0.3, 1], 0.1], after: 1.4 };
   expect(qualityOf(lopsided)).toBeLessThan(qualityOf(SHAPES.double_bottom) - 15);
+});
+
+test('a clear reversal is shown while it forms, and a flawed one only from its breakout', () => {
+  const [clear] = matches('double_bottom', plant(SHAPES.double_bottom, SIZES[0]));
+  expect(clear.since).toBeLessThan(clear.at);
+
+  const lopsided = { before: 2, turns: [0, [0.12, 1], 0] };
+  const [flawed] = matches('double_bottom', plant({ ...lopsided, after: 1.4 }, SIZES[0]));
+  expect(flawed).toMatchObject({ since: flawed.at, pattern: { state: 'completed' } });
+  expect(matches('double_bottom', plant({ ...lopsided, after: 0.8 }, SIZES[0]))).toEqual([]);
+});
+
+test('a wedge counts the touch that leads straight to its breakout', () => {
+  const corners = [
+    [0, 100],
+    [40, 100],
+    [55, 118],
+    [63, 104.5],
+    [71, 112],
+    [79, 101.5],
+    [88, 106],
+    [91, 110],
+  ];
+  const [{ anchors, at, figures, pattern }] = matches('falling_wedge', {
+    bars: barsAlong(corners, { noise: 0.007 }),
+    startBar: 55,
+    endBar: 88,
+  });
+  expect([pattern.state, figures.touches]).toEqual(['completed', 5]);
+  expect(at - anchors.findLast(({ role }) => role === 'peak').bar).toBeLessThanOrEqual(2);
 });

@@ -14,5 +14,8 @@ export const PATTERN_THRESHOLDS: Partial<Record<SignalKey, Thresholds>> = Object
 
 /** Every chart pattern seen on any bar of a stock, each in its last state. */
 export function detectPatterns(series: Series): Detection[] {
-  return PATTERN_FAMILIES.flatMap((family) => detectFamily(family, series));
+  const detections: Detection[] = [];
+  if (!series.upright.readable.includes(1)) return detections;
+  for (const family of PATTERN_FAMILIES) detections.push(...detectFamily(family, series));
+  return detections;
 }

@@ -1,3 +1,4 @@
+export * from './closes';
 export * from './compare';
 export * from './measure';
 export * from './series';

@@ -33,8 +33,12 @@ function negated(prices: Float64Array): Float64Array {
   return result;
 }
 
-function mirrorTurn({ bar, price, confirmedAt, reach }: Turn): Turn {
-  return { bar, price: -price, confirmedAt, reach };
+/** A loop, since `map` changes the kind of array that it returns once optimised, which slows every reader. */
+function mirrorTurns(turns: Turn[]): Turn[] {
+  const mirrored: Turn[] = [];
+  for (const { bar, price, confirmedAt, reach } of turns)
+    mirrored.push({ bar, price: -price, confirmedAt, reach });
+  return mirrored;
 }
 
 /** Works out, once for a stock, all that its chart patterns and candles share. */
@@ -55,7 +59,7 @@ export function prepareSeries(bars: Bars): Series {
 
   function sideOf({ open, high, low, close }: Bars, sign: 1 | -1, troughs: Turn[], opposite: Turn[]): Side {
     const direction = sign > 0 ? 'bull' : 'bear';
-    const peaks = opposite.map(mirrorTurn);
+    const peaks = mirrorTurns(opposite);
     return {
       sign,
       direction,

@@ -1,8 +1,7 @@
 import type { BarPoint } from '@/domain/signals';
 import { balance, flawOf, type Tolerance } from '@/engine/patterns/core';
-import { exceeds, meanOver, type Side } from '@/engine/series';
+import { exceeds, largestStep, lowestClose, meanOver, type Side } from '@/engine/series';
 
-import { largestStep, lowestClose } from './closes';
 import { roundnessOf } from './curve';
 import { profileOf } from './profile';
 

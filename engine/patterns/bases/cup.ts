@@ -1,9 +1,8 @@
 import type { BarPoint } from '@/domain/signals';
 import { flawOf, riseInto, type Tolerance } from '@/engine/patterns/core';
-import { exceeds, percentApart, tieMargin, type Side } from '@/engine/series';
+import { exceeds, highestClose, percentApart, tieMargin, type Side } from '@/engine/series';
 
 import { bowlBetween, type Bowl } from './bowl';
-import { highestClose } from './closes';
 import { trimmedTurn } from './tips';
 
 export const CUP_RULE = { minCupDays: 20, maxCupDays: 170, minDepthPct: 8, maxDepthPct: 50, maxFlaws: 1 };

@@ -1,7 +1,6 @@
 import { anchorAt, levelLine, mark, priceOn, SIZE_LIMITS, type Shape } from '@/engine/patterns/core';
-import { meanOver, percentMove, type Side } from '@/engine/series';
+import { lowestClose, meanOver, percentMove, type Side } from '@/engine/series';
 
-import { lowestClose } from './closes';
 import { deepestAllowed, LINGER_BARS, PAUSE_RULE, type Pause } from './pause';
 import { POLE_RULE } from './pole';
 

@@ -1,7 +1,5 @@
 import type { BarPoint } from '@/domain/signals';
-import { exceeds, percentMove, type Side, type Turn } from '@/engine/series';
-
-import { highestClose } from './closes';
+import { exceeds, highestClose, percentMove, type Side, type Turn } from '@/engine/series';
 
 export const POLE_RULE = {
   maxPoleDays: 12,

@@ -63,6 +63,17 @@ describe('the life of a pattern', () => {
     expect(livesOf(barsWith({ 51: 106, 52: 107 }), sighting('double_bottom', {}))).toEqual([]);
   });
 
+  test('never begins if it is no taller than a drift of its length', () => {
+    const anchors = [
+      { bar: 30, price: 102.5, role: 'peak' },
+      { bar: 50, price: 97.5, role: 'trough' },
+    ];
+    const endingOn = (endBar) =>
+      livesOf(barsWith(), sighting('double_bottom', { anchors, endBar, seenAt: endBar + 2 }));
+    expect(endingOn(50)).toHaveLength(1);
+    expect(endingOn(90)).toEqual([]);
+  });
+
   test('survives a halt of ten days but not of eleven', () => {
     const after = (bar, days) => livesOf(withHalt(barsWith(), bar, days), sighting('double_bottom', {}));
     expect(after(60, 10)).toMatchObject([{ state: 'forming' }]);
@@ -91,6 +102,15 @@ describe('one stretch of chart', () => {
       { type: 'double_bottom', state: 'expired', droppedAt: 62 },
       { type: 'triple_bottom', state: 'forming', since: 62 },
     ]);
+  });
+
+  test('is free for a sibling once a later turning point takes a breakout back', () => {
+    const typesWith = (sibling) =>
+      livesOf(barsWith({ 55: 106 }), sighting('triple_bottom', sibling), sighting('double_bottom', {})).map(
+        ({ type }) => type,
+      );
+    expect(typesWith(later)).toEqual(['double_bottom', 'triple_bottom']);
+    expect(typesWith({ seenAt: 55 })).toEqual(['double_bottom']);
   });
 
   test('goes to the sibling listed first when both are seen on one bar', () => {

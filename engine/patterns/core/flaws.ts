@@ -2,8 +2,8 @@ import { exceeds } from '@/engine/series';
 
 import type { Shape } from './shape';
 
-/** Between these lengths, the flaws that a zigzag is allowed fall from 1 to a half. */
-const STRICTER_DAYS = { from: 32, to: 64 };
+/** Between these lengths, the flaws that a zigzag is allowed fall by a third. */
+const STRICTER_DAYS = { from: 32, to: 48 };
 
 /** A measurement goes unnoticed up to `fine`, and at `fatal` spoils a shape by itself. Either may be the larger. */
 export interface Tolerance {
@@ -19,9 +19,9 @@ export function flawOf(value: number, { fine, fatal }: Tolerance): number {
 }
 
 /** A long stretch of chart offers many more ways to draw a zigzag, so it must be cleaner to mean as much. */
-export function isRuledOut(flaws: number, days: number): boolean {
+export function isRuledOut(flaws: number, maxFlaws: number, days: number): boolean {
   const { from, to } = STRICTER_DAYS;
-  return !exceeds(from, flaws * Math.min(to, Math.max(from, days)));
+  return !exceeds(maxFlaws * from, flaws * Math.min(to, Math.max(from, days)));
 }
 
 export function byFlaws({ flaws: a = 0 }: Shape, { flaws: b = 0 }: Shape): number {

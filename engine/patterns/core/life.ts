@@ -18,29 +18,25 @@ export interface Life extends Sighting {
   deadline: number;
 }
 
-/** Whether a pattern still means something on a bar, whatever the close. */
-function isCurrent({ side, shape, deadline }: Life, bar: number): boolean {
+function stateAfter({ type, side, shape, deadline }: Life, bar: number): PatternState {
   const trigger = priceOn(shape.trigger, bar);
   const invalidation = priceOn(shape.invalidation, bar);
-  return (
+  const isCurrent =
     bar <= deadline &&
     side.readable[bar] === 1 &&
     exceeds(trigger, invalidation) &&
-    exceeds(side.sign > 0 ? invalidation / trigger : trigger / invalidation, 0)
-  );
-}
+    exceeds(side.sign > 0 ? invalidation / trigger : trigger / invalidation, 0);
+  if (!isCurrent) return 'expired';
 
-function stateAfter(life: Life, bar: number): PatternState {
-  if (!isCurrent(life, bar)) return 'expired';
-  const { trigger, invalidation, staleBelow } = life.shape;
-  const close = life.side.close[bar];
-  const previous = life.side.close[bar - 1];
+  const close = side.close[bar];
+  const previous = side.close[bar - 1];
   // A sloping line can run into a price that stands still, which is no breakout.
-  if (exceeds(close, priceOn(trigger, bar))) return exceeds(close, previous) ? 'completed' : 'expired';
-  if (exceeds(priceOn(invalidation, bar), close)) {
-    if (SIGNAL_CATALOGUE[life.type].lean !== 'either') return 'invalidated';
+  if (exceeds(close, trigger)) return exceeds(close, previous) ? 'completed' : 'expired';
+  if (exceeds(invalidation, close)) {
+    if (SIGNAL_CATALOGUE[type].lean !== 'either') return 'invalidated';
     return exceeds(previous, close) ? 'completed' : 'expired';
   }
+  const { staleBelow } = shape;
   return staleBelow && exceeds(priceOn(staleBelow, bar), close) ? 'expired' : 'forming';
 }
 

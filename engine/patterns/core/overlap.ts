@@ -31,27 +31,30 @@ function blocks(earlier: Life, { type, shape }: Life): boolean {
 
 function admit(lives: Life[], newcomer: Life): void {
   const { type, shape, since } = newcomer;
-  const overlapping = lives.filter((life) => sharedBars(life.shape, shape) > 0);
-  for (const life of overlapping) advance(life, since);
-  if (overlapping.some((life) => life.state !== 'forming' && blocks(life, newcomer))) return;
-
-  const forming = overlapping.filter((life) => life.state === 'forming');
-  const own = forming.find((life) => life.type === type);
-  const rivals = forming.filter(
-    (life) => life !== own && (life.type === type || coincide(life.shape, shape)),
-  );
-  if (rivals.some((life) => life.shape.seenAt === since)) return;
-
-  if (own) {
-    const isDetail = spanOf(shape) < MIN_REFIT_SHARE * spanOf(own.shape);
-    if (own.shape.seenAt === since || isDetail) return;
-    Object.assign(own, newcomer, { since: own.since });
-  } else {
-    if (lives.some((life) => life.since === since && life.type === type)) return;
-    lives.push(newcomer);
+  const rivals: Life[] = [];
+  let own: Life | undefined;
+  let isIdTaken = false;
+  for (const life of lives) {
+    isIdTaken ||= life.since === since && life.type === type;
+    if (sharedBars(life.shape, shape) <= 0) continue;
+    advance(life, since);
+    if (life.state !== 'forming') {
+      if (blocks(life, newcomer)) return;
+    } else if (life.type === type || coincide(life.shape, shape)) {
+      if (life.shape.seenAt === since) return;
+      if (life.type === type && !own) own = life;
+      else rivals.push(life);
+    }
   }
+  if (own ? spanOf(shape) < MIN_REFIT_SHARE * spanOf(own.shape) : isIdTaken) return;
+
+  newcomer.since = own?.since ?? since;
+  lives[own ? lives.indexOf(own) : lives.length] = newcomer;
   // The rivals were moved on to this bar above, but its close is the one that ends them.
-  for (const rival of rivals) Object.assign(rival, { state: 'expired', at: since - 1 });
+  for (const rival of rivals) {
+    rival.state = 'expired';
+    rival.at = since - 1;
+  }
 }
 
 /**

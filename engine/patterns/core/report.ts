@@ -16,6 +16,18 @@ function mirrorAnchor({ bar, price, role }: BarAnchor): BarAnchor {
   return { bar, price: -price, role: MIRRORED_ROLES[role] ?? role };
 }
 
+/** In bar order. They come nearly sorted, so inserting each is much quicker than `sort`. */
+function realAnchors({ side, shape }: Life): BarAnchor[] {
+  const anchors: BarAnchor[] = [];
+  for (const anchor of shape.anchors) {
+    let position = anchors.length;
+    for (; position > 0 && anchors[position - 1].bar > anchor.bar; position--)
+      anchors[position] = anchors[position - 1];
+    anchors[position] = side.sign > 0 ? anchor : mirrorAnchor(anchor);
+  }
+  return anchors;
+}
+
 /** One height beyond the trigger. A fall of over half the price is taken in proportion, so it stays above zero. */
 function measuredMove(trigger: number, height: number, rises: boolean): number {
   if (rises) return trigger + height;
@@ -39,9 +51,7 @@ export function reportLife(life: Life): Detection {
   const rises = sign > 0 !== reversed;
   const trigger = sign * priceOn(reversed ? shape.invalidation : shape.trigger, at);
   const invalidation = sign * priceOn(reversed ? shape.trigger : shape.invalidation, at);
-  const anchors = (sign > 0 ? [...shape.anchors] : shape.anchors.map(mirrorAnchor)).sort(
-    (a, b) => a.bar - b.bar,
-  );
+  const anchors = realAnchors(life);
   const pattern: PatternLife = {
     state,
     startBar: shape.startBar,

@@ -3,13 +3,15 @@ import { SIZE_LIMITS } from '@/engine/patterns/core';
 
 export const CORRIDOR_RULE = {
   ...SIZE_LIMITS,
-  /** The flaws that it starts with: more for a kind that chance draws easily. */
-  priorFlaws: 0.1,
+  /** A kind that chance draws easily is allowed fewer. */
+  maxFlaws: 0.9,
   minTouches: 4,
   /** Beyond this length, two touches of each line are a coincidence. */
   maxFourTouchDays: 40,
   /** A turning point touches a line within this share of the distance between the lines. */
   touchPct: 20,
+  /** Each touch of a level line comes within this share of the first swing. */
+  levelPct: 15,
   /** Between the first and last touch, a close may lie this many average ranges outside a line. */
   maxPokeRanges: 0.2,
   /** How many average ranges a later close may slip beyond the far line, which the next touch then redraws. */
@@ -34,16 +36,20 @@ export interface Corridor {
   lowerClimbPct: number;
 }
 
-const flip = ({ bar, price }: BarPoint): BarPoint => ({ bar, price: -price });
+function flip(points: BarPoint[]): BarPoint[] {
+  const flipped: BarPoint[] = [];
+  for (const { bar, price } of points) flipped.push({ bar, price: -price });
+  return flipped;
+}
 
 /** The same corridor in the prices of the other side. */
 export function mirrorCorridor(corridor: Corridor): Corridor {
   return {
     seenAt: corridor.seenAt,
-    touches: corridor.touches.map(flip),
+    touches: flip(corridor.touches),
     startsOnPeak: !corridor.startsOnPeak,
-    upper: corridor.lower.map(flip),
-    lower: corridor.upper.map(flip),
+    upper: flip(corridor.lower),
+    lower: flip(corridor.upper),
     upperClimbPct: -corridor.lowerClimbPct,
     lowerClimbPct: -corridor.upperClimbPct,
   };

@@ -1,3 +1,5 @@
+import type { Turn } from '@/engine/series';
+
 import type { Swing } from './swings';
 
 /** The convex hull over a growing run of peaks, or under one of troughs. Each of its edges is a trendline. */
@@ -47,7 +49,7 @@ export class Envelope {
   }
 
   /** The two turning points that the chosen edge joins. */
-  ends(): Swing['turn'][] {
+  ends(): Turn[] {
     return [this.corners[this.edge - 1].turn, this.corners[this.edge].turn];
   }
 }

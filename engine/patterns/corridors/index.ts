@@ -1,3 +1,2 @@
 export { amongCorridors } from './among';
 export { CORRIDOR_RULE } from './corridor';
-export { withLevelLine } from './level';

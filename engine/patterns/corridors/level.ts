@@ -3,14 +3,16 @@ import { exceeds, highestPoint, lowestPoint, type Side } from '@/engine/series';
 
 import type { Corridor } from './corridor';
 
+export type LineName = 'upper' | 'lower';
+
 /** The corridor with one line redrawn level through its extreme, if each touch of that line is near enough to it. */
 export function withLevelLine(
   side: Side,
   corridor: Corridor,
-  line: 'upper' | 'lower',
+  line: LineName,
   levelPct: number,
 ): Corridor | undefined {
-  const { touches, startsOnPeak } = corridor;
+  const { seenAt, touches, startsOnPeak, upperClimbPct, lowerClimbPct } = corridor;
   const isUpper = line === 'upper';
   const extreme: BarPoint = (isUpper ? highestPoint : lowestPoint)(
     side,
@@ -21,7 +23,7 @@ export function withLevelLine(
   for (let position = isUpper === startsOnPeak ? 0 : 1; position < touches.length; position += 2) {
     if (exceeds(Math.abs(touches[position].price - extreme.price), tolerance)) return undefined;
   }
-  const levelled = { ...corridor };
-  levelled[line] = [extreme];
-  return levelled;
+  const upper = isUpper ? [extreme] : corridor.upper;
+  const lower = isUpper ? corridor.lower : [extreme];
+  return { seenAt, touches, startsOnPeak, upper, lower, upperClimbPct, lowerClimbPct };
 }

@@ -18,7 +18,7 @@ const OVERSHOOT_RANGES = 0.8;
 
 function isWellSpaced({ touches }: Corridor): boolean {
   const days = touches[touches.length - 1].bar - touches[0].bar;
-  return days >= CORRIDOR_RULE.minDays && !isRuledOut(CORRIDOR_RULE.priorFlaws + spacingFlaws(touches), days);
+  return days >= CORRIDOR_RULE.minDays && !isRuledOut(spacingFlaws(touches), CORRIDOR_RULE.maxFlaws, days);
 }
 
 /** Every corridor that starts on its highest peak or its lowest trough, or one nearly so. */
@@ -29,17 +29,14 @@ export const corridorsOf = oncePer((side: Side): Corridor[] => {
   for (let start = 0; start < swings.length; start++) {
     const first = swings[start];
     if (!side.readable[first.bar]) continue;
-    const maxDays = Math.min(
-      CORRIDOR_RULE.maxDays,
-      Math.max(SHORT_DAYS, SPAN_PER_REACH.first * first.turn.reach),
-    );
+    const maxDays = Math.min(CORRIDOR_RULE.maxDays, Math.max(SHORT_DAYS, SPAN_PER_REACH.first * first.reach));
     const ceiling = first.level + OVERSHOOT_RANGES * side.atr[first.bar] + tieMargin(first.level);
     fit.restart(first);
     for (let position = start + 1; position < swings.length; position++) {
       const swing = swings[position];
       const days = swing.bar - first.bar;
       if (days > maxDays || Number(swing.line === first.line) & Number(swing.level > ceiling)) break;
-      if (days === 0 || days > SPAN_PER_REACH.later * swing.turn.reach) continue;
+      if (days === 0 || days > SPAN_PER_REACH.later * swing.reach) continue;
       fit.add(swing);
       const corridor = days >= MIN_FIT_DAYS && fit.corridor();
       if (!corridor) continue;

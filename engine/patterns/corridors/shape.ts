@@ -27,10 +27,10 @@ export function corridorShape(side: Side, corridor: Corridor, rule: CorridorRule
   const apexWidth = APEX_SHARE * gapBetween(upper, lower, startBar);
   while (exceeds(apexWidth, gapBetween(upper, lower, staleAfter))) staleAfter--;
 
-  const anchors = touches.map((touch, position) =>
-    anchorAt(touch, (position % 2 === 0) === startsOnPeak ? 'peak' : 'trough'),
-  );
-  anchors.push(anchorAt(verdict.lead, 'lead'));
+  const anchors = [anchorAt(verdict.lead, 'lead')];
+  for (let position = 0; position < touches.length; position++) {
+    anchors.push(anchorAt(touches[position], (position % 2 === 0) === startsOnPeak ? 'peak' : 'trough'));
+  }
   for (const point of corridor.upper) anchors.push(anchorAt(point, 'upper'));
   for (const point of corridor.lower) anchors.push(anchorAt(point, 'lower'));
   return {

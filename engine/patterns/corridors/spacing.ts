@@ -7,7 +7,7 @@ const TOLERANCE = {
   /** A long first crossing is really the move into the pattern, and leaves its mouth empty. */
   firstLegPct: { fine: 26, fatal: 51 },
   /** From a line's first touch to its last, for the line on which that is shorter. */
-  lineSpanPct: { fine: 55, fatal: 30 },
+  lineSpanPct: { fine: 52, fatal: 28 },
 };
 
 /** The days that the slowest crossing takes. */

@@ -9,6 +9,7 @@ const MAX_CUT_RANGES = 0.65;
 export interface Swing {
   turn: Turn;
   bar: number;
+  reach: number;
   /** 1 for a peak and 0 for a trough: an index, since a branch on it would be taken at random. */
   line: number;
   level: number;
@@ -17,7 +18,7 @@ export interface Swing {
 }
 
 function swingOf({ close, atr }: Side, turn: Turn, line: number): Swing {
-  const { bar, price } = turn;
+  const { bar, price, reach } = turn;
   const outward = 2 * line - 1;
   const level = outward * price;
   const outermostClose = Math.max(outward * close[bar - 1], outward * close[bar], outward * close[bar + 1]);
@@ -25,7 +26,7 @@ function swingOf({ close, atr }: Side, turn: Turn, line: number): Swing {
     outermostClose - CORRIDOR_RULE.maxPokeRanges * atr[bar],
     level - MAX_CUT_RANGES * atr[bar],
   );
-  return { turn, bar, line, level, core: core - tieMargin(price) };
+  return { turn, bar, reach, line, level, core: core - tieMargin(price) };
 }
 
 /** One wide bar can be both a peak and a trough. They come as they became known, or else as its body runs. */

@@ -16,7 +16,7 @@ export interface Floor {
 }
 
 /** A low bounds a stretch up to this many times as long as the one that it undercuts. */
-export const SPAN_PER_REACH = 7;
+const SPAN_PER_REACH = 7;
 
 /** The most average ranges by which level lows so many days apart can differ, before their height is known. */
 export function widestLevelRanges(days: number): number {

@@ -19,8 +19,7 @@ import type { ReversalRule } from './rule';
 const TOLERANCE = {
   heightRanges: { fine: 2.4, fatal: 1.5 },
   unevenPct: { fine: 8, fatal: 30 },
-  /** How far above its peaks the decline into it begins. */
-  leadPct: { fine: 20, fatal: -50 },
+  leadShortfallPct: { fine: 0, fatal: 70 },
   /** For how many days the first low is the lowest. */
   reach: { fine: 16, fatal: 0 },
   /** The mean close of the weeks before it, above its first low. */
@@ -61,14 +60,14 @@ export function weighReversal(side: Side, reversal: Reversal, rule: ReversalRule
     reversal.flaws +
     flawOf((100 * uneven) / height, TOLERANCE.unevenPct) +
     flawOf(first.reach, TOLERANCE.reach);
-  if (isRuledOut(flaws, days)) return undefined;
+  if (isRuledOut(flaws, rule.maxFlaws, days)) return undefined;
   flaws += flawOf(approachPct(side, first, last, height), TOLERANCE.approachPct);
-  if (isRuledOut(flaws, days)) return undefined;
+  if (isRuledOut(flaws, rule.maxFlaws, days)) return undefined;
 
   const lead = declineStart(side, first, last);
   const neck = (points[1].price + points[points.length - 2].price) / 2;
-  flaws += flawOf((100 * (lead.price - neck)) / height, TOLERANCE.leadPct);
-  if (isRuledOut(flaws, days)) return undefined;
+  flaws += flawOf(rule.leadPct - (100 * (lead.price - neck)) / height, TOLERANCE.leadShortfallPct);
+  if (isRuledOut(flaws, rule.maxFlaws, days)) return undefined;
 
   const range = meanOver(side.atr, first.bar, last.bar);
   if (exceeds(uneven, Math.max(rule.levelRanges * range, (rule.levelHeightPct / 100) * height)))
@@ -78,9 +77,9 @@ export function weighReversal(side: Side, reversal: Reversal, rule: ReversalRule
     flawOf(height / range, TOLERANCE.heightRanges) +
     flawOf(beyondNoisePct(stray, height, range), TOLERANCE.strayPct) +
     wickFlaws(side, points, last.confirmedAt, height, range);
-  if (isRuledOut(flaws, days)) return undefined;
+  if (isRuledOut(flaws, rule.maxFlaws, days)) return undefined;
   flaws += flawOf(beyondNoisePct(largestSetback(side, points), height, range), TOLERANCE.setbackPct);
-  if (isRuledOut(flaws, days)) return undefined;
+  if (isRuledOut(flaws, rule.maxFlaws, days)) return undefined;
 
   const centre = points[points.length >> 1].bar;
   const qualityParts = {

@@ -7,8 +7,11 @@ export const REVERSAL_RULE = {
   /** Two lows are level within this many average ranges, or this share of a tall pattern's height. */
   levelRanges: 0.7,
   levelHeightPct: 16,
+  /** How far above its peaks, against its height, the decline into a flawless one begins. */
+  leadPct: 20,
   /** How far back to the neckline price must close before the last low counts. */
   reboundPct: 25,
+  maxFlaws: 0.95,
   /** A shape with more flaws than this is not reported until a breakout confirms it. */
   maxFormingFlaws: 0.3,
   /** It waits for a breakout as long as it took to form, within these limits. */

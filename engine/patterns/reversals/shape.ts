@@ -55,8 +55,9 @@ export function reversalShape(side: Side, reversal: Reversal, rule: ReversalRule
   const seenAt = reboundBar(side, last, proof, staleAfter);
   if (seenAt === undefined) return undefined;
 
-  const anchors = points.map((point, position) => anchorAt(point, roles[position]));
-  anchors.push(anchorAt(verdict.lead, 'lead'));
+  const anchors = [anchorAt(verdict.lead, 'lead')];
+  for (let position = 0; position < points.length; position++)
+    anchors.push(anchorAt(points[position], roles[position]));
   for (const point of neckline) anchors.push(anchorAt(point, 'neckline'));
   const progress = PROGRESS_SHARE * (priceOn(trigger, staleAfter) - support.price);
   return {

@@ -1,8 +1,8 @@
 import type { PatternDetector } from '@/engine/patterns/core';
-import { amongCorridors, CORRIDOR_RULE, withLevelLine } from '@/engine/patterns/corridors';
+import { amongCorridors, CORRIDOR_RULE } from '@/engine/patterns/corridors';
 import { exceeds } from '@/engine/series';
 
-const RULE = { ...CORRIDOR_RULE, levelPct: 15, minNarrowingPct: 40, slipRanges: 0.3 };
+const RULE = { ...CORRIDOR_RULE, minNarrowingPct: 40, slipRanges: 0.3 };
 
 /** Highs at one level and higher lows on a line that climbs towards it. */
 export const ascendingTriangle: PatternDetector = {
@@ -12,6 +12,6 @@ export const ascendingTriangle: PatternDetector = {
   find: amongCorridors(RULE, {
     slopes: (upper, lower) =>
       !exceeds(Math.abs(upper), RULE.levelPct) && !exceeds(RULE.minNarrowingPct, lower),
-    refine: (side, corridor) => withLevelLine(side, corridor, 'upper', RULE.levelPct),
+    levelLines: ['upper'],
   }),
 };

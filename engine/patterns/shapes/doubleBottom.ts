@@ -7,7 +7,7 @@ const TOLERANCE = {
   balancePct: { fine: 40, fatal: 0 },
 };
 const ROLES = ['trough', 'peak', 'trough'] as const;
-/** The first low is the lowest of at least this share of the pattern's length before it. */
+/** It is at most this many times as long as the stretch that its first low undercuts. */
 const SPAN_PER_REACH = 3.5;
 
 function shapeOf(side: Side, { first, last, from, to, dipRanges }: Floor): Shape | undefined {

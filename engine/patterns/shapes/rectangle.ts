@@ -1,10 +1,10 @@
 import type { PatternDetector } from '@/engine/patterns/core';
-import { amongCorridors, CORRIDOR_RULE, withLevelLine } from '@/engine/patterns/corridors';
+import { amongCorridors, CORRIDOR_RULE } from '@/engine/patterns/corridors';
 import { exceeds } from '@/engine/series';
 
 const RULE = {
   ...CORRIDOR_RULE,
-  priorFlaws: 0.35,
+  maxFlaws: 0.6,
   minTouches: 5,
   levelPct: 20,
   maxSlopePct: 22,
@@ -18,9 +18,6 @@ export const rectangle: PatternDetector = {
   find: amongCorridors(RULE, {
     slopes: (upper, lower) => !exceeds(Math.max(Math.abs(upper), Math.abs(lower)), RULE.maxSlopePct),
     leansWithTrend: true,
-    refine(side, corridor) {
-      const roofed = withLevelLine(side, corridor, 'upper', RULE.levelPct);
-      return roofed && withLevelLine(side, roofed, 'lower', RULE.levelPct);
-    },
+    levelLines: ['upper', 'lower'],
   }),
 };

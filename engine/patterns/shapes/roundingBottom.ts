@@ -1,6 +1,5 @@
 import type { BarPoint } from '@/domain/signals';
 import { bowlBetween } from '@/engine/patterns/bases/bowl';
-import { largestStep } from '@/engine/patterns/bases/closes';
 import { trimmedTurn } from '@/engine/patterns/bases/tips';
 import {
   anchorAt,
@@ -14,7 +13,7 @@ import {
   type Shape,
   type Tolerance,
 } from '@/engine/patterns/core';
-import { exceeds, meanOver, percentApart, tieMargin, type Side } from '@/engine/series';
+import { exceeds, largestStep, meanOver, percentApart, tieMargin, type Side } from '@/engine/series';
 
 const RULE = {
   ...SIZE_LIMITS,

@@ -2,7 +2,7 @@ import type { PatternDetector } from '@/engine/patterns/core';
 import { amongCorridors, CORRIDOR_RULE } from '@/engine/patterns/corridors';
 import { exceeds } from '@/engine/series';
 
-const RULE = { ...CORRIDOR_RULE, priorFlaws: 0.2, minSlopePct: 14, minNarrowingPct: 42 };
+const RULE = { ...CORRIDOR_RULE, maxFlaws: 0.8, minSlopePct: 14, minNarrowingPct: 42 };
 
 /** Lower highs and higher lows between two converging lines. It leans with the trend that led into it. */
 export const symmetricalTriangle: PatternDetector = {

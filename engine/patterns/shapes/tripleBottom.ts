@@ -1,4 +1,4 @@
-import { balance, flawOf, type PatternDetector, type Shape } from '@/engine/patterns/core';
+import { balance, flawOf, isRuledOut, type PatternDetector, type Shape } from '@/engine/patterns/core';
 import {
   amongFloors,
   higherOf,
@@ -10,7 +10,10 @@ import {
 } from '@/engine/patterns/reversals';
 import { exceeds, highestPoint, type Side, type Turn } from '@/engine/series';
 
+const RULE = { ...REVERSAL_RULE, maxFlaws: 0.8 };
 const TOLERANCE = {
+  /** For how many days the first low is the lowest. Without a trend, three lows are only a range. */
+  reach: { fine: 30, fatal: 10 },
   /** The shorter time between two lows against the longer. */
   spacingPct: { fine: 60, fatal: 30 },
   /** The weaker rally, above the highest low, against the height. */
@@ -34,9 +37,11 @@ function middleOf({ troughs }: Side, { first, last, from, to }: Floor): Turn | u
 
 function shapeOf(side: Side, floor: Floor): Shape | undefined {
   const { first, last, from, to, dipRanges } = floor;
-  if (exceeds(dipRanges, MAX_DIP_RANGES) || last.bar - first.bar > 3.5 * first.reach) return undefined;
+  const days = last.bar - first.bar;
+  const trendFlaw = flawOf(first.reach, TOLERANCE.reach);
+  if (exceeds(dipRanges, MAX_DIP_RANGES) || isRuledOut(trendFlaw, RULE.maxFlaws, days)) return undefined;
   const middle = middleOf(side, floor);
-  const tolerance = widestLevelRanges(last.bar - first.bar) * side.atr[last.bar];
+  const tolerance = widestLevelRanges(days) * side.atr[last.bar];
   if (!middle || exceeds(middle.price, lowerOf(first, last).price + tolerance)) return undefined;
 
   const left = highestPoint(side, first.bar + 1, middle.bar - 1);
@@ -60,16 +65,17 @@ function shapeOf(side: Side, floor: Floor): Shape | undefined {
     height,
     uneven: highestLow - support.price,
     flaws:
+      trendFlaw +
       flawOf(100 * balance(middle.bar - first.bar, last.bar - middle.bar), TOLERANCE.spacingPct) +
       flawOf((100 * (lowerOf(left, right).price - highestLow)) / height, TOLERANCE.rallyPct),
   };
-  return reversalShape(side, reversal, REVERSAL_RULE);
+  return reversalShape(side, reversal, RULE);
 }
 
 /** Three evenly spaced lows at one level after a decline. The neckline is the higher of the two rallies between them. */
 export const tripleBottom: PatternDetector = {
   upright: 'triple_bottom',
   mirrored: 'triple_top',
-  thresholds: REVERSAL_RULE,
+  thresholds: RULE,
   find: amongFloors(shapeOf),
 };

@@ -1,5 +1,4 @@
 import type { BarAnchor, BarPoint } from '@/domain/signals';
-import { highestClose, largestStep, lowestClose } from '@/engine/patterns/bases/closes';
 import {
   CONTRACTION_RULE,
   contractionsTo,
@@ -20,7 +19,10 @@ import {
 } from '@/engine/patterns/core';
 import {
   exceeds,
+  highestClose,
   highestPoint,
+  largestStep,
+  lowestClose,
   meanOver,
   percentApart,
   percentMove,

@@ -1,5 +1,7 @@
 import type { BarPoint } from '@/domain/signals';
-import { tieMargin, type Side } from '@/engine/series';
+
+import { tieMargin } from './compare';
+import type { Side } from './series';
 
 /** The highest close of the bars `from`..`to`, both included. */
 export function highestClose({ close }: Side, from: number, to: number): number {
