@@ -20,6 +20,8 @@ export function ConditionPicker({ category }: { category: SignalCategory }): Rea
   const { index } = useSnapshot();
   const query = useSearchQuery();
   const groups = useGroupCodes();
+  const countOf = (conditions: SignalKey[]): number =>
+    matchStocks(index, { ...query, conditions }, groups).length;
   return (
     <>
       <Text variant="secondary" tone="muted">
@@ -30,7 +32,8 @@ export function ConditionPicker({ category }: { category: SignalCategory }): Rea
           key={type}
           type={type}
           checked={query.conditions.includes(type)}
-          count={matchStocks(index, { ...query, conditions: [...query.conditions, type] }, groups).length}
+          count={countOf([...query.conditions, type])}
+          countAlone={countOf([type])}
         />
       ))}
     </>
@@ -41,9 +44,10 @@ interface ConditionProps {
   type: SignalKey;
   checked: boolean;
   count: number;
+  countAlone: number;
 }
 
-const Condition = memo(function Condition({ type, checked, count }: ConditionProps): ReactNode {
+const Condition = memo(function Condition({ type, checked, count, countAlone }: ConditionProps): ReactNode {
   const { t } = useText();
   const { lean } = SIGNAL_CATALOGUE[type];
   const name = t(`signal.${type}`);
@@ -60,6 +64,7 @@ const Condition = memo(function Condition({ type, checked, count }: ConditionPro
             {t(`direction.${lean}`)}
           </Text>
           {` · ${t('common.stocks', { count: formatNumber(count) })}`}
+          {countAlone > count && ` ${t('picker.alone', { count: formatNumber(countAlone) })}`}
         </>
       }
       accessory={

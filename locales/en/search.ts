@@ -38,6 +38,7 @@ export const search = {
   'range.between': '{from} to {to}',
 
   'picker.hint': 'Each count is what your search finds with that condition added.',
+  'picker.alone': '({count}\u00a0alone)',
   'picker.about': 'About {name}',
 
   'filter.title': 'Filters',

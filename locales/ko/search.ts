@@ -35,6 +35,7 @@ export const search = {
   'range.between': '{from} ~ {to}',
 
   'picker.hint': '종목 수는 지금 고른 조건에 더했을 때의 결과입니다.',
+  'picker.alone': '(단독\u00a0{count})',
   'picker.about': '{name} 설명',
 
   'filter.title': '필터',
