@@ -4,6 +4,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 
 import { Live } from '@/components/chart/parts/Live';
 import type { Stage } from '@/components/chart/parts/stage';
+import { isolated } from '@/components/ui/isolated';
 import { Text } from '@/components/ui/Text';
 import { toneOfChange } from '@/constants/palette';
 import { useText } from '@/contexts/LanguageContext';
@@ -30,7 +31,7 @@ export function Readout({ candles, cursor }: { candles: Candle[]; cursor: Stage[
     PRICES.map((price) => `${t(`chart.${price}`)} ${formatNumber(candles[at][price])}`).join(GAP);
 
   return (
-    <View testID="chart-readout">
+    <View testID="chart-readout" style={[isolated, { justifyContent: 'center' }]}>
       <Text variant="control" numberOfLines={1}>
         <Live value={bar} format={(at) => candles[at].date} />
         {CHANGE_TONES.map((tone) => (

@@ -1,5 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { isolated } from '@/components/ui/isolated';
 
 export interface Size {
   width: number;
@@ -25,7 +27,7 @@ export function Measured({ style, children }: Props): ReactNode {
         setHeight(layout.height);
       }}
     >
-      {width > 0 && <View style={StyleSheet.absoluteFill}>{children({ width, height })}</View>}
+      {width > 0 && <View style={isolated}>{children({ width, height })}</View>}
     </View>
   );
 }
