@@ -78,7 +78,10 @@ export function appOn(page) {
     },
     async lookUp(words) {
       await app.tap('Find a stock');
+      await expect(app.text('Most traded')).toBeVisible();
       await role('searchbox').fill(words);
+      // The list follows the typing a moment later, and its rows move.
+      await expect(app.text('Most traded')).toBeHidden();
     },
     async submitName(name, action) {
       await role('textbox').fill(name);
