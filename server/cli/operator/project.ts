@@ -37,7 +37,7 @@ export async function inProject<Result>(
   const place = emulatorHost() ? `The Firestore emulator at ${emulatorHost()}` : `Firestore in ${projectId}`;
   const connecting = connect({ projectId });
   const probe = async (): Promise<unknown> => (await connecting).doc('operator/probe').get();
-  watchConnection(probe, () => {
+  void watchConnection(probe, () => {
     console.error(`${place} does not answer. Check the connection, then run this again.`);
     // Google's library would keep retrying for many minutes, and cannot be told to stop.
     process.exit(1);

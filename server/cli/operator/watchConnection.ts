@@ -1,4 +1,4 @@
-import { setInterval } from 'node:timers';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 const CHECK_MS = 5000;
 const UNANSWERED_CHECKS = 3;
@@ -7,11 +7,12 @@ const UNANSWERED_CHECKS = 3;
  * Calls `onSilence` once `probe` has gone unanswered for several checks. Counting checks instead of
  * time keeps a long scan, which blocks the process, from passing for silence.
  */
-export function watchConnection(probe: () => Promise<unknown>, onSilence: () => void): void {
+export async function watchConnection(probe: () => Promise<unknown>, onSilence: () => void): Promise<void> {
   let unanswered = 0;
   const answered = (): void => void (unanswered = 0);
-  setInterval(() => {
+  do {
+    await sleep(CHECK_MS, undefined, { ref: false });
     if (unanswered === 0) probe().then(answered, answered);
-    if (unanswered++ === UNANSWERED_CHECKS) onSilence();
-  }, CHECK_MS).unref();
+  } while (unanswered++ < UNANSWERED_CHECKS);
+  onSilence();
 }
