@@ -11,5 +11,5 @@ export const SCROLLING: Scrolling = {
     <ScrollView {...props} style={isolated} onScroll={(event) => startTransition(() => onScroll?.(event))} />
   ),
   scrollEventThrottle: 90,
-  drawDistance: 900,
+  drawDistance: 1400,
 };
