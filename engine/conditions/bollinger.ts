@@ -1,7 +1,14 @@
 import { BOLLINGER } from '@/engine/indicators';
+import { newColumn } from '@/engine/series';
 
 import type { Condition } from './condition';
-import { eventsOf, limitsReached, runsOf, type ZoneSignals } from './zones';
+import { eventsOf, limitsReached, runsOf, type Zones, type ZoneSignals } from './zones';
+
+function reentriesAfter(breaks: Zones): Zones {
+  const reentries = newColumn(Int8Array, breaks.length);
+  for (let bar = 1; bar < breaks.length; bar++) reentries[bar] = Number(breaks[bar] === 0) * breaks[bar - 1];
+  return reentries;
+}
 
 /** A break is a run of closes at or beyond a band; a re-entry is the first close back inside. */
 export const bollinger: Condition = {
@@ -13,9 +20,11 @@ export const bollinger: Condition = {
   ],
   thresholds: BOLLINGER,
   detect({ upright: { close } }, { bollingerUpper, bollingerLower, ma20 }) {
-    const breaks = limitsReached(close, [bollingerLower, 1], [bollingerUpper, 1]);
-    const reentries = new Int8Array(breaks.length);
-    for (let bar = 1; bar < breaks.length; bar++) if (breaks[bar] === 0) reentries[bar] = breaks[bar - 1];
+    const breaks = limitsReached(
+      close,
+      { column: bollingerLower, times: 1 },
+      { column: bollingerUpper, times: 1 },
+    );
     const figuresAt: ZoneSignals['figuresAt'] = (bar) => ({
       bandWidthPct: (100 * (bollingerUpper[bar] - bollingerLower[bar])) / ma20[bar],
     });
@@ -24,7 +33,7 @@ export const bollinger: Condition = {
       lower: 'bollinger_lower_break',
       figuresAt,
     }).concat(
-      eventsOf(reentries, close, {
+      eventsOf(reentriesAfter(breaks), close, {
         upper: 'bollinger_upper_reentry',
         lower: 'bollinger_lower_reentry',
         figuresAt,

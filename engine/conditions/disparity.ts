@@ -6,12 +6,17 @@ const LIMITS = { over: 105, under: 95 };
 /** Close ÷ moving average × 100 is at least 105 or at most 95. */
 export function disparity(averageDays: 20 | 60): Condition {
   const [upper, lower] = [`disparity${averageDays}_over`, `disparity${averageDays}_under`] as const;
+  const averageName = `ma${averageDays}` as const;
   return {
     types: [upper, lower],
     thresholds: { ...LIMITS, averageDays },
     detect({ upright: { close } }, indicators) {
-      const average = indicators[`ma${averageDays}`];
-      const zones = limitsReached(close, [average, LIMITS.under / 100], [average, LIMITS.over / 100]);
+      const average = indicators[averageName];
+      const zones = limitsReached(
+        close,
+        { column: average, times: LIMITS.under / 100 },
+        { column: average, times: LIMITS.over / 100 },
+      );
       return runsOf(zones, close, {
         upper,
         lower,

@@ -38,16 +38,21 @@ function makesHigherLow({ sign }: Side, rsi: Float64Array, from: number, to: num
   return rebounds;
 }
 
-function diverges(side: Side, rsi: Float64Array, first: Turn, second: Turn): boolean {
-  if (first.reach < RULE.leadDays || second.bar - first.bar < RULE.minDays) return false;
-  const { close, sign } = side;
-  const from = lowestCloseNear(side, first);
-  const to = lowestCloseNear(side, second);
+function closesStayAbove({ close }: Side, first: Turn, second: Turn): boolean {
   const slope = (second.price - first.price) / (second.bar - first.bar);
+  for (let bar = first.bar; bar < second.bar; bar++) {
+    if (exceeds(first.price + slope * (bar - first.bar), close[bar])) return false;
+  }
+  return true;
+}
+
+function diverges(side: Side, rsi: Float64Array, first: Turn, second: Turn): boolean {
   return (
-    exceeds(sign * rsi[second.bar], sign * rsi[first.bar] + RULE.minRsiGap) &&
-    makesHigherLow(side, rsi, from, to) &&
-    !close.subarray(first.bar, second.bar).some((price, step) => exceeds(first.price + slope * step, price))
+    first.reach >= RULE.leadDays &&
+    second.bar - first.bar >= RULE.minDays &&
+    exceeds(side.sign * rsi[second.bar], side.sign * rsi[first.bar] + RULE.minRsiGap) &&
+    makesHigherLow(side, rsi, lowestCloseNear(side, first), lowestCloseNear(side, second)) &&
+    closesStayAbove(side, first, second)
   );
 }
 

@@ -1,4 +1,4 @@
-import { exceeds, meanOver, percentMove, type Side } from '@/engine/series';
+import { exceeds, meanOver, newColumn, percentMove, type Side } from '@/engine/series';
 
 import type { Condition } from './condition';
 import { eventsOf, sideOf, type Zones } from './zones';
@@ -11,7 +11,7 @@ const RULE = {
 };
 
 function surgesOf({ day, open, close, volume }: Side): Zones {
-  const surges = new Int8Array(close.length);
+  const surges = newColumn(Int8Array, close.length);
   let recentVolume = 0;
   for (let bar = 0; bar < close.length; bar++) {
     if (bar >= RULE.averageDays) {

@@ -1,4 +1,4 @@
-import { exceeds, highestPoint, percentMove, type Side } from '@/engine/series';
+import { exceeds, highestPoint, newColumn, percentMove, type Side } from '@/engine/series';
 
 import type { Condition } from './condition';
 import { runsOf, type Zones, type ZoneSignals } from './zones';
@@ -12,7 +12,7 @@ const RULE = {
 
 /** For each bar, the first bar of the year before it; -1 where the stock has no such year. */
 function yearStarts(day: Int32Array): Int32Array {
-  const starts = new Int32Array(day.length).fill(-1);
+  const starts = newColumn(Int32Array, day.length).fill(-1);
   for (let bar = 0, start = 0; bar < day.length; bar++) {
     while (day[bar] - day[start] > RULE.yearDays) start++;
     if (day[bar] - day[0] >= RULE.yearDays && bar - start >= RULE.minTradedDays) starts[bar] = start;
@@ -22,7 +22,7 @@ function yearStarts(day: Int32Array): Int32Array {
 
 function newHighs(side: Side, starts: Int32Array): Zones {
   const { high, sign } = side;
-  const zones = new Int8Array(high.length);
+  const zones = newColumn(Int8Array, high.length);
   for (let bar = 0, top = 0; bar < high.length; bar++) {
     if (top < starts[bar]) top = highestPoint(side, starts[bar], bar - 1).bar;
     if (!exceeds(high[bar], high[top])) continue;
@@ -44,7 +44,8 @@ export const yearExtreme: Condition = {
       lower: 'low_52w',
       figuresAt: (bar) => ({ yearChangePct: percentMove(close[starts[bar]], close[bar]) }),
     };
-    const [highs, lows] = [upright, mirrored].map((side) => runsOf(newHighs(side, starts), close, signals));
+    const highs = runsOf(newHighs(upright, starts), close, signals);
+    const lows = runsOf(newHighs(mirrored, starts), close, signals);
     return highs.concat(lows);
   },
 };

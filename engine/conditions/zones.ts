@@ -1,5 +1,5 @@
 import { SIGNAL_CATALOGUE, type Direction, type SignalKey } from '@/domain/signals';
-import { tieMargin } from '@/engine/series';
+import { newColumn, tieMargin } from '@/engine/series';
 import type { Detection } from '@/engine/types';
 
 /** For each bar: 1 where a rule's upper condition holds, -1 where its lower one does, and otherwise 0. */
@@ -20,22 +20,25 @@ export function sideOf(a: number, b: number, price: number): number {
 
 /** On which side of `others` each value lies; without `others`, on which side of zero. */
 export function sidesOf(close: Float64Array, values: Float64Array, others?: Float64Array): Zones {
-  const sides = new Int8Array(close.length);
+  const sides = newColumn(Int8Array, close.length);
   for (let bar = 0; bar < sides.length; bar++)
     sides[bar] = sideOf(values[bar], others ? others[bar] : 0, close[bar]);
   return sides;
 }
 
 /** A line that is a multiple of a column. */
-type Limit = readonly [column: Float64Array, times: number];
+interface Limit {
+  column: Float64Array;
+  times: number;
+}
 
 /** Where the close is at or beyond a limit. Limits that coincide or are NaN are never reached. */
 export function limitsReached(
   close: Float64Array,
-  [lower, lowerTimes]: Limit,
-  [upper, upperTimes]: Limit,
+  { column: lower, times: lowerTimes }: Limit,
+  { column: upper, times: upperTimes }: Limit,
 ): Zones {
-  const zones = new Int8Array(close.length);
+  const zones = newColumn(Int8Array, close.length);
   for (let bar = 0; bar < zones.length; bar++) {
     const price = close[bar];
     const margin = tieMargin(price);
@@ -46,7 +49,7 @@ export function limitsReached(
 
 /** Marks each bar whose side is opposite to the last side taken. To touch and turn back is not to cross. */
 export function crossings(sides: Zones): Zones {
-  const crossed = new Int8Array(sides.length);
+  const crossed = newColumn(Int8Array, sides.length);
   for (let bar = 0, last = 0; bar < sides.length; bar++) {
     if (sides[bar] === 0) continue;
     if (sides[bar] + last === 0) crossed[bar] = sides[bar];
@@ -62,7 +65,8 @@ function directionOf(type: SignalKey, ofZone: Direction): Direction {
 
 function detect(zones: Zones, close: Float64Array, signals: ZoneSignals, joinsDays: boolean): Detection[] {
   const { upper, lower, figuresAt } = signals;
-  const [upperDirection, lowerDirection] = [directionOf(upper, 'bull'), directionOf(lower, 'bear')];
+  const upperDirection = directionOf(upper, 'bull');
+  const lowerDirection = directionOf(lower, 'bear');
   const found: Detection[] = [];
   for (let at = 0; at < zones.length; at++) {
     const zone = zones[at];

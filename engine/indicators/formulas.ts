@@ -8,6 +8,12 @@ type Column = Float64Array;
 
 const NEUTRAL_RSI = 50;
 
+/** `values` plus `times` × `others`, bar by bar. */
+export function addMultiple(values: Column, times: number, others: Column, out: Column): Column {
+  for (let bar = 0; bar < values.length; bar++) out[bar] = values[bar] + times * others[bar];
+  return out;
+}
+
 export function simpleAverage(values: Column, period: number, out: Column): Column {
   for (let bar = 0, sum = 0; bar < values.length; bar++) {
     sum += values[bar];

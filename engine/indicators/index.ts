@@ -1,4 +1,4 @@
-import { deviation, exponentialAverage, relativeStrength, simpleAverage } from './formulas';
+import { addMultiple, deviation, exponentialAverage, relativeStrength, simpleAverage } from './formulas';
 
 export const RSI = { rsiDays: 14 } as const;
 export const MACD = { fastDays: 12, slowDays: 26, signalDays: 9 } as const;
@@ -24,22 +24,22 @@ function columnSource(length: number): () => Float64Array {
 export function computeIndicators(adjustedCloses: ArrayLike<number>): Indicators {
   const closes = new Float64Array(adjustedCloses);
   const column = columnSource(closes.length);
-  const [ma5, ma20, ma60, ma120] = [5, 20, 60, 120].map((days) => simpleAverage(closes, days, column()));
+  const ma5 = simpleAverage(closes, 5, column());
+  const ma20 = simpleAverage(closes, 20, column());
+  const ma60 = simpleAverage(closes, 60, column());
+  const ma120 = simpleAverage(closes, 120, column());
   const rsi = relativeStrength(closes, RSI.rsiDays, column());
 
   const firstAverage = MACD.slowDays - 1;
   const firstSignal = firstAverage + MACD.signalDays - 1;
   const slow = exponentialAverage(closes, MACD.slowDays, firstAverage, column());
-  const macd = exponentialAverage(closes, MACD.fastDays, firstAverage, column());
-  for (let bar = 0; bar < closes.length; bar++) macd[bar] -= slow[bar];
+  const fast = exponentialAverage(closes, MACD.fastDays, firstAverage, column());
+  const macd = addMultiple(fast, -1, slow, fast);
   const macdSignal = exponentialAverage(macd, MACD.signalDays, firstSignal, column());
   macd.fill(NaN, 0, firstSignal);
 
   const spread = deviation(closes, ma20, BOLLINGER.bandDays, column());
-  const [bollingerUpper, bollingerLower] = [column(), column()];
-  for (let bar = 0; bar < closes.length; bar++) {
-    bollingerUpper[bar] = ma20[bar] + BOLLINGER.deviations * spread[bar];
-    bollingerLower[bar] = ma20[bar] - BOLLINGER.deviations * spread[bar];
-  }
+  const bollingerUpper = addMultiple(ma20, BOLLINGER.deviations, spread, column());
+  const bollingerLower = addMultiple(ma20, -BOLLINGER.deviations, spread, column());
   return { rsi, macd, macdSignal, bollingerUpper, bollingerLower, ma5, ma20, ma60, ma120 };
 }

@@ -1,11 +1,13 @@
 import type { Bars } from '@/engine/types';
 
+import { newColumn } from './column';
+
 const RANGE_DAYS = 14;
 
 /** The plain mean of the last 14 true ranges. Unlike Wilder's smoothing, it forgets where the history began. */
 export function averageTrueRange({ high, low, close }: Bars): Float64Array {
   // Each bar first holds its range plus the one before, which halves the adding.
-  const ranges = new Float64Array(close.length);
+  const ranges = newColumn(Float64Array, close.length);
   let rangeBefore = 0;
   for (let bar = 0; bar < ranges.length; bar++) {
     const previous = close[Math.max(0, bar - 1)];

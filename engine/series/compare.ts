@@ -5,7 +5,7 @@ const NOISE = 1e-9;
  * a plain comparison would then be decided by rounding, differently after each price adjustment.
  */
 export function exceeds(a: number, b: number): boolean {
-  return a > b && a - b >= NOISE * (1 + Math.abs(a));
+  return a - b >= NOISE * (1 + Math.abs(a));
 }
 
 /** How far two prices near this one can differ and still be a tie; for loops too hot to call `exceeds`. */

@@ -1,5 +1,6 @@
 import type { Bars } from '@/engine/types';
 
+import { newColumn } from './column';
 import { exceeds } from './compare';
 
 const GATE = {
@@ -28,8 +29,9 @@ function coarseness({ open, high, low, close }: Bars, bar: number): number {
 /** Keeps shapes off new listings, reopened and barely traded stocks, near-flat SPACs and one-tick ranges. */
 export function gateOf(bars: Bars, atr: Float64Array): Gate {
   const { day, close } = bars;
-  const unbrokenFrom = new Int32Array(close.length);
-  const readable = new Uint8Array(close.length);
+  const unbrokenFrom = newColumn(Int32Array, close.length);
+  const readable = newColumn(Uint8Array, close.length);
+  const coarse = newColumn(Uint8Array, close.length);
   let coarseBars = 0;
   for (let bar = 1; bar < close.length; bar++) {
     const breaks =
@@ -38,7 +40,8 @@ export function gateOf(bars: Bars, atr: Float64Array): Gate {
     unbrokenFrom[bar] = breaks ? bar : unbrokenFrom[bar - 1];
 
     const before = bar - GATE.windowBars;
-    coarseBars += coarseness(bars, bar) - (before > 0 ? coarseness(bars, before) : 0);
+    coarse[bar] = coarseness(bars, bar);
+    coarseBars += coarse[bar] - (before > 0 ? coarse[before] : 0);
     readable[bar] = Number(
       before >= unbrokenFrom[bar] &&
         day[bar] - day[before] - GATE.windowBars <= GATE.maxHaltDays &&

@@ -1,4 +1,5 @@
 export * from './closes';
+export * from './column';
 export * from './compare';
 export * from './measure';
 export * from './series';

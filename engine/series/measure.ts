@@ -7,7 +7,12 @@ import type { Side } from './series';
 export function highestPoint({ high }: Side, from: number, to: number): BarPoint {
   let best = from;
   const margin = tieMargin(high[from]);
-  for (let bar = from + 1; bar <= to; bar++) if (high[bar] > high[best] + margin) best = bar;
+  for (let bar = from + 1, toBeat = high[from] + margin; bar <= to; bar++) {
+    if (high[bar] > toBeat) {
+      best = bar;
+      toBeat = high[bar] + margin;
+    }
+  }
   return { bar: best, price: high[best] };
 }
 
@@ -15,7 +20,12 @@ export function highestPoint({ high }: Side, from: number, to: number): BarPoint
 export function lowestPoint({ low }: Side, from: number, to: number): BarPoint {
   let best = from;
   const margin = tieMargin(low[from]);
-  for (let bar = from + 1; bar <= to; bar++) if (low[bar] < low[best] - margin) best = bar;
+  for (let bar = from + 1, toBeat = low[from] - margin; bar <= to; bar++) {
+    if (low[bar] < toBeat) {
+      best = bar;
+      toBeat = low[bar] - margin;
+    }
+  }
   return { bar: best, price: low[best] };
 }
 

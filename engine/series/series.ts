@@ -2,6 +2,7 @@ import type { Direction } from '@/domain/signals';
 import type { Bars } from '@/engine/types';
 
 import { averageTrueRange } from './averageRange';
+import { newColumn } from './column';
 import { gateOf, type Gate } from './gate';
 import { findTroughs, type Turn } from './turningPoints';
 
@@ -28,7 +29,7 @@ export interface Series {
 }
 
 function negated(prices: Float64Array): Float64Array {
-  const result = new Float64Array(prices.length);
+  const result = newColumn(Float64Array, prices.length);
   for (let bar = 0; bar < prices.length; bar++) result[bar] = -prices[bar];
   return result;
 }

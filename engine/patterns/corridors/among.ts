@@ -20,16 +20,17 @@ export function amongCorridors(
   rule: CorridorRule,
   { slopes, leansWithTrend, levelLines = [] }: CorridorKind,
 ): PatternDetector['find'] {
+  const { minTouches, levelPct } = rule;
   return (side, { upright }) => {
     const shapes: Shape[] = [];
     const isUpright = side === upright;
     for (const found of corridorsOf(upright)) {
       const { touches, upperClimbPct, lowerClimbPct } = found;
-      if (touches.length < rule.minTouches) continue;
+      if (touches.length < minTouches) continue;
       const fits = isUpright ? slopes(upperClimbPct, lowerClimbPct) : slopes(-lowerClimbPct, -upperClimbPct);
       if (!fits || (leansWithTrend && followsRise(upright, found) !== isUpright)) continue;
       let corridor: Corridor | undefined = isUpright ? found : mirrorCorridor(found);
-      for (const line of levelLines) corridor &&= withLevelLine(side, corridor, line, rule.levelPct);
+      for (const line of levelLines) corridor &&= withLevelLine(side, corridor, line, levelPct);
       const shape = corridor && corridorShape(side, corridor, rule);
       if (shape) shapes.push(shape);
     }

@@ -56,30 +56,30 @@ export function weighCorridor(
   corridor: Corridor,
   upper: Line,
   lower: Line,
-  rule: CorridorRule,
+  { maxFlaws }: CorridorRule,
 ): Verdict | undefined {
   const { touches, seenAt } = corridor;
   const startBar = touches[0].bar;
   const endBar = touches[touches.length - 1].bar;
   const days = endBar - startBar;
   let flaws = spacingFlaws(touches);
-  if (isRuledOut(flaws, rule.maxFlaws, days)) return undefined;
+  if (isRuledOut(flaws, maxFlaws, days)) return undefined;
 
   const height = gapBetween(upper, lower, touches[1].bar);
   const width = gapBetween(upper, lower, startBar + days / 2);
   const offCentre = meanOver(side.close, startBar, endBar) - priceOn(lower, startBar + days / 2) - width / 2;
   flaws += flawOf((100 * Math.abs(offCentre)) / width, TOLERANCE.offCentrePct);
-  if (isRuledOut(flaws, rule.maxFlaws, days)) return undefined;
+  if (isRuledOut(flaws, maxFlaws, days)) return undefined;
 
   const range = meanOver(side.atr, startBar, endBar);
   if (touches.length === CORRIDOR_RULE.minTouches) flaws += flawOf(height / range, TOLERANCE.fourTouchRanges);
-  if (isRuledOut(flaws, rule.maxFlaws, days)) return undefined;
+  if (isRuledOut(flaws, maxFlaws, days)) return undefined;
   const stray = meanStray(side, touches);
   flaws +=
     flawOf(height / range, TOLERANCE.heightRanges) +
     flawOf(beyondNoisePct(stray, width, range), TOLERANCE.strayPct);
   if (
-    isRuledOut(flaws, rule.maxFlaws, days) ||
+    isRuledOut(flaws, maxFlaws, days) ||
     !closesStayInside(side, upper, lower, startBar, endBar, CORRIDOR_RULE.maxPokeRanges * range)
   )
     return undefined;
@@ -87,7 +87,7 @@ export function weighCorridor(
   const lead = leadOf(side, corridor);
   const leadPct = (100 * Math.abs(touches[0].price - lead.price)) / height;
   flaws += flawOf(leadPct, TOLERANCE.leadPct) + wickFlaws(side, touches, seenAt, height, range);
-  if (isRuledOut(flaws, rule.maxFlaws, days)) return undefined;
+  if (isRuledOut(flaws, maxFlaws, days)) return undefined;
 
   const qualityParts = {
     // Each touch beyond the fourth makes up for some straying.
