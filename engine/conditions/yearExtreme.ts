@@ -1,4 +1,4 @@
-import { exceeds, highestPoint, newColumn, percentMove, type Side } from '@/engine/series';
+import { newColumn, percentMove, type Side } from '@/engine/series';
 
 import type { Condition } from './condition';
 import { runsOf, type Zones, type ZoneSignals } from './zones';
@@ -20,15 +20,9 @@ function yearStarts(day: Int32Array): Int32Array {
   return starts;
 }
 
-function newHighs(side: Side, starts: Int32Array): Zones {
-  const { high, sign } = side;
-  const zones = newColumn(Int8Array, high.length);
-  for (let bar = 0, top = 0; bar < high.length; bar++) {
-    if (top < starts[bar]) top = highestPoint(side, starts[bar], bar - 1).bar;
-    if (!exceeds(high[bar], high[top])) continue;
-    top = bar;
-    if (starts[bar] >= 0) zones[bar] = sign;
-  }
+function newHighs({ lastAsHigh, sign }: Side, starts: Int32Array): Zones {
+  const zones = newColumn(Int8Array, starts.length);
+  for (let bar = 0; bar < zones.length; bar++) if (lastAsHigh[bar] < starts[bar]) zones[bar] = sign;
   return zones;
 }
 

@@ -22,7 +22,7 @@ function columnSource(length: number): () => Float64Array {
 
 /** TA-Lib's formulas over adjusted closes, oldest first. The scan and the chart's panes both use this. */
 export function computeIndicators(adjustedCloses: ArrayLike<number>): Indicators {
-  const closes = new Float64Array(adjustedCloses);
+  const closes = adjustedCloses instanceof Float64Array ? adjustedCloses : new Float64Array(adjustedCloses);
   const column = columnSource(closes.length);
   const ma5 = simpleAverage(closes, 5, column());
   const ma20 = simpleAverage(closes, 20, column());

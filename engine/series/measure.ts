@@ -1,32 +1,18 @@
 import type { BarPoint } from '@/domain/signals';
 
-import { tieMargin } from './compare';
+import { extremeBar } from './links';
 import type { Side } from './series';
 
 /** The highest high of the bars `from`..`to`, both included; the first of equals. */
-export function highestPoint({ high }: Side, from: number, to: number): BarPoint {
-  let best = from;
-  const margin = tieMargin(high[from]);
-  for (let bar = from + 1, toBeat = high[from] + margin; bar <= to; bar++) {
-    if (high[bar] > toBeat) {
-      best = bar;
-      toBeat = high[bar] + margin;
-    }
-  }
-  return { bar: best, price: high[best] };
+export function highestPoint({ high, lastAsHigh }: Side, from: number, to: number): BarPoint {
+  const bar = extremeBar(lastAsHigh, from, to);
+  return { bar, price: high[bar] };
 }
 
 /** The lowest low of the bars `from`..`to`, both included; the first of equals. */
-export function lowestPoint({ low }: Side, from: number, to: number): BarPoint {
-  let best = from;
-  const margin = tieMargin(low[from]);
-  for (let bar = from + 1, toBeat = low[from] - margin; bar <= to; bar++) {
-    if (low[bar] < toBeat) {
-      best = bar;
-      toBeat = low[bar] - margin;
-    }
-  }
-  return { bar: best, price: low[best] };
+export function lowestPoint({ low, lastAsLow }: Side, from: number, to: number): BarPoint {
+  const bar = extremeBar(lastAsLow, from, to);
+  return { bar, price: low[bar] };
 }
 
 /** The mean over the bars `from`..`to`, both included. */

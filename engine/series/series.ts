@@ -4,6 +4,7 @@ import type { Bars } from '@/engine/types';
 import { averageTrueRange } from './averageRange';
 import { newColumn } from './column';
 import { gateOf, type Gate } from './gate';
+import { lastAsLowOf } from './links';
 import { findTroughs, type Turn } from './turningPoints';
 
 /**
@@ -17,6 +18,11 @@ export interface Side extends Bars, Gate {
   direction: Direction;
   /** The average true range up to and including each bar. */
   atr: Float64Array;
+  /** The sum of the real closes before each bar, and at the end that of all. */
+  closeTotals: Float64Array;
+  /** For each bar, the latest earlier one that reached as low, or as high; -1 if none did. */
+  lastAsLow: Int32Array;
+  lastAsHigh: Int32Array;
   troughs: Turn[];
   peaks: Turn[];
   /** Work that several detectors share, under the function that did it. */
@@ -32,6 +38,23 @@ function negated(prices: Float64Array): Float64Array {
   const result = newColumn(Float64Array, prices.length);
   for (let bar = 0; bar < prices.length; bar++) result[bar] = -prices[bar];
   return result;
+}
+
+function runningTotals(values: Float64Array): Float64Array {
+  const totals = newColumn(Float64Array, values.length + 1);
+  for (let bar = 0, sum = 0; bar < values.length; bar++) totals[bar + 1] = sum += values[bar];
+  return totals;
+}
+
+/** The lows of one side, which are the highs of the other. */
+interface Lows {
+  lastAsLow: Int32Array;
+  troughs: Turn[];
+}
+
+function lowsOf({ low, close }: Bars, atr: Float64Array): Lows {
+  const lastAsLow = lastAsLowOf(low);
+  return { lastAsLow, troughs: findTroughs(low, close, atr, lastAsLow) };
 }
 
 /** A loop, since `map` changes the kind of array that it returns once optimised, which slows every reader. */
@@ -55,12 +78,13 @@ export function prepareSeries(bars: Bars): Series {
     low: negated(bars.high),
     close: negated(bars.close),
   };
-  const lows = findTroughs(bars.low, bars.close, atr);
-  const highs = findTroughs(flipped.low, flipped.close, atr);
+  const closeTotals = runningTotals(bars.close);
+  const lows = lowsOf(bars, atr);
+  const highs = lowsOf(flipped, atr);
 
-  function sideOf({ open, high, low, close }: Bars, sign: 1 | -1, troughs: Turn[], opposite: Turn[]): Side {
+  function sideOf({ open, high, low, close }: Bars, sign: 1 | -1, own: Lows, opposite: Lows): Side {
     const direction = sign > 0 ? 'bull' : 'bear';
-    const peaks = mirrorTurns(opposite);
+    const peaks = mirrorTurns(opposite.troughs);
     return {
       sign,
       direction,
@@ -73,7 +97,10 @@ export function prepareSeries(bars: Bars): Series {
       atr,
       unbrokenFrom,
       readable,
-      troughs,
+      closeTotals,
+      lastAsLow: own.lastAsLow,
+      lastAsHigh: opposite.lastAsLow,
+      troughs: own.troughs,
       peaks,
       findings: new Map(),
     };

@@ -61,13 +61,17 @@ function startOfDeepestFall({ high, low }: Side, from: number, to: number): numb
  * is the deepest fall after the one before or, if that is only a dip low in the base, the fall from the highest high.
  */
 export function contractionsTo(side: Side, first: Pullback, lastBar: number): Pullback[] | undefined {
+  function contractionFrom(highBar: number, before: Pullback): Pullback | undefined {
+    const pullback = highBar < lastBar && pullbackFrom(side, highBar, lastBar);
+    return pullback && contracts(pullback, before, first) ? pullback : undefined;
+  }
+
   const pullbacks = [first];
   for (let before = first; before.low.bar < lastBar; before = pullbacks[pullbacks.length - 1]) {
     const from = before.low.bar + 1;
-    const next = [startOfDeepestFall(side, from, lastBar), highestPoint(side, from, lastBar).bar]
-      .filter((highBar) => highBar < lastBar)
-      .map((highBar) => pullbackFrom(side, highBar, lastBar))
-      .find((pullback) => contracts(pullback, before, first));
+    const next =
+      contractionFrom(startOfDeepestFall(side, from, lastBar), before) ??
+      contractionFrom(highestPoint(side, from, lastBar).bar, before);
     if (!next) return undefined;
     pullbacks.push(next);
   }

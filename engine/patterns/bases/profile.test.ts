@@ -1,14 +1,22 @@
 import { expect, test } from 'vitest';
 
+import { prepareSeries } from '@/engine/series';
+
 import { profileOf } from './profile';
 
 /** The profile of 141 closes that follow `level` from -1 to 1. */
-const profileAlong = (level) =>
-  profileOf(
-    { close: Float64Array.from({ length: 141 }, (_, bar) => 100 + 20 * level(bar / 70 - 1)) },
-    0,
-    140,
-  );
+function profileAlong(level) {
+  const close = Float64Array.from({ length: 141 }, (_, bar) => 100 + 20 * level(bar / 70 - 1));
+  const bars = {
+    day: Int32Array.from(close.keys()),
+    open: close,
+    high: close,
+    low: close,
+    close,
+    volume: close,
+  };
+  return profileOf(prepareSeries(bars).upright, 0, 140);
+}
 
 test('a V is half hollow and a parabola two thirds, around one centre', () => {
   const [pointed, round] = [Math.abs, (x) => x * x].map(profileAlong);

@@ -1,4 +1,4 @@
-import { exceeds, meanOver, tieMargin, type Side } from '@/engine/series';
+import { exceeds, meanClose, tieMargin, type Side } from '@/engine/series';
 
 /** The eye reads a stretch of any length as about this many strokes, in which one-day spikes are lost. */
 const SLICES = 14;
@@ -20,7 +20,7 @@ function sliceMeans(side: Side, from: number, to: number): number[] {
   const means: number[] = [];
   for (let slice = 1, start = from; slice <= SLICES; slice++) {
     const end = from + (((slice * (to - from + 1)) / SLICES + 0.5) | 0);
-    means.push(meanOver(side.close, start, end - 1));
+    means.push(meanClose(side, start, end - 1));
     start = end;
   }
   return means;

@@ -1,6 +1,6 @@
 import type { BarPoint } from '@/domain/signals';
 import { leadStart } from '@/engine/patterns/core';
-import { exceeds, meanOver, tieMargin, type Side } from '@/engine/series';
+import { exceeds, meanClose, tieMargin, type Side } from '@/engine/series';
 
 import type { Corridor } from './corridor';
 
@@ -10,8 +10,11 @@ export function leadOf(side: Side, { touches }: Corridor): BarPoint {
   const first = touches[0];
   const margin = tieMargin(first.price);
   let best = leadStart(side, first.bar, touches[touches.length - 1].bar);
-  for (let bar = best + 1; bar < first.bar; bar++) {
-    if (Math.abs(close[bar] - first.price) > Math.abs(close[best] - first.price) + margin) best = bar;
+  for (let bar = best, toBeat = -Infinity; bar < first.bar; bar++) {
+    const distance = Math.abs(close[bar] - first.price);
+    if (distance <= toBeat) continue;
+    best = bar;
+    toBeat = distance + margin;
   }
   return { bar: best, price: close[best] };
 }
@@ -20,5 +23,5 @@ export function leadOf(side: Side, { touches }: Corridor): BarPoint {
 export function followsRise(side: Side, { touches }: Corridor): boolean {
   const first = touches[0];
   const from = leadStart(side, first.bar, touches[touches.length - 1].bar);
-  return exceeds((first.price + touches[1].price) / 2, meanOver(side.close, from, first.bar - 1));
+  return exceeds((first.price + touches[1].price) / 2, meanClose(side, from, first.bar - 1));
 }

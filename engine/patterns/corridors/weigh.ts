@@ -11,7 +11,7 @@ import {
   wickFlaws,
   type Line,
 } from '@/engine/patterns/core';
-import { exceeds, meanOver, type Side } from '@/engine/series';
+import { exceeds, meanClose, meanOver, type Side } from '@/engine/series';
 
 import { CORRIDOR_RULE, type Corridor, type CorridorRule } from './corridor';
 import { longestLeg, spacingFlaws } from './spacing';
@@ -67,7 +67,7 @@ export function weighCorridor(
 
   const height = gapBetween(upper, lower, touches[1].bar);
   const width = gapBetween(upper, lower, startBar + days / 2);
-  const offCentre = meanOver(side.close, startBar, endBar) - priceOn(lower, startBar + days / 2) - width / 2;
+  const offCentre = meanClose(side, startBar, endBar) - priceOn(lower, startBar + days / 2) - width / 2;
   flaws += flawOf((100 * Math.abs(offCentre)) / width, TOLERANCE.offCentrePct);
   if (isRuledOut(flaws, maxFlaws, days)) return undefined;
 
@@ -78,16 +78,14 @@ export function weighCorridor(
   flaws +=
     flawOf(height / range, TOLERANCE.heightRanges) +
     flawOf(beyondNoisePct(stray, width, range), TOLERANCE.strayPct);
-  if (
-    isRuledOut(flaws, maxFlaws, days) ||
-    !closesStayInside(side, upper, lower, startBar, endBar, CORRIDOR_RULE.maxPokeRanges * range)
-  )
-    return undefined;
+  if (isRuledOut(flaws, maxFlaws, days)) return undefined;
 
   const lead = leadOf(side, corridor);
   const leadPct = (100 * Math.abs(touches[0].price - lead.price)) / height;
   flaws += flawOf(leadPct, TOLERANCE.leadPct) + wickFlaws(side, touches, seenAt, height, range);
   if (isRuledOut(flaws, maxFlaws, days)) return undefined;
+  if (!closesStayInside(side, upper, lower, startBar, endBar, CORRIDOR_RULE.maxPokeRanges * range))
+    return undefined;
 
   const qualityParts = {
     // Each touch beyond the fourth makes up for some straying.

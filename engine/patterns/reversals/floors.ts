@@ -37,9 +37,9 @@ const floorsOf = oncePer(({ troughs, atr, readable }: Side): Floor[] => {
       const first = troughs[from];
       const days = last.bar - first.bar;
       if (
-        !exceeds(Math.abs(first.price - last.price), widestLevelRanges(days) * range) &&
         days >= REVERSAL_RULE.minDays &&
-        days <= SPAN_PER_REACH * first.reach
+        days <= SPAN_PER_REACH * first.reach &&
+        !exceeds(Math.abs(first.price - last.price), widestLevelRanges(days) * range)
       ) {
         const dipRanges = (Math.min(first.price, last.price) - lowestPrice) / range;
         floors.push({ first, last, from, to, lowest, dipRanges });

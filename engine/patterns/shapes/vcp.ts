@@ -23,6 +23,7 @@ import {
   highestPoint,
   largestStep,
   lowestClose,
+  meanClose,
   meanOver,
   percentApart,
   percentMove,
@@ -74,6 +75,7 @@ function shapeOf(side: Side, lead: BarPoint, first: Pullback, trough: Turn): Sha
   const pullbacks = contractionsTo(side, first, trough.bar);
   if (!pullbacks || pullbacks.length < RULE.minPullbacks) return undefined;
   const last = pullbacks[pullbacks.length - 1];
+  if (exceeds(depthPctOf(last), RULE.maxLastPct)) return undefined;
   const startBar = first.high.bar;
   const lastSharePct = (100 * last.depth) / first.depth;
   const volumePct =
@@ -86,7 +88,7 @@ function shapeOf(side: Side, lead: BarPoint, first: Pullback, trough: Turn): Sha
   const pctOfFirst = (move: number): number => (100 * move) / first.depth;
   const offsetPct = pctOfFirst(Math.abs(last.high.price - first.high.price));
   const advance =
-    meanOver(side.close, startBar, trough.bar) - meanOver(side.close, startBar - RULE.trendDays, startBar);
+    meanClose(side, startBar, trough.bar) - meanClose(side, startBar - RULE.trendDays, startBar);
   const flaws =
     flawOf(pctOfFirst(advance), TOLERANCES.advance) +
     flawOf(offsetPct, TOLERANCES.offset) +
@@ -96,7 +98,7 @@ function shapeOf(side: Side, lead: BarPoint, first: Pullback, trough: Turn): Sha
     flawOf(volumePct, TOLERANCES.volume) +
     flawOf(pctOfFirst(largestStep(side, startBar, trough.bar)), TOLERANCES.step) +
     flawOf(pctOfFirst(largestSetback(side, turns)), TOLERANCES.setback);
-  if (exceeds(flaws, RULE.maxFlaws) || exceeds(depthPctOf(last), RULE.maxLastPct)) return undefined;
+  if (exceeds(flaws, RULE.maxFlaws)) return undefined;
 
   const priorRisePct = percentMove(lead.price, first.high.price);
   return {
