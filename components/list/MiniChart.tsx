@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '@/contexts/ThemeContext';
-import { THUMBNAIL_GRID, thumbnailOf, type SignalSummary } from '@/domain/snapshot';
-import { useSnapshot, useThumbnails } from '@/hooks/useSnapshot';
+import { THUMBNAIL_GRID, thumbnailOf, type SignalSummary, type ThumbnailPack } from '@/domain/snapshot';
+import { useSnapshot } from '@/hooks/useSnapshot';
+
+import { template } from './template';
 
 const WIDTH = 124;
 const HEIGHT = 52;
@@ -20,17 +22,29 @@ function trace(pairs: number[], run = Infinity): string {
   return path;
 }
 
+const Canvas = template<'children'>((slot) => (
+  <Svg testID="mini-chart" aria-hidden width={WIDTH} height={HEIGHT} fill="none" strokeLinejoin="round">
+    {slot('children')}
+  </Svg>
+));
+
+interface Props {
+  /** The chart is blank until this has arrived. */
+  pack: ThumbnailPack | undefined;
+  code: string;
+  signal?: SignalSummary;
+}
+
 /** A stock's recent closes from the packs, with `signal` drawn on them if it is a chart pattern. */
-export function MiniChart({ code, signal }: { code: string; signal?: SignalSummary }): ReactNode {
+export function MiniChart({ pack, code, signal }: Props): ReactNode {
   const { colors } = useTheme();
   const { index } = useSnapshot();
-  const pack = useThumbnails();
   const { closes = [], path = [], lines = [] } = pack ? thumbnailOf(pack, index, code, signal) : {};
   const pen = signal?.status === 'forming' ? colors.attention : colors.accent;
   const price = closes.flatMap((close, at) => [(at / (closes.length - 1)) * THUMBNAIL_GRID, close]);
 
   return (
-    <Svg testID="mini-chart" aria-hidden width={WIDTH} height={HEIGHT} fill="none" strokeLinejoin="round">
+    <Canvas>
       <Path
         d={trace(price)}
         stroke={path.length > 0 ? colors.dim : colors.muted}
@@ -44,6 +58,6 @@ export function MiniChart({ code, signal }: { code: string; signal?: SignalSumma
         />
       )}
       {path.length > 0 && <Path d={trace(path)} stroke={pen} strokeWidth={1.6} />}
-    </Svg>
+    </Canvas>
   );
 }

@@ -6,6 +6,7 @@ import { StockList } from '@/components/list/StockList';
 import type { Stock } from '@/domain/market';
 import type { SearchQuery } from '@/domain/search';
 import { useLastViewedResult } from '@/hooks/useSearch';
+import { useThumbnails } from '@/hooks/useSnapshot';
 
 import { ResultRow } from './ResultRow';
 
@@ -18,9 +19,10 @@ interface Props {
 
 export function ResultList({ results, query, fresh, header }: Props): ReactNode {
   const list = useRef<FlashListRef<Stock>>(null);
+  const thumbnails = useThumbnails();
   const renderRow = useCallback<ListRenderItem<Stock>>(
-    ({ item }) => <ResultRow stock={item} query={query} isNew={fresh.has(item)} />,
-    [query, fresh],
+    ({ item }) => <ResultRow stock={item} query={query} isNew={fresh.has(item)} thumbnails={thumbnails} />,
+    [query, fresh, thumbnails],
   );
 
   useEffect(() => {

@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { MiniChart } from '@/components/list/MiniChart';
 import { SignalBadges } from '@/components/list/SignalBadges';
 import { openChart, StockRow } from '@/components/list/StockRow';
+import { template } from '@/components/list/template';
 import { Badge } from '@/components/ui/Badge';
 import { flex, Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -11,6 +12,7 @@ import { useText } from '@/contexts/LanguageContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Stock } from '@/domain/market';
 import { leadingSignal, matchedSignals, type SearchQuery } from '@/domain/search';
+import type { ThumbnailPack } from '@/domain/snapshot';
 import { useLastViewedResult } from '@/hooks/useSearch';
 import { useSnapshot } from '@/hooks/useSnapshot';
 import { formatWon } from '@/utils/format';
@@ -19,9 +21,22 @@ interface Props {
   stock: Stock;
   query: SearchQuery;
   isNew: boolean;
+  thumbnails?: ThumbnailPack;
 }
 
-export const ResultRow = memo(function ResultRow({ stock, query, isNew }: Props): ReactNode {
+const Details = template<'badges' | 'facts' | 'chart'>((slot) => (
+  <Row>
+    <Row wrap gap={4} style={flex.fill}>
+      {slot('badges')}
+      <Text variant="caption" tone="dim" style={{ width: '100%' }}>
+        {slot('facts')}
+      </Text>
+    </Row>
+    {slot('chart')}
+  </Row>
+));
+
+export const ResultRow = memo(function ResultRow({ stock, query, isNew, thumbnails }: Props): ReactNode {
   const { t, language } = useText();
   const { colors } = useTheme();
   const viewedLast = useLastViewedResult(({ code }) => code === stock.code);
@@ -40,15 +55,11 @@ export const ResultRow = memo(function ResultRow({ stock, query, isNew }: Props)
       style={viewedLast && { borderColor: colors.accent }}
       onPress={() => openChart(stock.code, { signal: leading?.id, from: 'results' })}
     >
-      <Row>
-        <Row wrap gap={4} style={flex.fill}>
-          <SignalBadges signals={signals} />
-          <Text variant="caption" tone="dim" style={{ width: '100%' }}>
-            {facts.filter(Boolean).join(' · ')}
-          </Text>
-        </Row>
-        <MiniChart code={stock.code} signal={leading} />
-      </Row>
+      <Details
+        badges={<SignalBadges signals={signals} />}
+        facts={facts.filter(Boolean).join(' · ')}
+        chart={<MiniChart pack={thumbnails} code={stock.code} signal={leading} />}
+      />
     </StockRow>
   );
 });

@@ -9,7 +9,7 @@ import { Row } from '@/components/ui/Row';
 import type { Stock } from '@/domain/market';
 import { signalsOfStock } from '@/domain/snapshot';
 import { tellingSignals } from '@/domain/watchlist';
-import { useSnapshot } from '@/hooks/useSnapshot';
+import { useSnapshot, useThumbnails } from '@/hooks/useSnapshot';
 
 import { SectorLink } from './SectorLink';
 
@@ -17,6 +17,7 @@ const SHOWN_SIGNALS = 2;
 
 export function ListedStock({ stock, accessory }: { stock: Stock; accessory: ReactNode }): ReactNode {
   const { index } = useSnapshot();
+  const thumbnails = useThumbnails();
   const signals = useMemo(() => tellingSignals(signalsOfStock(index, stock.code)), [index, stock]);
   const leading = signals.at(0);
 
@@ -34,7 +35,7 @@ export function ListedStock({ stock, accessory }: { stock: Stock; accessory: Rea
           </Row>
         )}
         <View style={styles.chart}>
-          <MiniChart code={stock.code} signal={leading} />
+          <MiniChart pack={thumbnails} code={stock.code} signal={leading} />
         </View>
       </StockRow>
       <SectorLink sectorId={stock.sectorId} />

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+
+import { ChangeText } from '@/components/ui/ChangeText';
+import { flex, Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { useText } from '@/contexts/LanguageContext';
+import type { Stock } from '@/domain/market';
+import { formatNumber, formatWon } from '@/utils/format';
+
+import { template } from './template';
+
+const Lines = template<'name' | 'mark' | 'close' | 'listing' | 'change'>((slot) => (
+  <>
+    <Row>
+      <Row gap={6} style={flex.fill}>
+        <Text variant="heading" numberOfLines={1} style={flex.shrink}>
+          {slot('name')}
+        </Text>
+        {slot('mark')}
+      </Row>
+      <Text variant="heading">{slot('close')}</Text>
+    </Row>
+    <Row gap={4}>
+      <Text variant="secondary" tone="muted" style={flex.fill}>
+        {slot('listing')}
+      </Text>
+      {slot('change')}
+    </Row>
+  </>
+));
+
+/** The first two lines of a stock's row. */
+export function StockHeading({ stock, mark }: { stock: Stock; mark?: ReactNode }): ReactNode {
+  const { t, language } = useText();
+  const change = stock.traded ? (
+    <ChangeText percent={stock.changePct} />
+  ) : (
+    <Text variant="control" tone="muted">
+      {t('stock.notTraded')}
+    </Text>
+  );
+  return (
+    <Lines
+      name={stock.name}
+      mark={mark}
+      close={formatNumber(stock.close)}
+      listing={`${stock.code} · ${t(`market.${stock.market}`)} · ${formatWon(stock.marketCap, language)}`}
+      change={change}
+    />
+  );
+}
