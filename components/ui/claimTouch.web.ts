@@ -9,3 +9,8 @@ export function claimTouch(): void {
   for (const type of ['pointerdown', 'keydown'])
     document.addEventListener(type, () => claim.abort(), options);
 }
+
+/** Keeps the move being handled from the gestures that lost the touch, each of which would measure its view. */
+export function claimMove(): void {
+  if (window.event?.type === 'pointermove') window.event.stopImmediatePropagation();
+}

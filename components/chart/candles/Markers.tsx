@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAnimatedStyle, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
+import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 
 import { MARKER_SIZE, type Marker } from '@/components/chart/geometry';
-import { Pinned, pinnedAt } from '@/components/chart/parts/Pinned';
+import { Pinned } from '@/components/chart/parts/Pinned';
+import { pinnedAt, type Place } from '@/components/chart/parts/pinning';
 import { useMirrored } from '@/components/chart/parts/useMirrored';
 import { Text } from '@/components/ui/Text';
 import { DIRECTION_TONES } from '@/constants/palette';
@@ -19,10 +20,11 @@ interface Props {
 function Pin({ markers, selectedId, ids, direction }: Props & Pick<Marker, 'ids' | 'direction'>): ReactNode {
   const { colors } = useTheme();
   const [newest] = ids;
-  const place = useAnimatedStyle(() => {
+  const place = (): Place => {
+    'worklet';
     const marker = markers.get().find((each) => each.ids[0] === newest);
     return pinnedAt((marker?.x ?? 0) - MARKER_SIZE / 2, (marker?.y ?? 0) - MARKER_SIZE / 2, Boolean(marker));
-  });
+  };
   const tone = DIRECTION_TONES[direction];
   const color = colors[tone];
   const isSelected = selectedId !== undefined && ids.includes(selectedId);
@@ -31,7 +33,7 @@ function Pin({ markers, selectedId, ids, direction }: Props & Pick<Marker, 'ids'
       ? { top: 1 - 2 * TIP, borderBottomColor: color }
       : { bottom: 1 - 2 * TIP, borderTopColor: color };
   return (
-    <Pinned testID={`chart-marker-${direction}`} style={[styles.pin, place]}>
+    <Pinned testID={`chart-marker-${direction}`} place={place} style={styles.pin}>
       <View style={[styles.tip, tip]} />
       <View style={[styles.head, { borderColor: color, backgroundColor: isSelected ? color : colors.card }]}>
         <Text

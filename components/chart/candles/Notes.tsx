@@ -1,5 +1,5 @@
 import { memo, useMemo, type ReactNode } from 'react';
-import { useAnimatedStyle, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
+import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 
 import {
   layOutNotes,
@@ -12,7 +12,8 @@ import {
 } from '@/components/chart/geometry';
 import { Caption } from '@/components/chart/parts/Caption';
 import { Live } from '@/components/chart/parts/Live';
-import { Pinned, pinnedAt } from '@/components/chart/parts/Pinned';
+import { Pinned } from '@/components/chart/parts/Pinned';
+import { pinnedAt, type Place } from '@/components/chart/parts/pinning';
 import { labelWidth, useLabelSize } from '@/components/chart/parts/stage';
 import type { Tone } from '@/constants/palette';
 import { useText } from '@/contexts/LanguageContext';
@@ -32,12 +33,13 @@ interface NoteProps {
 
 function PlacedNote({ boxes, position, width, tone, children }: NoteProps): ReactNode {
   const { colors } = useTheme();
-  const place = useAnimatedStyle(() => {
+  const place = (): Place => {
+    'worklet';
     const box = boxes.get()[position];
     return pinnedAt(box?.left ?? 0, box?.top ?? 0, Boolean(box));
-  });
+  };
   return (
-    <Pinned style={[{ width, alignItems: 'center' }, place]}>
+    <Pinned place={place} style={{ width, alignItems: 'center' }}>
       <Caption color={colors[tone]}>{children}</Caption>
     </Pinned>
   );

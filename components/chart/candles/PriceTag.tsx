@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
+import type { DerivedValue } from 'react-native-reanimated';
 
 import { AxisTag } from '@/components/chart/parts/AxisTag';
-import { Pinned, pinnedAt } from '@/components/chart/parts/Pinned';
+import { Pinned } from '@/components/chart/parts/Pinned';
+import { pinnedAt, type Place } from '@/components/chart/parts/pinning';
 import { useLabelSize, type Stage } from '@/components/chart/parts/stage';
 import type { Tone } from '@/constants/palette';
 import { formatNumber } from '@/utils/format';
@@ -26,12 +27,13 @@ export function PriceTag({
   ...look
 }: Props): ReactNode {
   const { height } = useLabelSize();
-  const place = useAnimatedStyle(() => {
+  const place = (): Place => {
+    'worklet';
     const middle = places.get()[position];
     return pinnedAt(width, (middle ?? 0) - height / 2, middle !== undefined);
-  });
+  };
   return (
-    <Pinned style={place}>
+    <Pinned place={place}>
       <AxisTag label={formatNumber(price)} width={axisWidth} {...look} />
     </Pinned>
   );

@@ -5,6 +5,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { zoomViewport } from '@/components/chart/geometry';
 import type { WheelHandler } from '@/components/chart/parts/mouse';
 import { TOUCH_SLOP, type Crosshair } from '@/components/chart/parts/useCrosshair';
+import { claimMove } from '@/components/ui/claimTouch';
 import { clamp } from '@/utils/numbers';
 
 import type { ViewportControl } from './useViewport';
@@ -49,6 +50,7 @@ export function usePanAndZoom(
         pinchedFrom.set(current.get());
       })
       .onUpdate(({ scale, focalX }) => {
+        claimMove();
         const from = pinchedFrom.get();
         jumpTo(zoomViewport(from, from.count / scale, focusAt(focalX, from.end), total));
       });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useAnimatedStyle, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
+import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 
 import { invert, project, type Frame } from '@/components/chart/geometry';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -8,7 +8,8 @@ import { clamp } from '@/utils/numbers';
 import { AxisTag } from './AxisTag';
 import { DATE_AXIS_HEIGHT } from './DateAxis';
 import { Live } from './Live';
-import { Pinned, pinnedAt } from './Pinned';
+import { Pinned } from './Pinned';
+import { pinnedAt, type Place } from './pinning';
 import { labelWidth, useLabelSize, type Stage } from './stage';
 
 interface DateHairProps {
@@ -28,14 +29,22 @@ export function DateHair({ stage, dates, height }: DateHairProps): ReactNode {
     const pointed = cursor.get();
     return pointed && project(timeline.get().x, pointed.bar);
   });
-  const line = useAnimatedStyle(() => pinnedAt((x.get() ?? 0) - 0.5, 0, x.get() !== null));
-  const tag = useAnimatedStyle(() =>
-    pinnedAt(clamp((x.get() ?? 0) - tagWidth / 2, 0, width + axisWidth - tagWidth), height, x.get() !== null),
-  );
+  const line = (): Place => {
+    'worklet';
+    return pinnedAt((x.get() ?? 0) - 0.5, 0, x.get() !== null);
+  };
+  const tag = (): Place => {
+    'worklet';
+    return pinnedAt(
+      clamp((x.get() ?? 0) - tagWidth / 2, 0, width + axisWidth - tagWidth),
+      height,
+      x.get() !== null,
+    );
+  };
   return (
     <>
-      <Pinned style={[{ width: 1, height, backgroundColor: colors.dim }, line]} />
-      <Pinned style={[{ height: DATE_AXIS_HEIGHT }, tag]}>
+      <Pinned place={line} style={{ width: 1, height, backgroundColor: colors.dim }} />
+      <Pinned place={tag} style={{ height: DATE_AXIS_HEIGHT }}>
         <AxisTag label={<Live value={bar} format={(at) => dates[at]} />} width={tagWidth} tone="text" />
       </Pinned>
     </>
@@ -61,14 +70,18 @@ export function ValueHair({ stage, frame, top, height, format }: ValueHairProps)
     return within >= 0 && within < height ? within : -1;
   });
   const value = useDerivedValue(() => (y.get() < 0 ? null : invert(frame.get().y, y.get())));
-  const line = useAnimatedStyle(() => pinnedAt(0, y.get(), y.get() >= 0));
-  const tag = useAnimatedStyle(() =>
-    pinnedAt(width, clamp(y.get() - tagHeight / 2, 0, height - tagHeight), y.get() >= 0),
-  );
+  const line = (): Place => {
+    'worklet';
+    return pinnedAt(0, y.get(), y.get() >= 0);
+  };
+  const tag = (): Place => {
+    'worklet';
+    return pinnedAt(width, clamp(y.get() - tagHeight / 2, 0, height - tagHeight), y.get() >= 0);
+  };
   return (
     <>
-      <Pinned style={[{ width, height: 1, backgroundColor: colors.dim }, line]} />
-      <Pinned style={tag}>
+      <Pinned place={line} style={{ width, height: 1, backgroundColor: colors.dim }} />
+      <Pinned place={tag}>
         <AxisTag label={<Live value={value} format={format} />} width={axisWidth} tone="text" />
       </Pinned>
     </>

@@ -1,14 +1,15 @@
 import dayjs from 'dayjs';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import { useDerivedValue } from 'react-native-reanimated';
 
 import { project, type DateTick } from '@/components/chart/geometry';
 import { Text } from '@/components/ui/Text';
 import { useText } from '@/contexts/LanguageContext';
 import { formatMonthDay } from '@/utils/format';
 
-import { Pinned, pinnedAt } from './Pinned';
+import { Pinned } from './Pinned';
+import { pinnedAt, type Place } from './pinning';
 import { labelWidth, useLabelSize, type Stage } from './stage';
 import { useMirrored } from './useMirrored';
 
@@ -23,12 +24,13 @@ const Tick = memo(function Tick({ stage, bar, date, months }: DateTick & { stage
   const label =
     months < 1 ? formatMonthDay(date) : dayjs(date).format(startsYear ? 'YYYY' : MONTH_FORMATS[language]);
   const width = labelWidth(label, useLabelSize().digitWidth);
-  const place = useAnimatedStyle(() => {
+  const place = (): Place => {
+    'worklet';
     const left = project(timeline.get().x, bar) - width / 2;
     return pinnedAt(left, 0, left >= 0);
-  });
+  };
   return (
-    <Pinned style={[{ width, height: DATE_AXIS_HEIGHT, alignItems: 'center' }, place]}>
+    <Pinned place={place} style={{ width, height: DATE_AXIS_HEIGHT, alignItems: 'center' }}>
       <Text variant={startsYear ? 'badge' : 'caption'} tone={startsYear ? 'muted' : 'dim'}>
         {label}
       </Text>

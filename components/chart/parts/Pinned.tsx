@@ -1,21 +1,9 @@
-import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, type ViewStyle } from 'react-native';
-import Animated from 'react-native-reanimated';
+import type { ReactNode } from 'react';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-/** The animated style that puts a `Pinned` view's top left corner at a point. */
-export function pinnedAt(x: number, y: number, shown: boolean): Pick<ViewStyle, 'opacity' | 'transform'> {
-  'worklet';
-  return {
-    opacity: shown ? 1 : 0,
-    transform: [{ translateX: Math.round(x) }, { translateY: Math.round(y) }],
-  };
-}
+import { pinned, type PinnedProps } from './pinning';
 
 /** A label or line over a chart. It moves by transform, which needs no layout. */
-export function Pinned({ style, ...rest }: ComponentProps<typeof Animated.View>): ReactNode {
-  return <Animated.View style={[styles.pinned, style]} {...rest} />;
+export function Pinned({ place, style, ...rest }: PinnedProps): ReactNode {
+  return <Animated.View style={[pinned, style, useAnimatedStyle(place)]} {...rest} />;
 }
-
-const styles = StyleSheet.create({
-  pinned: { position: 'absolute', top: 0, left: 0, justifyContent: 'center', pointerEvents: 'none' },
-});

@@ -1,10 +1,11 @@
 import { memo, type ReactNode } from 'react';
-import { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
+import type { DerivedValue } from 'react-native-reanimated';
 
 import { project, type Frame } from '@/components/chart/geometry';
 import { Text } from '@/components/ui/Text';
 
-import { Pinned, pinnedAt } from './Pinned';
+import { Pinned } from './Pinned';
+import { pinnedAt, type Place } from './pinning';
 import { useLabelSize, type Stage } from './stage';
 import { useMirrored } from './useMirrored';
 
@@ -24,14 +25,15 @@ export interface ValueAxisProps extends Axis {
 const Tick = memo(function Tick({ stage, frame, height, format, tags, value }: Axis & { value: number }) {
   const { width, axisWidth } = stage;
   const labelHeight = useLabelSize().height;
-  const place = useAnimatedStyle(() => {
+  const place = (): Place => {
+    'worklet';
     const y = project(frame.get().y, value);
     const isCovered = tags?.get().some((tag) => Math.abs(tag - y) < labelHeight - 2);
     const isInside = y > labelHeight / 3 && y < height - labelHeight / 3;
     return pinnedAt(width, y - labelHeight / 2, isInside && !isCovered);
-  });
+  };
   return (
-    <Pinned style={[{ width: axisWidth, height: labelHeight, alignItems: 'center' }, place]}>
+    <Pinned place={place} style={{ width: axisWidth, height: labelHeight, alignItems: 'center' }}>
       <Text variant="caption" tone="dim">
         {format(value)}
       </Text>
