@@ -1,4 +1,4 @@
-import { StyleSheet, type ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps, type ViewStyle } from 'react-native';
 
 /** The style that puts a `Pinned` view's top left corner at a point. */
 export interface Place {
@@ -19,6 +19,6 @@ export function pinnedAt(x: number, y: number, shown: boolean): Place {
   };
 }
 
-export const { pinned } = StyleSheet.create({
+export const { pinned } = StyleSheet.create<{ pinned: ViewStyle }>({
   pinned: { position: 'absolute', top: 0, left: 0, justifyContent: 'center', pointerEvents: 'none' },
 });
