@@ -6,7 +6,7 @@ import {
   chartPath,
   joinParts,
   packedDocumentSchema,
-  packPath,
+  packPaths,
   SNAPSHOT_FORMAT,
   snapshotHeaderSchema,
   type ChartData,
@@ -37,9 +37,7 @@ export async function downloadHeader(): Promise<SnapshotHeader | 'unpublished' |
 
 /** A pack's JSON text. */
 export async function downloadPack(header: SnapshotHeader, name: PackName): Promise<string> {
-  const reads = Array.from({ length: header.packParts[name] }, (_, part) =>
-    snapshotSource.document(packPath(header, name, part)),
-  );
+  const reads = packPaths(header, name).map((path) => snapshotSource.document(path));
   const parts = await within(PACK_READ_MS * reads.length, Promise.all(reads));
   return joinParts(parts.map((part) => packedDocumentSchema.parse(part).data));
 }
