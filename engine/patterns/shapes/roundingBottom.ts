@@ -89,17 +89,21 @@ function followRim(side: Side, left: BarPoint, shapes: Shape[]): void {
   const { close } = side;
   const finalBar = Math.min(left.bar + RULE.maxDays, close.length - 1);
   const margin = tieMargin(left.price);
+  const ceiling = left.price + margin;
+  const firstBar = left.bar + RULE.minDays;
+  // Many rims have been passed by the day of the shortest bowl, which spares them the walk.
+  if (firstBar > finalBar || close[firstBar] > ceiling) return;
   let lowest = Infinity;
   let toBeat = Infinity;
   for (let bar = left.bar + 1; bar <= finalBar; bar++) {
     const price = close[bar];
-    if (price > left.price + margin) return;
+    if (price > ceiling) return;
     if (price < lowest - margin) {
       lowest = price;
       toBeat = lowest + (RULE.minRecoveryPct / 100) * (left.price - lowest);
     } else if (price > toBeat + margin) {
       toBeat = price + REFIT_STEP * (left.price - lowest);
-      const shape = bar - left.bar >= RULE.minDays && shapeOf(side, left, lowest, { bar, price });
+      const shape = bar >= firstBar && shapeOf(side, left, lowest, { bar, price });
       if (shape) shapes.push(shape);
     }
   }
