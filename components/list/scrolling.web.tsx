@@ -10,6 +10,6 @@ export const SCROLLING: Scrolling = {
   renderScrollComponent: ({ onScroll, ...props }: ScrollViewProps) => (
     <ScrollView {...props} style={isolated} onScroll={(event) => startTransition(() => onScroll?.(event))} />
   ),
-  scrollEventThrottle: 90,
-  drawDistance: 1400,
+  scrollEventThrottle: 150,
+  drawDistance: 1900,
 };
