@@ -6,7 +6,7 @@ export const fallOf = (side: Side, bar: number): number => side.open[bar] - side
 export const bodyOf = (side: Side, bar: number): number => Math.abs(riseOf(side, bar));
 export const lengthOf = (side: Side, bar: number): number => side.high[bar] - side.low[bar];
 export const bodyTop = (side: Side, bar: number): number => Math.max(side.open[bar], side.close[bar]);
-export const bodyBottom = (side: Side, bar: number): number => Math.min(side.open[bar], side.close[bar]);
+const bodyBottom = (side: Side, bar: number): number => Math.min(side.open[bar], side.close[bar]);
 
 // The three parts of a candle, in percent of its length, which must not be zero.
 export const bodyPct = (side: Side, bar: number): number => (100 * bodyOf(side, bar)) / lengthOf(side, bar);

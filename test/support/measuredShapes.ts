@@ -27,7 +27,7 @@ function triangle({ uniform, normal }, height, shares, upperShare) {
  * The 10th, 50th and 90th percentiles of length and height among the patterns in Thomas Bulkowski's weekly lists
  * of 2020-2024. His level extremes differ by a median of 0.2 ranges, and a head clears its shoulders by 0.8.
  */
-export const MEASURED = {
+const MEASURED = {
   double_bottom: {
     days: [7, 11, 20],
     height: [1.9, 2.8, 4.2],

@@ -5,7 +5,7 @@ import { barsAlong, barsFromRows, seededRandom } from './syntheticBars';
 
 const BASE = 10_000;
 
-export const SEEDS = Array.from({ length: 20 }, (_, seed) => seed + 1);
+const SEEDS = Array.from({ length: 20 }, (_, seed) => seed + 1);
 export const POLE_FOOT = 40;
 export const BASE_START = 90;
 

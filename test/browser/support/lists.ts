@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { codesOf } from './published';
 
 /** Every row of a virtual list from top to bottom, which is not their order in the page. It ends at the top. */
-export function readRows(list) {
+function readRows(list) {
   return list.evaluate(async (scroller) => {
     const rows = new Map();
     const scrollTo = (top) => {
