@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
-import { STATE_TONES, stateOf } from '@/components/chart/candles/focus';
+import { STATE_TONES } from '@/components/chart/candles/focus';
 import { useMirrored } from '@/components/chart/parts/useMirrored';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { TOUCH_TARGET } from '@/constants/layout';
 import { useText } from '@/contexts/LanguageContext';
+import { stateOf } from '@/domain/signals';
 
 import { Readout } from './Readout';
 import { SignalName } from './SignalName';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LEVELS, STATE_TONES, stateOf, toneOfLevel } from '@/components/chart/candles/focus';
+import { LEVELS, STATE_TONES, toneOfLevel } from '@/components/chart/candles/focus';
 import { CloseUp } from '@/components/chart/CloseUp';
 import { StatusTag } from '@/components/list/SignalBadges';
 import { Button } from '@/components/ui/Button';
@@ -12,7 +12,7 @@ import { flex, Row } from '@/components/ui/Row';
 import { StatTile, StatTiles } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
 import { useText } from '@/contexts/LanguageContext';
-import type { PatternLevels, Signal } from '@/domain/signals';
+import { stateOf, type PatternLevels, type Signal } from '@/domain/signals';
 import { useSignalText } from '@/hooks/useSignalText';
 import { formatChangePct, formatNumber } from '@/utils/format';
 

@@ -67,3 +67,10 @@ export type PatternLevels = NonNullable<Signal['levels']>;
 export function signalId(code: string, type: SignalKey, since: string): string {
   return `${code}-${type}-${since}`;
 }
+
+export type SignalState = Signal['status'] | 'failed';
+
+/** A failed breakout keeps the status `completed`, but is grouped and drawn apart. */
+export function stateOf({ status, failedOn }: Signal): SignalState {
+  return failedOn ? 'failed' : status;
+}

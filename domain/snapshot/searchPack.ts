@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { MARKETS } from '@/domain/market';
-import { DIRECTIONS, SIGNAL_KEYS, type Signal } from '@/domain/signals';
+import { DIRECTIONS, SIGNAL_KEYS, stateOf, type Signal } from '@/domain/signals';
 import { compareText, groupBy, positionsOf } from '@/utils/collections';
 
 import { haveOneLength, numberColumn, pointInto, textColumn } from './columns';
@@ -55,8 +55,6 @@ export const searchPackSchema = z
     'A column points outside its table',
   );
 export type SearchPack = z.infer<typeof searchPackSchema>;
-
-const stateOf = (signal: Signal): SignalGroup['state'] => (signal.failedOn ? 'failed' : signal.status);
 
 /** The signals in pack order: by type, newest first, and by code within a group. */
 export function groupSignals(signals: Signal[]): Signal[][] {

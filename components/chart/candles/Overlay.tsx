@@ -4,9 +4,7 @@ import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { daysPath, overlayPaths, type BarSpan, type Frame } from '@/components/chart/geometry';
 import { LivePath } from '@/components/chart/parts/LivePath';
 import { useTheme } from '@/contexts/ThemeContext';
-import type { Outline } from '@/domain/signals';
-
-import type { SignalState } from './focus';
+import type { Outline, SignalState } from '@/domain/signals';
 
 const STATE_COLORS = { completed: 'drawnCompleted', forming: 'drawnForming', failed: 'muted' } as const;
 

@@ -1,11 +1,17 @@
 import type { BarSpan } from '@/components/chart/geometry';
 import type { Tone } from '@/constants/palette';
-import { outlineOf, type Outline, type PatternLevels, type Signal } from '@/domain/signals';
+import {
+  outlineOf,
+  stateOf,
+  type Outline,
+  type PatternLevels,
+  type Signal,
+  type SignalState,
+} from '@/domain/signals';
 import type { Study } from '@/hooks/useChartStudies';
 
 import type { Plot } from './plot';
 
-export type SignalState = Signal['status'] | 'failed';
 export const STATE_TONES = {
   completed: 'accent',
   forming: 'attention',
@@ -32,10 +38,6 @@ export interface Focus {
   /** The study without which the signal cannot be seen. */
   study?: Study;
   needsAllAverages: boolean;
-}
-
-export function stateOf({ status, failedOn }: Signal): SignalState {
-  return failedOn ? 'failed' : status;
 }
 
 export function toneOfLevel(level: Level, state: SignalState): Tone {
