@@ -22,3 +22,7 @@ export function percentApart(a: number, b: number): number {
 export function percentMove(from: number, to: number): number {
   return (100 * (to - from)) / Math.abs(from);
 }
+
+export function clamp(value: number, low: number, high: number): number {
+  return Math.min(high, Math.max(low, value));
+}

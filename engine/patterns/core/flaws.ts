@@ -1,4 +1,4 @@
-import { exceeds } from '@/engine/series';
+import { clamp, exceeds } from '@/engine/series';
 
 import type { Shape } from './shape';
 
@@ -21,7 +21,7 @@ export function flawOf(value: number, { fine, fatal }: Tolerance): number {
 /** A long stretch of chart offers many more ways to draw a zigzag, so it must be cleaner to mean as much. */
 export function isRuledOut(flaws: number, maxFlaws: number, days: number): boolean {
   const { from, to } = STRICTER_DAYS;
-  return !exceeds(maxFlaws * from, flaws * Math.min(to, Math.max(from, days)));
+  return !exceeds(maxFlaws * from, flaws * clamp(days, from, to));
 }
 
 export function byFlaws({ flaws: a = 0 }: Shape, { flaws: b = 0 }: Shape): number {

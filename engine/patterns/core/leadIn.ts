@@ -1,11 +1,11 @@
 import type { BarPoint } from '@/domain/signals';
-import { highestPoint, lowestPoint, type Side } from '@/engine/series';
+import { clamp, highestPoint, lowestPoint, type Side } from '@/engine/series';
 
 const LEAD_BARS = { min: 15, max: 40 };
 
 /** The move into a pattern is sought over as many bars as the pattern spans, within limits. */
 export function leadStart(side: Side, startBar: number, endBar: number): number {
-  const bars = Math.min(LEAD_BARS.max, Math.max(LEAD_BARS.min, endBar - startBar));
+  const bars = clamp(endBar - startBar, LEAD_BARS.min, LEAD_BARS.max);
   return Math.max(side.unbrokenFrom[startBar], startBar - bars);
 }
 

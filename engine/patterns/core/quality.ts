@@ -1,11 +1,11 @@
-import { meanOver, type Side } from '@/engine/series';
+import { clamp, meanOver, type Side } from '@/engine/series';
 
 /** Lifts a mark of exactly one half clear of rounding noise. */
 const HALF_UP = 1e-6;
 
 /** A whole mark from 0 at `worst` to 100 at `best`, whichever of them is larger. */
 export function mark(value: number, worst: number, best: number): number {
-  return Math.round(100 * Math.min(1, Math.max(0, (value - worst) / (best - worst))) + HALF_UP);
+  return Math.round(100 * clamp((value - worst) / (best - worst), 0, 1) + HALF_UP);
 }
 
 /** The smaller of two positive sizes as a share of the larger. */

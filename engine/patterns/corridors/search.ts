@@ -1,5 +1,5 @@
 import { isRuledOut, oncePer } from '@/engine/patterns/core';
-import { tieMargin, type Side } from '@/engine/series';
+import { clamp, tieMargin, type Side } from '@/engine/series';
 
 import { withClosingTouch } from './closingTouch';
 import { CORRIDOR_RULE, type Corridor } from './corridor';
@@ -29,7 +29,7 @@ export const corridorsOf = oncePer((side: Side): Corridor[] => {
   for (let start = 0; start < swings.length; start++) {
     const first = swings[start];
     if (!side.readable[first.bar]) continue;
-    const maxDays = Math.min(CORRIDOR_RULE.maxDays, Math.max(SHORT_DAYS, SPAN_PER_REACH.first * first.reach));
+    const maxDays = clamp(SPAN_PER_REACH.first * first.reach, SHORT_DAYS, CORRIDOR_RULE.maxDays);
     const ceiling = first.level + OVERSHOOT_RANGES * side.atr[first.bar] + tieMargin(first.level);
     fit.restart(first);
     for (let position = start + 1; position < swings.length; position++) {

@@ -8,7 +8,7 @@ import {
   type Line,
   type Shape,
 } from '@/engine/patterns/core';
-import { exceeds, percentApart, percentMove, type Side, type Turn } from '@/engine/series';
+import { clamp, exceeds, percentApart, percentMove, type Side, type Turn } from '@/engine/series';
 
 import { weighReversal, type Reversal } from './reversal';
 import type { ReversalRule } from './rule';
@@ -45,7 +45,7 @@ export function reversalShape(side: Side, reversal: Reversal, rule: ReversalRule
   if (!verdict) return undefined;
 
   const { first, last, points, roles, neckline, support, height } = reversal;
-  const wait = Math.min(rule.maxWaitDays, Math.max(rule.minWaitDays, last.bar - first.bar));
+  const wait = clamp(last.bar - first.bar, rule.minWaitDays, rule.maxWaitDays);
   const staleAfter = last.bar + wait;
   const trigger = lineOf(neckline);
   const rebound = last.price + (rule.reboundPct / 100) * (priceOn(trigger, last.bar) - last.price);
