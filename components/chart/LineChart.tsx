@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
+import { useSharedValue } from 'react-native-reanimated';
 
 import { flex, Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -9,7 +9,7 @@ import { useText } from '@/contexts/LanguageContext';
 import { LinePlot } from './LinePlot';
 import { alignSeries, type AlignedSeries, type LineSeries } from './lineSeries';
 import { Measured } from './parts/Measured';
-import type { Cursor, Stage } from './parts/stage';
+import { usePointedBar, type Cursor, type Stage } from './parts/stage';
 import { useMirrored } from './parts/useMirrored';
 import { FIGURES_REST_MS } from './parts/usePaced';
 
@@ -27,7 +27,7 @@ function Legend({
   dates,
   cursor,
 }: Props & { dates: string[]; cursor: Stage['cursor'] }): ReactNode {
-  const bar = useDerivedValue(() => cursor.get()?.bar ?? null);
+  const bar = usePointedBar(cursor);
   const day = dates[useMirrored(bar, null, FIGURES_REST_MS) ?? dates.length - 1];
   return series.map(({ label, points, color }, at) => {
     const point = points.findLast(({ date }) => date <= day);

@@ -15,10 +15,11 @@ import {
 import type { AlignedSeries } from './lineSeries';
 import { DateHair } from './parts/Crosshair';
 import { DATE_AXIS_HEIGHT, DateAxis } from './parts/DateAxis';
+import { labelWidth, useLabelSize } from './parts/labelSize';
 import type { Size } from './parts/Measured';
 import { Pane } from './parts/Pane';
 import { SeriesLine } from './parts/SeriesLine';
-import { labelWidth, timelineOf, useLabelSize, type Stage, type Timeline } from './parts/stage';
+import { timelineOf, type Stage, type Timeline } from './parts/stage';
 import { Surface } from './parts/Surface';
 import { useCrosshair } from './parts/useCrosshair';
 

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useDerivedValue } from 'react-native-reanimated';
 
 import { Live } from '@/components/chart/parts/Live';
-import type { Stage } from '@/components/chart/parts/stage';
+import { usePointedBar, type Stage } from '@/components/chart/parts/stage';
 import { isolated } from '@/components/ui/isolated';
 import { Text } from '@/components/ui/Text';
-import { toneOfChange } from '@/constants/palette';
+import { toneOfChange, type Tone } from '@/constants/palette';
 import { useText } from '@/contexts/LanguageContext';
 import { moveBetween, type Candle } from '@/domain/market';
 import { formatChangePct, formatNumber } from '@/utils/format';
@@ -18,9 +17,9 @@ const GAP = '\u00A0\u00A0';
 /** The day under the crosshair. */
 export function Readout({ candles, cursor }: { candles: Candle[]; cursor: Stage['cursor'] }): ReactNode {
   const { t } = useText();
-  const bar = useDerivedValue(() => cursor.get()?.bar ?? null);
+  const bar = usePointedBar(cursor);
   // Live words cannot change colour, so the change has a place in each tone and fills the one that fits.
-  const changeIn = (tone: string, at: number): string => {
+  const changeIn = (tone: Tone, at: number): string => {
     if (at === 0) return '';
     const { percent } = moveBetween(candles[at - 1], candles[at]);
     return toneOfChange(percent) === tone ? GAP + formatChangePct(percent) : '';

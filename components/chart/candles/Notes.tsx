@@ -11,10 +11,10 @@ import {
   type Note,
 } from '@/components/chart/geometry';
 import { Caption } from '@/components/chart/parts/Caption';
+import { labelWidth, useLabelSize } from '@/components/chart/parts/labelSize';
 import { Live } from '@/components/chart/parts/Live';
 import { Pinned } from '@/components/chart/parts/Pinned';
 import { pinnedAt, type Place } from '@/components/chart/parts/pinning';
-import { labelWidth, useLabelSize } from '@/components/chart/parts/stage';
 import type { Tone } from '@/constants/palette';
 import { useText } from '@/contexts/LanguageContext';
 import { useTheme } from '@/contexts/ThemeContext';

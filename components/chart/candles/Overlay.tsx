@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 
-import { daysPath, overlayPaths, type BarSpan, type Frame } from '@/components/chart/geometry';
+import { overlayPaths, type Frame } from '@/components/chart/geometry';
 import { LivePath } from '@/components/chart/parts/LivePath';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Outline, SignalState } from '@/domain/signals';
@@ -36,14 +36,4 @@ export function Overlay({ frame, outline, state }: Props): ReactNode {
       />
     </>
   );
-}
-
-/** Shades a signal's days from the top of a pane to its foot. */
-export function Shade({
-  frame,
-  days,
-  height,
-}: Pick<Props, 'frame'> & { days: BarSpan; height: number }): ReactNode {
-  const paths = useDerivedValue(() => ({ days: daysPath(days, frame.get(), 0, height) }));
-  return <LivePath paths={paths} name="days" fill={useTheme().colors.accent} fillOpacity={0.11} />;
 }

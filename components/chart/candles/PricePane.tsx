@@ -9,9 +9,10 @@ import {
   type Frame,
   type Marker,
 } from '@/components/chart/geometry';
+import { useLabelSize } from '@/components/chart/parts/labelSize';
 import { Pane } from '@/components/chart/parts/Pane';
 import { SeriesLine } from '@/components/chart/parts/SeriesLine';
-import { useLabelSize, type Stage } from '@/components/chart/parts/stage';
+import type { Stage } from '@/components/chart/parts/stage';
 import { toneOfChange } from '@/constants/palette';
 import { useTheme } from '@/contexts/ThemeContext';
 import { BOLLINGER } from '@/hooks/useIndicators';
@@ -20,11 +21,11 @@ import { formatNumber } from '@/utils/format';
 import { LEVELS, toneOfLevel, type Focus } from './focus';
 import { Markers } from './Markers';
 import { Notes } from './Notes';
-import { Shade } from './Overlay';
 import { PaneLegend, type LegendItem } from './PaneLegend';
 import type { Plot } from './plot';
 import { PriceTag } from './PriceTag';
 import { Bands, Candles } from './series';
+import { Shade } from './Shade';
 import { SignalLayer } from './SignalLayer';
 import { averagesFor } from './usePriceFrame';
 

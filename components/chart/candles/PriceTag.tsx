@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import type { DerivedValue } from 'react-native-reanimated';
 
 import { AxisTag } from '@/components/chart/parts/AxisTag';
+import { useLabelSize } from '@/components/chart/parts/labelSize';
 import { Pinned } from '@/components/chart/parts/Pinned';
 import { pinnedAt, type Place } from '@/components/chart/parts/pinning';
-import { useLabelSize, type Stage } from '@/components/chart/parts/stage';
+import type { Stage } from '@/components/chart/parts/stage';
 import type { Tone } from '@/constants/palette';
 import { formatNumber } from '@/utils/format';
 

@@ -2,14 +2,7 @@ import type { ReactNode } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { G } from 'react-native-svg';
 
-import {
-  candleBoxPath,
-  crossPath,
-  project,
-  segmentPath,
-  type Frame,
-  type Ohlc,
-} from '@/components/chart/geometry';
+import { candleBoxPath, crossPath, levelPath, type Frame, type Ohlc } from '@/components/chart/geometry';
 import { LivePath } from '@/components/chart/parts/LivePath';
 import { useTheme } from '@/contexts/ThemeContext';
 
@@ -28,11 +21,8 @@ export function SignalLayer({ frame, focus, bars, width }: Props): ReactNode {
   const { levels, candles, failedBar, outlines, state } = focus;
   const { colors } = useTheme();
   const paths = useDerivedValue(() => {
-    const across = (price?: number): string => {
-      if (price === undefined) return '';
-      const y = Math.round(project(frame.get().y, price)) + 0.5;
-      return segmentPath(0, y, width, y);
-    };
+    const across = (price?: number): string =>
+      price === undefined ? '' : levelPath(frame.get().y, price, width);
     return {
       trigger: across(levels?.trigger),
       invalidation: across(levels?.invalidation),

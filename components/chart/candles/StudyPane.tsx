@@ -10,18 +10,20 @@ import {
   valueScale,
   type Frame,
 } from '@/components/chart/geometry';
+import { useLabelSize } from '@/components/chart/parts/labelSize';
 import { LivePath } from '@/components/chart/parts/LivePath';
 import { Pane } from '@/components/chart/parts/Pane';
 import { SeriesLine } from '@/components/chart/parts/SeriesLine';
-import { useLabelSize, type Stage } from '@/components/chart/parts/stage';
+import type { Stage } from '@/components/chart/parts/stage';
 import { useText } from '@/contexts/LanguageContext';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import type { Focus } from './focus';
-import { Overlay, Shade } from './Overlay';
+import { Overlay } from './Overlay';
 import { PaneLegend } from './PaneLegend';
 import type { Plot } from './plot';
 import { Columns } from './series';
+import { Shade } from './Shade';
 import { contentOf, type PaneStudy } from './studyContent';
 
 const FOOT = 7;

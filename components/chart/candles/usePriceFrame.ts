@@ -2,7 +2,8 @@ import { useMemo } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 
 import { extentOf, MARKER_ROOM, valueScale, type Frame } from '@/components/chart/geometry';
-import { useLabelSize, type Stage } from '@/components/chart/parts/stage';
+import { useLabelSize } from '@/components/chart/parts/labelSize';
+import type { Stage } from '@/components/chart/parts/stage';
 
 import type { Focus } from './focus';
 import type { Plot } from './plot';

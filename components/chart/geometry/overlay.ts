@@ -1,6 +1,6 @@
 import type { BarPoint, Outline } from '@/domain/signals';
 
-import { boxPath, circlePath, coordinate, segmentPath, type Ohlc } from './paths';
+import { boxPath, circlePath, pathThrough, segmentPath, vertex, type Ohlc } from './paths';
 import { project, rangeOf, type BarSpan, type Frame } from './scale';
 
 /** `outline` and `lines` are stroked; `turningPoints` and `breakout` are circles. */
@@ -11,12 +11,9 @@ const BREAKOUT_RADIUS = 5.5;
 const BOX_MARGIN = 2.5;
 const CROSS_ARM = 4.5;
 
-function polylinePath(points: readonly BarPoint[], { x, y }: Frame): string {
+function polylinePath(points: readonly BarPoint[], frame: Frame): string {
   'worklet';
-  const places = points.map(
-    (point) => `${coordinate(project(x, point.bar))} ${coordinate(project(y, point.price))}`,
-  );
-  return places.length > 1 ? `M${places.join('L')}` : '';
+  return pathThrough(points.map(({ bar, price }) => vertex(frame, bar, price)));
 }
 
 function dotsPath(points: readonly BarPoint[], { x, y }: Frame, radius: number): string {

@@ -1,4 +1,4 @@
-import { project, type Frame, type Series } from './scale';
+import { project, type Frame, type Scale, type Series } from './scale';
 
 export type Ohlc = Record<'open' | 'high' | 'low' | 'close', Series>;
 
@@ -8,7 +8,7 @@ export type CandlePaths = Record<'riseBodies' | 'riseWicks' | 'fallBodies' | 'fa
 const BODY_SHARE = 0.72;
 
 /** A length to a tenth of a point, which keeps paths short. */
-export function coordinate(points: number): number {
+function coordinate(points: number): number {
   'worklet';
   return Math.round(points * 10) / 10;
 }
@@ -16,6 +16,24 @@ export function coordinate(points: number): number {
 export function segmentPath(x1: number, y1: number, x2: number, y2: number): string {
   'worklet';
   return `M${coordinate(x1)} ${coordinate(y1)}L${coordinate(x2)} ${coordinate(y2)}`;
+}
+
+/** A line across a pane at a value, centred on a row of pixels so that it stays sharp. */
+export function levelPath(y: Scale, value: number, width: number): string {
+  'worklet';
+  const row = Math.round(project(y, value)) + 0.5;
+  return segmentPath(0, row, width, row);
+}
+
+/** A bar's value as a point of a path. */
+export function vertex({ x, y }: Frame, bar: number, value: number): string {
+  'worklet';
+  return `${coordinate(project(x, bar))} ${coordinate(project(y, value))}`;
+}
+
+export function pathThrough(vertices: readonly string[]): string {
+  'worklet';
+  return vertices.length > 1 ? `M${vertices.join('L')}` : '';
 }
 
 export function boxPath(left: number, top: number, width: number, height: number): string {
@@ -67,22 +85,20 @@ export function columnPath(values: Series, { x, y, span }: Frame): string {
   return path;
 }
 
-function linePoints(values: Series, { x, y, span }: Frame): string[] {
-  const points: string[] = [];
-  for (let bar = span.first; bar <= span.last; bar++) {
-    if (Number.isNaN(values[bar])) continue;
-    points.push(`${coordinate(project(x, bar))} ${coordinate(project(y, values[bar]))}`);
+function verticesOf(values: Series, frame: Frame): string[] {
+  const vertices: string[] = [];
+  for (let bar = frame.span.first; bar <= frame.span.last; bar++) {
+    if (!Number.isNaN(values[bar])) vertices.push(vertex(frame, bar, values[bar]));
   }
-  return points;
+  return vertices;
 }
 
 export function linePath(values: Series, frame: Frame): string {
-  const points = linePoints(values, frame);
-  return points.length > 1 ? `M${points.join('L')}` : '';
+  return pathThrough(verticesOf(values, frame));
 }
 
 /** The closed area between two lines. */
 export function bandPath(upper: Series, lower: Series, frame: Frame): string {
-  const points = linePoints(upper, frame).concat(linePoints(lower, frame).reverse());
-  return points.length > 2 ? `M${points.join('L')}z` : '';
+  const vertices = verticesOf(upper, frame).concat(verticesOf(lower, frame).reverse());
+  return vertices.length > 2 ? `${pathThrough(vertices)}z` : '';
 }

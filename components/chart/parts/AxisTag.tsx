@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/palette';
 import { useTheme } from '@/contexts/ThemeContext';
 
-import { useLabelSize } from './stage';
+import { useLabelSize } from './labelSize';
 
 interface Props {
   label: ReactNode;

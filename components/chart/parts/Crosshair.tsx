@@ -7,10 +7,11 @@ import { clamp } from '@/utils/numbers';
 
 import { AxisTag } from './AxisTag';
 import { DATE_AXIS_HEIGHT } from './DateAxis';
+import { labelWidth, useLabelSize } from './labelSize';
 import { Live } from './Live';
 import { Pinned } from './Pinned';
 import { pinnedAt, type Place } from './pinning';
-import { labelWidth, useLabelSize, type Stage } from './stage';
+import { usePointedBar, type Stage } from './stage';
 
 interface DateHairProps {
   stage: Stage;
@@ -24,7 +25,7 @@ export function DateHair({ stage, dates, height }: DateHairProps): ReactNode {
   const { cursor, timeline, width, axisWidth } = stage;
   const { colors } = useTheme();
   const tagWidth = labelWidth(dates[0], useLabelSize().digitWidth);
-  const bar = useDerivedValue(() => cursor.get()?.bar ?? null);
+  const bar = usePointedBar(cursor);
   const x = useDerivedValue(() => {
     const pointed = cursor.get();
     return pointed && project(timeline.get().x, pointed.bar);

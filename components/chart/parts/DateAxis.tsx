@@ -8,9 +8,10 @@ import { Text } from '@/components/ui/Text';
 import { useText } from '@/contexts/LanguageContext';
 import { formatMonthDay } from '@/utils/format';
 
+import { labelWidth, useLabelSize } from './labelSize';
 import { Pinned } from './Pinned';
 import { pinnedAt, type Place } from './pinning';
-import { labelWidth, useLabelSize, type Stage } from './stage';
+import type { Stage } from './stage';
 import { useMirrored } from './useMirrored';
 
 export const DATE_AXIS_HEIGHT = 24;

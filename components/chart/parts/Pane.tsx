@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
-import { project, segmentPath } from '@/components/chart/geometry';
+import { levelPath, project, segmentPath } from '@/components/chart/geometry';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { ValueHair } from './Crosshair';
@@ -27,12 +27,10 @@ export function Pane({ top, children, labels, testID, ...axis }: Props): ReactNo
   const { colors } = useTheme();
   const paths = useDerivedValue(() => {
     const { x, y } = frame.get();
-    const rows = ticks.get().map((value) => Math.round(project(y, value)) + 0.5);
+    const rows = ticks.get().map((value) => levelPath(y, value, width));
     const columns = timeline.get().ticks.map((tick) => Math.round(project(x, tick.bar)) - 0.5);
     return {
-      grid:
-        rows.map((row) => segmentPath(0, row, width, row)).join('') +
-        columns.map((column) => segmentPath(column, 0, column, height)).join(''),
+      grid: rows.join('') + columns.map((column) => segmentPath(column, 0, column, height)).join(''),
     };
   });
   return (

@@ -4,9 +4,10 @@ import type { DerivedValue } from 'react-native-reanimated';
 import { project, type Frame } from '@/components/chart/geometry';
 import { Text } from '@/components/ui/Text';
 
+import { useLabelSize } from './labelSize';
 import { Pinned } from './Pinned';
 import { pinnedAt, type Place } from './pinning';
-import { useLabelSize, type Stage } from './stage';
+import type { Stage } from './stage';
 import { useMirrored } from './useMirrored';
 
 interface Axis {
