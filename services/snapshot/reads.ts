@@ -23,6 +23,11 @@ export const readCache = new QueryClient({
   },
 });
 
+/** Tries again what a screen is waiting for, once the server is known to be within reach. */
+export function repeatFailedReads(): void {
+  void readCache.refetchQueries({ type: 'active', predicate: ({ state }) => state.status === 'error' });
+}
+
 interface Read<Data> {
   queryKey: unknown[];
   queryFn: () => Promise<Data>;

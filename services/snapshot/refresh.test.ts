@@ -1,3 +1,4 @@
+import { QueryObserver } from '@tanstack/react-query';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
 import { chartPath, packPath } from '@/domain/snapshot';
@@ -124,6 +125,44 @@ test.each(['manifest', 'search', 'overview'])('a corrupt cached %s is downloaded
   disk.values.set(key, whole.slice(0, -9));
   expect((await launch()).state()).toMatchObject({ date: '2026-05-27', problem: null });
   expect(disk.values.get(key)).toBe(whole);
+});
+
+test('a check during a slow opening of the cache is not undone by it', async () => {
+  await launch();
+  disk.values.delete([...disk.values.keys()].find((key) => key.includes('search')));
+  const path = packPath(wednesday.header, 'search', 0);
+  const slowly = new Promise((resolve) => setTimeout(resolve, 20_000, wednesday.documents.get(path)));
+  serve(thursday, { [path]: slowly });
+
+  const app = await start();
+  void app.refreshSnapshot('accepted');
+  await vi.advanceTimersByTimeAsync(20_000);
+  await Promise.all([app.opened, app.refreshSnapshot('pull')]);
+  expect(app.state()).toEqual({ date: '2026-05-28', problem: null, newerAvailable: false });
+});
+
+test('the offer of newer data ends when the app can no longer read it', async () => {
+  await launch();
+  serve(thursday);
+  const app = await launch();
+  serve({ ...thursday, header: { format: 2 } });
+  await app.refreshSnapshot('accepted');
+  expect(app.state()).toEqual({ date: '2026-05-27', problem: 'outdatedApp', newerAvailable: false });
+});
+
+test('a check that gets through repeats the failed read on screen, and no other', async () => {
+  const app = await launch();
+  const left = wednesday.content.stocks.at(-1).code;
+  goOffline();
+  await app.readCache.prefetchQuery(app.chartRead(wednesday.header, left));
+  const onScreen = new QueryObserver(app.readCache, app.chartRead(wednesday.header, code));
+  onScreen.subscribe(() => {});
+  await vi.waitFor(() => expect(onScreen.getCurrentResult().isError).toBe(true));
+
+  serve(wednesday);
+  await app.refreshSnapshot('pull');
+  await vi.waitFor(() => expect(onScreen.getCurrentResult().data).toEqual(wednesday.chartOf(code)), 5000);
+  expect(source.document.mock.calls).toEqual([[chartPath(wednesday.header, code)]]);
 });
 
 test.each([

@@ -10,7 +10,7 @@ import {
 import { changePrefs, prefsStore } from '@/services/prefs';
 
 import { downloadHeader } from './download';
-import { packRead, readCache } from './reads';
+import { packRead, readCache, repeatFailedReads } from './reads';
 import { cachedHeader, cacheSnapshot } from './snapshotCache';
 
 export interface HeldSnapshot {
@@ -18,22 +18,20 @@ export interface HeldSnapshot {
   index: SearchIndex;
 }
 
-export type SnapshotProblem = 'offline' | 'unpublished' | 'outdatedApp' | 'delayed';
+type SnapshotProblem = 'offline' | 'unpublished' | 'outdatedApp' | 'delayed';
 
-export interface SnapshotState {
+interface SnapshotState {
   /** The one snapshot that every screen shows. */
   held: HeldSnapshot | null;
   /** Whether to offer the user a newer one. */
   newerAvailable: boolean;
   problem: SnapshotProblem | null;
-  busy: boolean;
 }
 
 export const useSnapshotState = create<SnapshotState>(() => ({
   held: null,
   newerAvailable: false,
   problem: null,
-  busy: false,
 }));
 const { getState, setState } = useSnapshotState;
 
@@ -67,37 +65,50 @@ async function load(header: SnapshotHeader): Promise<void> {
   }
 }
 
-async function check(trigger: RefreshTrigger | 'accepted'): Promise<SnapshotProblem | null> {
+/** `accepted` is the user's yes to the offer of newer data. */
+type Trigger = RefreshTrigger | 'accepted';
+
+async function check(trigger: Trigger): Promise<SnapshotProblem | null> {
   const latest = await downloadHeader();
-  if (typeof latest === 'string') return latest;
+  if (typeof latest === 'string') {
+    setState({ newerAvailable: false });
+    return latest;
+  }
   const { held } = getState();
   const step =
     !held || trigger === 'accepted' ? 'replace' : refreshStep(held.header, latest, trigger, Date.now());
   const needsRepair = held?.header.version === latest.version && securedVersion !== latest.version;
   if (step === 'replace' || needsRepair) await load(latest);
   setState({ newerAvailable: step === 'prompt' });
+  repeatFailedReads();
   return isDelayed(latest, Date.now()) ? 'delayed' : null;
 }
 
-let lastCheck = Promise.resolve();
+/** Whatever may change the snapshot on screen takes its turn, so that an older one never lands on a newer. */
+let lastTurn = Promise.resolve();
+const inTurn = (work: () => Promise<void>): Promise<void> => (lastTurn = lastTurn.then(work));
+
+let isChecking = false;
 
 /**
- * Asks the server for its latest snapshot and acts on the answer; `accepted` is the user's yes to the prompt.
- * Checks run one at a time. Any failed, refused, invalid or timed-out read counts as being offline.
+ * Asks the server for its latest snapshot and acts on the answer. Any failed, refused, invalid or timed-out read
+ * counts as being offline.
  */
-export function refreshSnapshot(trigger: RefreshTrigger | 'accepted'): Promise<void> {
-  if (trigger === 'foreground' && getState().busy) return lastCheck;
-  lastCheck = lastCheck.then(async () => {
-    setState({ busy: true });
+export function refreshSnapshot(trigger: Trigger): Promise<void> {
+  if (trigger === 'foreground' && isChecking) return lastTurn;
+  return inTurn(async () => {
+    isChecking = true;
     const problem = await check(trigger).catch(() => 'offline' as const);
-    setState({ problem, busy: false });
+    isChecking = false;
+    setState({ problem });
   });
-  return lastCheck;
 }
 
 /** Shows the cached snapshot at once, if it is whole, and then checks for a newer one. */
-export async function openSnapshot(): Promise<void> {
-  const header = await cachedHeader();
-  if (header) await hold(header).catch(() => undefined);
-  await refreshSnapshot('launch');
+export function openSnapshot(): Promise<void> {
+  void inTurn(async () => {
+    const header = await cachedHeader();
+    if (header) await hold(header).catch(() => undefined);
+  });
+  return refreshSnapshot('launch');
 }
