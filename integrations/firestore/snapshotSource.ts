@@ -1,3 +1,4 @@
+import { FirebaseError } from 'firebase/app';
 import {
   collection,
   doc,
@@ -23,8 +24,23 @@ export interface SnapshotSource {
   latestCandles(code: string, count: number): Promise<unknown[]>;
 }
 
+/**
+ * Users are told only that they are offline, so a refusal is logged for the developer. A request that never
+ * reached the server has the code `unknown`.
+ */
+function logRefusal(error: unknown): never {
+  if (error instanceof FirebaseError && error.code !== 'unknown') {
+    console.warn(
+      `Firestore refused a read of project "${firestore.app.options.projectId}" (${error.code}). ` +
+        `Check the Firebase settings in .env, and that the rules are deployed. ${error.message}`,
+    );
+  }
+  throw error;
+}
+
 async function newest(path: string, count: number): Promise<Record<string, unknown>[]> {
-  const found = await getDocs(query(collection(firestore, path), orderBy('date', 'desc'), limit(count)));
+  const latest = query(collection(firestore, path), orderBy('date', 'desc'), limit(count));
+  const found = await getDocs(latest).catch(logRefusal);
   return found.docs.map((document) => document.data());
 }
 
@@ -35,6 +51,6 @@ export const snapshotSource: SnapshotSource = {
       ? { ...header, publishedAt: header.publishedAt.toDate().toISOString() }
       : header;
   },
-  document: async (path) => (await getDoc(doc(firestore, path))).data(),
+  document: async (path) => (await getDoc(doc(firestore, path)).catch(logRefusal)).data(),
   latestCandles: (code, count) => newest(`candles/${code}/days`, count),
 };

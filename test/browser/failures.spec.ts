@@ -47,6 +47,27 @@ for (const [fault, cause] of Object.entries(FAULTS)) {
   });
 }
 
+test('A refused read is logged for the developer, and being offline is not', async ({
+  app,
+  page,
+  operator,
+  network,
+}) => {
+  const logged = [];
+  page.on('console', (message) => /Firestore/.test(message.text()) && logged.push(message.text()));
+  await operator.refuseReads();
+  network.goOffline();
+  await app.firstLaunch();
+  await expect(app.text(NO_DATA)).toBeVisible();
+  expect(logged).toEqual([]);
+
+  network.restore();
+  await app.tap('Try again');
+  await expect
+    .poll(() => logged)
+    .toEqual([expect.stringMatching(/project "demo-\w+" \(permission-denied\)/)]);
+});
+
 test('When the server hangs, a first launch shows skeletons, gives up, and can try again', async ({
   app,
   page,
