@@ -35,6 +35,16 @@ test('Settings give the data date, the disclaimer and the version', async ({ app
   await expect(app.text(version)).toBeVisible();
 });
 
+test('Without any data, Settings say why a check brings none', async ({ app, network }) => {
+  network.goOffline();
+  await app.firstLaunch('/settings');
+  await expect(app.text('Could not load market data')).toBeVisible();
+  network.restore();
+  await app.tap('Check for newer data');
+  await expect(app.text(`${FIRST_DAY} close`)).toBeVisible();
+  await expect(app.text('Could not load market data')).toHaveCount(0);
+});
+
 test('The text size and the language change at once and outlast a relaunch', async ({ app, page }) => {
   const sizeOf = (title) =>
     app.role('heading', title).evaluate((heading) => parseFloat(getComputedStyle(heading).fontSize));
