@@ -6,7 +6,6 @@ export const RADIUS = {
   hero: 14,
   sheet: 16,
   bar: 22,
-  pill: 999,
 } as const;
 
 export const SPACE = {

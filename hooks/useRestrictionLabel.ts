@@ -3,14 +3,14 @@ import type { Restriction, SearchQuery } from '@/domain/search';
 import { formatWon } from '@/utils/format';
 
 import { useSectorName } from './useSectorName';
-import { useOverview } from './useSnapshot';
+import { useSector } from './useSnapshot';
 import { useWatchGroups } from './useWatchlist';
 
 /** Words each of a query's conditions and filters in a short phrase. */
 export function useRestrictionLabel(query: SearchQuery): (restriction: Restriction) => string {
   const { t, language } = useText();
   const sectorName = useSectorName();
-  const sector = useOverview().data?.sectors.find(({ id }) => id === query.sectorId);
+  const sector = useSector(query.sectorId);
   const group = useWatchGroups().find(({ id }) => id === query.groupId);
 
   return (restriction) => {

@@ -1,15 +1,13 @@
 import { useText } from '@/contexts/LanguageContext';
 import type { SignalKey } from '@/domain/signals';
 import { thresholdsOf } from '@/engine';
-import { DICTIONARIES, quoteThresholds, type TextKey } from '@/locales/translate';
+import { isTextKey, quoteThresholds, type TextKey } from '@/locales/translate';
 
 /** Looks up the messages that quote a signal's thresholds: its rule and its diagram's labels. */
 export function useSignalText(type: SignalKey): (key: TextKey) => string {
   const { language } = useText();
   return (key) => quoteThresholds(language, key, thresholdsOf(type));
 }
-
-const isTextKey = (text: string): text is TextKey => text in DICTIONARIES.ko;
 
 /** How a signal is usually read, and its rule. A pattern's or a candle's rule opens with its own reading. */
 export function useRule(type: SignalKey): { reading: string; sentences: string[] } {

@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import type { Sector } from '@/domain/market';
 import type { ChartData, Overview, PackName, ThumbnailPack } from '@/domain/snapshot';
 import { chartRead, packRead, type LoadedPack } from '@/services/snapshot/reads';
 import { useSnapshotState, type HeldSnapshot } from '@/services/snapshot/refresh';
@@ -23,6 +24,11 @@ const contentOf = <Name extends PackName>(pack: LoadedPack<Name>): LoadedPack<Na
 /** Sectors, indices, the day's changes and the track record. */
 export function useOverview(): UseQueryResult<Overview> {
   return useQuery({ ...packRead(useSnapshot().header, 'overview'), select: contentOf });
+}
+
+/** Nothing until the overview has loaded. */
+export function useSector(sectorId: string | null): Sector | undefined {
+  return useOverview().data?.sectors.find(({ id }) => id === sectorId);
 }
 
 export function useThumbnails(): ThumbnailPack | undefined {

@@ -20,6 +20,11 @@ test('outside the disclaimer no label says buy, sell, recommend or target price'
   }
 });
 
+test('every English figure, being a line of a list, starts with a capital or its value', () => {
+  const figures = Object.entries(DICTIONARIES.en).filter(([key]) => key.startsWith('figure.'));
+  expect(figures.filter(([, text]) => /^[a-z]/.test(text))).toEqual([]);
+});
+
 test('a count picks its singular or plural word', () => {
   expect(fillSlots('{n} {n|stock|stocks}', { n: 1 })).toBe('1 stock');
   expect(fillSlots('{n} {n|stock|stocks}', { n: '1,000' })).toBe('1,000 stocks');

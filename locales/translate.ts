@@ -13,6 +13,8 @@ export type Translate = <Key extends TextKey>(key: Key, ...values: ValuesFor<Key
 
 export const DICTIONARIES: Record<Language, Record<TextKey, string>> = { ko, en };
 
+export const isTextKey = (text: string): text is TextKey => text in ko;
+
 const SLOT = /\{(\w+)(?:\|([^|}]*)\|([^}]*))?\}/g;
 
 /** `{name}` becomes the value; `{name|stock|stocks}` becomes the first word when the value is 1. */

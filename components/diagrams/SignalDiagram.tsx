@@ -4,10 +4,10 @@ import Svg, { G, Line } from 'react-native-svg';
 
 import { useText } from '@/contexts/LanguageContext';
 import { useTheme } from '@/contexts/ThemeContext';
-import type { SignalKey } from '@/domain/signals';
+import type { SignalKey, SignalState } from '@/domain/signals';
 import { useSignalText } from '@/hooks/useSignalText';
 
-import { DRAWINGS, type PatternStage } from './drawings';
+import { DRAWINGS } from './drawings';
 import { LabelText } from './LabelText';
 import { FULL, layOutFull, layOutThumbnail, THUMBNAIL } from './layout';
 import { MarkLayer, type DiagramSize } from './MarkLayer';
@@ -44,7 +44,7 @@ interface Props {
   type: SignalKey;
   /** A thumbnail is 72 by 48 and wordless; a full diagram is labelled and fills its parent's width. */
   size: DiagramSize;
-  stage?: PatternStage;
+  stage?: SignalState;
 }
 
 /** The textbook picture of a signal, on a clear ground. */

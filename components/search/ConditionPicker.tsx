@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 
 import { SignalDiagram } from '@/components/diagrams/SignalDiagram';
-import { IconButton } from '@/components/ui/IconButton';
+import { ExplainButton } from '@/components/explain/ExplainButton';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Text } from '@/components/ui/Text';
 import { DIRECTION_TONES } from '@/constants/palette';
@@ -67,13 +66,7 @@ const Condition = memo(function Condition({ type, checked, count, countAlone }: 
           {countAlone > count && ` ${t('picker.alone', { count: formatNumber(countAlone) })}`}
         </>
       }
-      accessory={
-        <IconButton
-          icon="information-circle-outline"
-          label={t('picker.about', { name })}
-          onPress={() => router.push(`/signal/${type}`)}
-        />
-      }
+      accessory={<ExplainButton type={type} />}
     />
   );
 });

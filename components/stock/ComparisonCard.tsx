@@ -9,7 +9,7 @@ import { useText } from '@/contexts/LanguageContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Candle, PeriodMonths, Stock } from '@/domain/market';
 import { useSectorName } from '@/hooks/useSectorName';
-import { useOverview } from '@/hooks/useSnapshot';
+import { useOverview, useSector } from '@/hooks/useSnapshot';
 import { formatChangePct } from '@/utils/format';
 
 import { compareOver } from './comparison';
@@ -28,10 +28,10 @@ export const ComparisonCard = memo(function ComparisonCard({
   const { colors } = useTheme();
   const nameOf = useSectorName();
   const overview = useOverview().data;
+  const sector = useSector(stock.sectorId);
   const [months, setMonths] = useState<PeriodMonths>(6);
 
   const series = useMemo(() => {
-    const sector = overview?.sectors.find(({ id }) => id === stock.sectorId);
     const trend = overview?.sectorTrends.find(({ sectorId }) => sectorId === stock.sectorId);
     const index = overview?.indices.find(({ market }) => market === stock.market);
     const lines = compareOver(months, candles, [trend?.points ?? [], index?.points ?? []]);
@@ -40,7 +40,7 @@ export const ComparisonCard = memo(function ComparisonCard({
       { label: sector ? nameOf(sector) : '', color: colors.lineViolet, points: lines[1] },
       { label: t(`market.${stock.market}`), color: colors.dim, points: lines[2] },
     ];
-  }, [overview, stock, candles, months, colors, nameOf, t]);
+  }, [overview, sector, stock, candles, months, colors, nameOf, t]);
   const [start] = series[0].points;
 
   if (!overview || candles.length < 2) return null;

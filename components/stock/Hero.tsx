@@ -12,7 +12,7 @@ import { TOUCH_TARGET } from '@/constants/layout';
 import { useText } from '@/contexts/LanguageContext';
 import type { Stock } from '@/domain/market';
 import { useSectorName } from '@/hooks/useSectorName';
-import { useOverview } from '@/hooks/useSnapshot';
+import { useSector } from '@/hooks/useSnapshot';
 import { formatNumber, formatWon } from '@/utils/format';
 
 /** From seven digits on, a full-size price would crowd out the sector on a small phone. */
@@ -31,7 +31,7 @@ export function DayChange({ stock }: { stock: Stock }): ReactNode {
 export function Hero({ stock }: { stock: Stock }): ReactNode {
   const { t, language } = useText();
   const nameOf = useSectorName();
-  const sector = useOverview().data?.sectors.find(({ id }) => id === stock.sectorId);
+  const sector = useSector(stock.sectorId);
   const marketCap = t('chart.marketCap', { value: formatWon(stock.marketCap, language) });
   return (
     <View testID="stock-hero" style={styles.hero}>

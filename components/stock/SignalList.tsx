@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ExplainButton } from '@/components/explain/ExplainButton';
 import { StatusTag } from '@/components/list/SignalBadges';
 import { Card, Divider } from '@/components/ui/Card';
-import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -43,11 +42,7 @@ function SignalRow({ signal, isShown, onShow }: RowProps): ReactNode {
           {`${t(`direction.${direction}`)} · ${when}`}
         </Text>
       </Touchable>
-      <IconButton
-        icon="information-circle-outline"
-        label={t('chart.explain', { name: t(`signal.${type}`) })}
-        onPress={() => router.push(`/signal/${type}`)}
-      />
+      <ExplainButton type={type} />
     </View>
   );
 }

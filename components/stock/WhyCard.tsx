@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LEVELS, STATE_TONES, toneOfLevel } from '@/components/chart/candles/focus';
 import { CloseUp } from '@/components/chart/CloseUp';
+import { openExplanation } from '@/components/explain/ExplainButton';
 import { StatusTag } from '@/components/list/SignalBadges';
 import { Button } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
@@ -91,11 +91,7 @@ export function WhyCard({
       <Text variant="secondary" tone="muted">
         {levels ? rule.split('\n')[0] : rule}
       </Text>
-      <Button
-        variant="secondary"
-        label={t('chart.readRule')}
-        onPress={() => router.push(`/signal/${type}`)}
-      />
+      <Button variant="secondary" label={t('chart.readRule')} onPress={() => openExplanation(type)} />
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { hasStatus, type Signal } from '@/domain/signals';
-import { DICTIONARIES, fillSlots, type TextKey, type Translate } from '@/locales/translate';
+import { DICTIONARIES, fillSlots, isTextKey, type Translate } from '@/locales/translate';
 import type { Language } from '@/locales/types';
 import { formatMonthDay, formatNumber } from '@/utils/format';
 import { roundTo } from '@/utils/numbers';
@@ -16,8 +16,10 @@ export function standingOf({ type, status, occurredOn, since, failedOn }: Signal
 /** The stock's own measurements under the rule. A name from a later server has no words, and is left out. */
 export function figuresOf({ figures = {} }: Signal, language: Language): string[] {
   return Object.entries(figures).flatMap(([name, value]) => {
-    const message: string | undefined = DICTIONARIES[language][`figure.${name}` as TextKey];
-    return message ? [fillSlots(message, { value: roundTo(value, Math.abs(value) < 0.1 ? 2 : 1) })] : [];
+    const key = `figure.${name}`;
+    return isTextKey(key)
+      ? [fillSlots(DICTIONARIES[language][key], { value: roundTo(value, Math.abs(value) < 0.1 ? 2 : 1) })]
+      : [];
   });
 }
 

@@ -51,7 +51,6 @@ export const chart = {
   'chart.signals': 'Signals of the last {days} trading days',
   'chart.noSignals': 'No signal was detected in this period.',
   'chart.signalSince': '{date} · since {since}',
-  'chart.explain': 'About {name}',
   'chart.disclaimer': 'Detections are mechanical and may be wrong. This is not investment advice.',
 
   'chart.compare': 'Against its sector and market',

@@ -3,6 +3,7 @@ import type { Translation } from '@/locales/types';
 
 export const explain = {
   'explain.title': 'Signal explanation',
+  'explain.about': 'About {name}',
   'explain.diagram': 'Diagram of {name}',
   'explain.rule': 'How it is detected',
   'explain.showStocks': 'Find this signal · {stocks}',
@@ -30,7 +31,7 @@ export const explain = {
   'marking.fit': 'How closely prices trace the shape',
   'marking.symmetry': 'How well its parts balance',
   'marking.trend': 'How clear the move into it was',
-  'marking.volume': 'How far it dried up along the way',
+  'marking.volume': 'How far trading dried up as it formed',
 
   'record.title': 'Track record',
   'record.noData': 'The track record appears once market data has loaded.',

@@ -39,7 +39,6 @@ export const search = {
 
   'picker.hint': 'Each count is what your search finds with that condition added.',
   'picker.alone': '({count}\u00a0alone)',
-  'picker.about': 'About {name}',
 
   'filter.title': 'Filters',
   'filter.more': 'More filters',

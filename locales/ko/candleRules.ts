@@ -10,11 +10,11 @@ const LENGTH = '캔들 길이는 하루 평균 변동폭의 {minLengthRanges}배
 const ENGULFS =
   '둘째 몸통은 첫째 몸통의 {minBodyMultiple}배 이상, 하루 평균 변동폭의 {minBodyRanges}배 이상입니다.';
 const INSIDE =
-  '첫째 몸통은 하루 평균 변동폭의 {minFirstBodyRanges}배 이상이고, 둘째 몸통은 그 {maxInnerBodyPct}% 이하입니다.';
+  '첫째 몸통은 하루 평균 변동폭의 {minFirstBodyRanges}배 이상이고, 둘째 몸통은 첫째 몸통의 {maxInnerBodyPct}% 이하입니다.';
 const PIERCES =
   '첫째 몸통은 하루 평균 변동폭의 {minFirstBodyRanges}배 이상이고, 둘째 날 종가가 그 몸통을 {minRegainedPct}% 넘게 되돌립니다.';
 const STAR =
-  '첫째 몸통은 하루 평균 변동폭의 {minFirstBodyRanges}배 이상이고, 가운데 몸통은 그 {maxStarBodyPct}% 이하입니다.\n셋째 날 종가가 첫째 몸통을 {minRegainedPct}% 이상 되돌립니다.';
+  '첫째 몸통은 하루 평균 변동폭의 {minFirstBodyRanges}배 이상이고, 가운데 몸통은 첫째 몸통의 {maxStarBodyPct}% 이하입니다.\n셋째 날 종가가 첫째 몸통을 {minRegainedPct}% 이상 되돌립니다.';
 const THREE =
   '몸통은 각각 하루 평균 변동폭의 {minBodyRanges}배 이상이고, 사흘 동안 {minMovePct}% 이상 움직입니다.';
 const LONG_BODY =

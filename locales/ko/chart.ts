@@ -43,12 +43,11 @@ export const chart = {
   'chart.quality.symmetry': '균형',
   'chart.quality.trend': '선행 추세',
   'chart.quality.volume': '거래량',
-  'chart.readRule': '그림 설명과 과거 기록',
+  'chart.readRule': '그림 설명과 과거 성과',
 
   'chart.signals': '최근 {days}거래일의 신호',
   'chart.noSignals': '이 기간에 포착된 신호가 없습니다.',
   'chart.signalSince': '{date} · {since}부터',
-  'chart.explain': '{name} 설명',
   'chart.disclaimer': '신호는 기계적으로 판정한 것이라 틀릴 수 있으며, 투자 권유가 아닙니다.',
 
   'chart.compare': '업종·지수와 비교',

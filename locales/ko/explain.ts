@@ -1,5 +1,6 @@
 export const explain = {
   'explain.title': '신호 설명',
+  'explain.about': '{name} 설명',
   'explain.diagram': '{name} 설명 그림',
   'explain.rule': '이렇게 찾습니다',
   'explain.showStocks': '이 신호로 검색 · {stocks}',

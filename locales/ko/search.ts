@@ -4,7 +4,7 @@ export const search = {
   'search.remove': '{name} 빼기',
   'search.direction': '방향',
   'search.status': '상태',
-  'search.statusHint.completed': '종가가 돌파선을 넘은 패턴',
+  'search.statusHint.completed': '종가가 완성 기준을 넘은 패턴',
   'search.statusHint.forming': '아직 확정되지 않아 실패할 수 있습니다',
   'search.statusHint.both': '차트 패턴에만 적용',
   'search.scope': '범위',
@@ -36,7 +36,6 @@ export const search = {
 
   'picker.hint': '종목 수는 지금 고른 조건에 더했을 때의 결과입니다.',
   'picker.alone': '(단독\u00a0{count})',
-  'picker.about': '{name} 설명',
 
   'filter.title': '필터',
   'filter.more': '상세 필터',
@@ -59,7 +58,7 @@ export const search = {
   'filter.group': '관심 그룹',
   'filter.deletedGroup': '삭제된 관심 그룹',
 
-  'starter.freshBottoms': '넥라인 넘은 쌍바닥',
+  'starter.freshBottoms': '넥라인 넘은 이중바닥',
   'starter.coiledTriangles': '돌파 앞둔 삼각수렴',
   'starter.highsOnVolume': '거래량 실린 신고가',
   'starter.oversoldTurn': '과매도 뒤 반등',

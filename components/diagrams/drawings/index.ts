@@ -9,7 +9,7 @@ import * as oscillators from './oscillators';
 import type { Drawing } from './patternStages';
 import * as trends from './trends';
 
-export { PATTERN_STAGES, type PatternStage } from './patternStages';
+export { PATTERN_STAGES } from './patternStages';
 
 function twins<Key extends SignalKey>(
   upright: Key,

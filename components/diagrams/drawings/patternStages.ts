@@ -13,12 +13,12 @@ import {
   type Label,
   type Mark,
 } from '@/components/diagrams/marks';
+import type { SignalState } from '@/domain/signals';
 
-export const PATTERN_STAGES = ['forming', 'completed', 'failed'] as const;
-export type PatternStage = (typeof PATTERN_STAGES)[number];
+export const PATTERN_STAGES = ['forming', 'completed', 'failed'] as const satisfies SignalState[];
 
 /** Only a chart pattern's drawing depends on the stage. */
-export type Drawing = (stage: PatternStage) => Diagram;
+export type Drawing = (stage: SignalState) => Diagram;
 
 export interface PatternFigure {
   /** The move into the pattern, up to but without its first turning point. */
@@ -46,7 +46,7 @@ export function staged(figure: PatternFigure): Drawing {
     const [breakout] = crossings([last, exit], lines[0]);
     const peak = partWay(breakout, exit, 0.6);
     const ink = stage === 'forming' ? 'attention' : 'accent';
-    const endings: Record<PatternStage, Mark[]> = {
+    const endings: Record<SignalState, Mark[]> = {
       forming: [bold([last, partWay(last, breakout, 0.6)], 'text'), dot(partWay(last, breakout, 0.6), ink)],
       completed: [
         ...(otherWay ? [detail(faint(arrow(otherWay, 'fall')))] : []),
