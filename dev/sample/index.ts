@@ -1,2 +1,2 @@
-export { type PlantedPattern, type SampleMarket, sampleMarket, type SampleOptions } from './sampleMarket';
+export { type SampleMarket, sampleMarket, type SampleOptions } from './sampleMarket';
 export { writeMarketFiles, writeSampleMarket } from './writeFiles';

@@ -21,7 +21,7 @@ export interface SampleOptions {
 }
 
 /** Days are positions in `days`. A pattern that is still forming has its breakout past the last of them. */
-export interface PlantedPattern {
+interface PlantedPattern {
   code: string;
   type: SignalKey;
   start: number;

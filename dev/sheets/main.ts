@@ -4,6 +4,7 @@ import { dirname } from 'node:path';
 import { z } from 'zod';
 
 import { keysOfCategory, SIGNAL_KEYS } from '@/domain/signals';
+import { Refusal } from '@/server/refusal';
 
 import { drawSheet } from './drawSheet';
 import { loadMarket } from './market';
@@ -59,4 +60,8 @@ program
     const { data: options, error } = optionsSchema.safeParse(given);
     await (options ? writeSheets(options) : program.error(z.prettifyError(error)));
   })
-  .parseAsync();
+  .parseAsync()
+  .catch((error) => {
+    if (error instanceof Refusal) program.error(error.message);
+    throw error;
+  });

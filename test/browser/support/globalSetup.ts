@@ -5,7 +5,7 @@ import { FIRST_EVENING, seedMarket } from '@/test/seed';
 import { openOperator } from './operator';
 
 /** The emulators, with the seed's first day imported and then published by the scheduled function. */
-export async function startSeededEmulators() {
+async function startSeededEmulators() {
   const emulators = await startEmulators({ functions: true });
   Object.assign(process.env, emulators.env);
   const operator = await openOperator(emulators.projectId);
