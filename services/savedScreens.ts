@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { savedScreenSchema, type SavedScreen, type SearchQuery } from '@/domain/search';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import Toast from 'react-native-toast-message';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { useText } from '@/contexts/LanguageContext';
 import { MAX_NAME_LENGTH, nameSchema, type NameProblem } from '@/domain/names';

@@ -1,7 +1,7 @@
 import { program } from 'commander';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { keysOfCategory, SIGNAL_KEYS } from '@/domain/signals';
 import { Refusal } from '@/server/refusal';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { MARKETS } from '@/domain/market';
 import { SIGNAL_KEYS } from '@/domain/signals';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { DEFAULT_QUERY, searchQuerySchema, type SearchQuery } from './query';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { DIRECTIONS, SIGNAL_CATEGORIES, SIGNAL_KEYS, type SignalKey } from './catalogue';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { isSignalKey, signalSchema } from '@/domain/signals';
 import { roundTo } from '@/utils/numbers';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** A long array checked in one tight loop; `z.array` is ten times slower without a JIT, as on phones. */
 function column<Item>(kind: 'number' | 'string'): z.ZodType<Item[]> {

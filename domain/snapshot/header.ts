@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** The layout of packs and chart documents. An app refuses a higher one and asks to be updated. */
 export const SNAPSHOT_FORMAT = 1;

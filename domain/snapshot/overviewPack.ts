@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { MARKETS, type ClosePoint } from '@/domain/market';
 import { DIRECTIONS, isSignalKey, type SignalKey } from '@/domain/signals';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { MARKETS } from '@/domain/market';
 import { DIRECTIONS, SIGNAL_KEYS, stateOf, type Signal } from '@/domain/signals';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const MAX_GROUPS = 20;
 export const MAX_GROUP_STOCKS = 100;

@@ -1,5 +1,5 @@
 import { beforeEach, expect, test, vi } from 'vitest';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { disk, eraseDisk, usedSpace } from '@/test/support/memoryStorage';
 
