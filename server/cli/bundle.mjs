@@ -1,10 +1,10 @@
 import { build } from 'esbuild';
 import { basename, dirname, resolve } from 'node:path';
 
-/**
- * Bundles the command into `outfile`, a .cjs file, with the scripts of its worker threads beside it. Firebase
- * stays outside, and is loaded only by the commands that need it.
- */
+/** Firebase stays outside the bundle, and is loaded only by the commands that need it. */
+export const EXTERNAL_PACKAGES = ['firebase-admin'];
+
+/** Bundles the command into `outfile`, a .cjs file, with the scripts of its worker threads beside it. */
 export async function bundleCommand(outfile) {
   await build({
     absWorkingDir: dirname(import.meta.dirname),
@@ -19,7 +19,7 @@ export async function bundleCommand(outfile) {
     platform: 'node',
     target: 'node20',
     format: 'cjs',
-    external: ['firebase-admin'],
+    external: EXTERNAL_PACKAGES,
     logLevel: 'warning',
   });
 }
