@@ -18,9 +18,10 @@ export function addStandIns(config: MetroConfig): void {
   const swaps = new Map(
     names.map((name) => [resolve(STAND_INS[name][0]), resolve('dev/standins', STAND_INS[name][1])]),
   );
+  const resolveAsShipped = config.resolver.resolveRequest!;
   const resolver: Partial<MetroConfig['resolver']> = {
     resolveRequest(context, name, platform) {
-      const found = context.resolveRequest(context, name, platform);
+      const found = resolveAsShipped(context, name, platform);
       const filePath = found.type === 'sourceFile' && swaps.get(found.filePath);
       // A stand-in may wrap the file that it replaces.
       return filePath && filePath !== context.originModulePath ? { type: 'sourceFile', filePath } : found;

@@ -18,7 +18,7 @@ const EMULATOR_ADDRESS = /connectFirestoreEmulator|EMULATOR_HOST|localhost|127\.
 const folder = mkdtempSync(join(tmpdir(), 'neckline-release-'));
 afterAll(() => rmSync(folder, { recursive: true, force: true }));
 
-/** An exported platform's code, and the project's own files that its source maps list. */
+/** An exported platform's code, and what its source maps list: the project's own files, and paths in libraries. */
 function readBundle(exportFolder, platform) {
   const scripts = join(exportFolder, '_expo/static/js', platform);
   const read = (ending) =>
@@ -32,6 +32,7 @@ function readBundle(exportFolder, platform) {
   return {
     code: Buffer.concat(read(/\.(js|hbc)$/)),
     files: files.filter(({ path }) => !path.includes('node_modules/')),
+    libraryPaths: files.flatMap(({ path }) => path.split('node_modules/').slice(1).slice(-1)),
   };
 }
 
@@ -110,6 +111,16 @@ describe('with its Firebase settings', () => {
 
     test('holds nothing from dev/, test/ or server/, and no emulator address', () => {
       expect(leaksOf(bundle)).toEqual({ files: [], markers: [], addresses: [] });
+    });
+
+    test.each([
+      ['zod’s languages', /^zod\/.*\/locales\//, /\/en\.js$/],
+      ['icon fonts', /\.(ttf|otf)$/, /\/Ionicons\.ttf$/],
+      ['Firestore’s clients', /^@firebase\/firestore\//, /\/lite\//],
+    ])('holds, of %s, only the one in use', (_, family, inUse) => {
+      const held = bundle.libraryPaths.filter((path) => family.test(path));
+      expect(held).not.toEqual([]);
+      expect(held.filter((path) => !inUse.test(path))).toEqual([]);
     });
   });
 });
