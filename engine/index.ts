@@ -3,7 +3,7 @@ import type { SignalKey } from '@/domain/signals';
 import { CANDLE_THRESHOLDS, detectCandles } from './candles';
 import { CONDITION_THRESHOLDS, detectConditions } from './conditions';
 import { detectPatterns, PATTERN_THRESHOLDS } from './patterns';
-import { prepareSeries } from './series';
+import { prepareSeries, withScratchColumns } from './series';
 import type { Bars, Detection, Thresholds } from './types';
 
 export { computeIndicators, type Indicators } from './indicators';
@@ -12,8 +12,10 @@ const THRESHOLDS = { ...PATTERN_THRESHOLDS, ...CANDLE_THRESHOLDS, ...CONDITION_T
 
 /** Every signal in one stock's history, each in its last state. None depends on a bar after its own. */
 export function detectSignals(bars: Bars): Detection[] {
-  const series = prepareSeries(bars);
-  return detectPatterns(series).concat(detectCandles(series), detectConditions(series));
+  return withScratchColumns(() => {
+    const series = prepareSeries(bars);
+    return detectPatterns(series).concat(detectCandles(series), detectConditions(series));
+  });
 }
 
 /** The numbers that a type's `rule.<key>` message quotes. */

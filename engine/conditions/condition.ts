@@ -1,11 +1,13 @@
 import type { SignalKey } from '@/domain/signals';
 import type { Indicators } from '@/engine/indicators';
 import type { Series } from '@/engine/series';
-import type { Detection, Thresholds } from '@/engine/types';
+import type { Thresholds } from '@/engine/types';
 
-/** One rule, with the signal types that it gives. */
+import type { ZoneReading } from './signals';
+
+/** A rule that puts each bar in a zone, with the signal types that it gives. */
 export interface Condition {
   types: SignalKey[];
   thresholds: Thresholds;
-  detect: (series: Series, indicators: Indicators) => Detection[];
+  read: (series: Series, indicators: Indicators) => ZoneReading[];
 }

@@ -1,5 +1,5 @@
 import type { Condition } from './condition';
-import { limitsReached, runsOf } from './zones';
+import { limitsReached } from './zones';
 
 const LIMITS = { over: 105, under: 95 };
 
@@ -10,18 +10,22 @@ export function disparity(averageDays: 20 | 60): Condition {
   return {
     types: [upper, lower],
     thresholds: { ...LIMITS, averageDays },
-    detect({ upright: { close } }, indicators) {
+    read({ upright: { close } }, indicators) {
       const average = indicators[averageName];
       const zones = limitsReached(
         close,
         { column: average, times: LIMITS.under / 100 },
         { column: average, times: LIMITS.over / 100 },
       );
-      return runsOf(zones, close, {
-        upper,
-        lower,
-        figuresAt: (bar) => ({ disparity: (100 * close[bar]) / average[bar] }),
-      });
+      return [
+        {
+          zones,
+          each: 'run',
+          upper,
+          lower,
+          figuresAt: (bar) => ({ disparity: (100 * close[bar]) / average[bar] }),
+        },
+      ];
     },
   };
 }

@@ -2,8 +2,6 @@ import { RSI } from '@/engine/indicators';
 import { exceeds, percentMove, type Side, type Turn } from '@/engine/series';
 import type { Detection } from '@/engine/types';
 
-import type { Condition } from './condition';
-
 const RULE = {
   ...RSI,
   minDays: 5,
@@ -70,7 +68,10 @@ function firstLowOf(side: Side, rsi: Float64Array, position: number): Turn | und
   return undefined;
 }
 
-function findDivergences(side: Side, rsi: Float64Array): Detection[] {
+export const DIVERGENCE_THRESHOLDS = { rsi_bull_divergence: RULE, rsi_bear_divergence: RULE };
+
+/** Price makes a lower low while RSI makes a higher one. It is known once the second low is confirmed. */
+export function findDivergences(side: Side, rsi: Float64Array): Detection[] {
   const { troughs, sign, direction } = side;
   const role = sign > 0 ? 'trough' : 'peak';
   const found: Detection[] = [];
@@ -95,11 +96,3 @@ function findDivergences(side: Side, rsi: Float64Array): Detection[] {
   }
   return found;
 }
-
-/** Price makes a lower low while RSI makes a higher one. It is known once the second low is confirmed. */
-export const divergence: Condition = {
-  types: ['rsi_bull_divergence', 'rsi_bear_divergence'],
-  thresholds: RULE,
-  detect: ({ upright, mirrored }, { rsi }) =>
-    findDivergences(upright, rsi).concat(findDivergences(mirrored, rsi)),
-};

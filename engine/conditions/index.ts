@@ -6,15 +6,15 @@ import type { Detection, Thresholds } from '@/engine/types';
 import { averages } from './averages';
 import { bollinger } from './bollinger';
 import { disparity } from './disparity';
-import { divergence } from './divergence';
+import { DIVERGENCE_THRESHOLDS, findDivergences } from './divergence';
 import { macdCross } from './macdCross';
 import { rsiZone } from './rsiZone';
+import { addZoneSignals } from './signals';
 import { volumeSurge } from './volumeSurge';
 import { yearExtreme } from './yearExtreme';
 
 const CONDITIONS = [
   rsiZone,
-  divergence,
   macdCross,
   bollinger,
   disparity(20),
@@ -24,12 +24,20 @@ const CONDITIONS = [
   averages,
 ];
 
-export const CONDITION_THRESHOLDS: Partial<Record<SignalKey, Thresholds>> = Object.fromEntries(
-  CONDITIONS.flatMap(({ types, thresholds }) => types.map((type) => [type, thresholds])),
-);
+export const CONDITION_THRESHOLDS: Partial<Record<SignalKey, Thresholds>> = {
+  ...DIVERGENCE_THRESHOLDS,
+  ...Object.fromEntries(
+    CONDITIONS.flatMap(({ types, thresholds }) => types.map((type) => [type, thresholds])),
+  ),
+};
 
 /** Every indicator and trend signal in a stock's history. */
 export function detectConditions(series: Series): Detection[] {
-  const indicators = computeIndicators(series.upright.close);
-  return ([] as Detection[]).concat(...CONDITIONS.map((condition) => condition.detect(series, indicators)));
+  const { upright, mirrored } = series;
+  const indicators = computeIndicators(upright.close);
+  const found = findDivergences(upright, indicators.rsi).concat(findDivergences(mirrored, indicators.rsi));
+  for (const { read } of CONDITIONS) {
+    for (const reading of read(series, indicators)) addZoneSignals(reading, upright.close, found);
+  }
+  return found;
 }

@@ -2,28 +2,27 @@ import { RSI } from '@/engine/indicators';
 import { exceeds, newColumn } from '@/engine/series';
 
 import type { Condition } from './condition';
-import { runsOf, type Zones } from './zones';
 
 const RULE = { ...RSI, overbought: 70, oversold: 30 };
-
-function zonesOf(rsi: Float64Array): Zones {
-  const { overbought, oversold } = RULE;
-  const zones = newColumn(Int8Array, rsi.length);
-  for (let bar = 0; bar < zones.length; bar++) {
-    zones[bar] = Number(exceeds(rsi[bar], overbought)) - Number(exceeds(oversold, rsi[bar]));
-  }
-  return zones;
-}
 
 /** RSI above 70 or below 30. */
 export const rsiZone: Condition = {
   types: ['rsi_overbought', 'rsi_oversold'],
   thresholds: RULE,
-  detect({ upright: { close } }, { rsi }) {
-    return runsOf(zonesOf(rsi), close, {
-      upper: 'rsi_overbought',
-      lower: 'rsi_oversold',
-      figuresAt: (bar) => ({ rsi: rsi[bar] }),
-    });
+  read(_series, { rsi }) {
+    const { overbought, oversold } = RULE;
+    const zones = newColumn(Int8Array, rsi.length);
+    for (let bar = 0; bar < zones.length; bar++) {
+      zones[bar] = Number(exceeds(rsi[bar], overbought)) - Number(exceeds(oversold, rsi[bar]));
+    }
+    return [
+      {
+        zones,
+        each: 'run',
+        upper: 'rsi_overbought',
+        lower: 'rsi_oversold',
+        figuresAt: (bar) => ({ rsi: rsi[bar] }),
+      },
+    ];
   },
 };

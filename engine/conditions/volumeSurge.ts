@@ -1,7 +1,7 @@
-import { exceeds, meanOver, newColumn, percentMove, type Side } from '@/engine/series';
+import { exceeds, meanVolume, newColumn, percentMove, type Side } from '@/engine/series';
 
 import type { Condition } from './condition';
-import { eventsOf, sideOf, type Zones } from './zones';
+import { sideOf, type Zones } from './zones';
 
 const RULE = {
   multiple: 3,
@@ -31,15 +31,19 @@ function surgesOf({ day, open, close, volume }: Side): Zones {
 export const volumeSurge: Condition = {
   types: ['volume_surge'],
   thresholds: RULE,
-  detect({ upright }) {
+  read({ upright }) {
     const { close, volume } = upright;
-    return eventsOf(surgesOf(upright), close, {
-      upper: 'volume_surge',
-      lower: 'volume_surge',
-      figuresAt: (bar) => ({
-        surgeMultiple: volume[bar] / meanOver(volume, bar - RULE.averageDays, bar - 1),
-        dayChangePct: percentMove(close[bar - 1], close[bar]),
-      }),
-    });
+    return [
+      {
+        zones: surgesOf(upright),
+        each: 'day',
+        upper: 'volume_surge',
+        lower: 'volume_surge',
+        figuresAt: (bar) => ({
+          surgeMultiple: volume[bar] / meanVolume(upright, bar - RULE.averageDays, bar - 1),
+          dayChangePct: percentMove(close[bar - 1], close[bar]),
+        }),
+      },
+    ];
   },
 };

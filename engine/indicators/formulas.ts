@@ -1,4 +1,4 @@
-import { meanOver, tieMargin } from '@/engine/series';
+import { tieMargin } from '@/engine/series';
 
 // Each formula fills `out` from the end of its warm-up. They are written here because the fastest library,
 // @ixjb94/indicators, takes nearly three times as long, seeds MACD unlike TA-Lib, and on flat prices gives no
@@ -28,7 +28,7 @@ export function simpleAverage(values: Column, period: number, out: Column): Colu
 export function exponentialAverage(values: Column, period: number, first: number, out: Column): Column {
   if (first >= values.length) return out;
   const weight = 2 / (period + 1);
-  let average = meanOver(values, first - period + 1, first);
+  let average = values.subarray(first - period + 1, first + 1).reduce((sum, value) => sum + value) / period;
   out[first] = average;
   for (let bar = first + 1; bar < values.length; bar++) {
     average += weight * (values[bar] - average);

@@ -1,3 +1,5 @@
+import { newColumn } from '@/engine/series';
+
 import { addMultiple, deviation, exponentialAverage, relativeStrength, simpleAverage } from './formulas';
 
 export const RSI = { rsiDays: 14 } as const;
@@ -10,20 +12,10 @@ export type Indicators = Record<
   Float64Array
 >;
 
-/** The nine indicators, the slow average and the deviation. */
-const COLUMN_COUNT = 11;
-
-/** Hands out columns of NaN from one buffer, since allocating a column takes longer than filling it. */
-function columnSource(length: number): () => Float64Array {
-  const cells = new Float64Array(COLUMN_COUNT * length).fill(NaN);
-  let used = 0;
-  return () => cells.subarray(used, (used += length));
-}
-
 /** TA-Lib's formulas over adjusted closes, oldest first. The scan and the chart's panes both use this. */
 export function computeIndicators(adjustedCloses: ArrayLike<number>): Indicators {
   const closes = adjustedCloses instanceof Float64Array ? adjustedCloses : new Float64Array(adjustedCloses);
-  const column = columnSource(closes.length);
+  const column = (): Float64Array => newColumn(Float64Array, closes.length).fill(NaN);
   const ma5 = simpleAverage(closes, 5, column());
   const ma20 = simpleAverage(closes, 20, column());
   const ma60 = simpleAverage(closes, 60, column());

@@ -18,11 +18,6 @@ export function lowestClose({ close }: Side, from: number, to: number): BarPoint
   return { bar: best, price: close[best] };
 }
 
-/** The mean close of the bars `from`..`to`, both included. */
-export function meanClose({ closeTotals, sign }: Side, from: number, to: number): number {
-  return (sign * (closeTotals[to + 1] - closeTotals[from])) / (to - from + 1);
-}
-
 /** The largest move, either way, between closes `stride` bars apart within the bars `from`..`to`. */
 export function largestStep({ close }: Side, from: number, to: number, stride = 1): number {
   let largest = 0;

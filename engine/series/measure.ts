@@ -2,6 +2,7 @@ import type { BarPoint } from '@/domain/signals';
 
 import { extremeBar } from './links';
 import type { Side } from './series';
+import { meanOfTotals } from './totals';
 
 /** The highest high of the bars `from`..`to`, both included; the first of equals. */
 export function highestPoint({ high, lastAsHigh }: Side, from: number, to: number): BarPoint {
@@ -15,9 +16,16 @@ export function lowestPoint({ low, lastAsLow }: Side, from: number, to: number):
   return { bar, price: low[bar] };
 }
 
-/** The mean over the bars `from`..`to`, both included. */
-export function meanOver(values: Float64Array, from: number, to: number): number {
-  let sum = 0;
-  for (let bar = from; bar <= to; bar++) sum += values[bar];
-  return sum / (to - from + 1);
+// Means of the bars `from`..`to`, both included.
+
+export function meanClose({ closeTotals, sign }: Side, from: number, to: number): number {
+  return sign * meanOfTotals(closeTotals, from, to);
+}
+
+export function meanRange({ rangeTotals }: Side, from: number, to: number): number {
+  return meanOfTotals(rangeTotals, from, to);
+}
+
+export function meanVolume({ volumeTotals }: Side, from: number, to: number): number {
+  return meanOfTotals(volumeTotals, from, to);
 }

@@ -5,6 +5,7 @@ import { averageTrueRange } from './averageRange';
 import { newColumn } from './column';
 import { gateOf, type Gate } from './gate';
 import { lastAsLowOf } from './links';
+import { runningTotals } from './totals';
 import { findTroughs, type Turn } from './turningPoints';
 
 /**
@@ -18,8 +19,10 @@ export interface Side extends Bars, Gate {
   direction: Direction;
   /** The average true range up to and including each bar. */
   atr: Float64Array;
-  /** The sum of the real closes before each bar, and at the end that of all. */
+  /** Running totals of the real closes, the average ranges and the volumes. */
   closeTotals: Float64Array;
+  rangeTotals: Float64Array;
+  volumeTotals: Float64Array;
   /** For each bar, the latest earlier one that reached as low, or as high; -1 if none did. */
   lastAsLow: Int32Array;
   lastAsHigh: Int32Array;
@@ -38,12 +41,6 @@ function negated(prices: Float64Array): Float64Array {
   const result = newColumn(Float64Array, prices.length);
   for (let bar = 0; bar < prices.length; bar++) result[bar] = -prices[bar];
   return result;
-}
-
-function runningTotals(values: Float64Array): Float64Array {
-  const totals = newColumn(Float64Array, values.length + 1);
-  for (let bar = 0, sum = 0; bar < values.length; bar++) totals[bar + 1] = sum += values[bar];
-  return totals;
 }
 
 /** The lows of one side, which are the highs of the other. */
@@ -79,6 +76,8 @@ export function prepareSeries(bars: Bars): Series {
     close: negated(bars.close),
   };
   const closeTotals = runningTotals(bars.close);
+  const rangeTotals = runningTotals(atr);
+  const volumeTotals = runningTotals(volume);
   const lows = lowsOf(bars, atr);
   const highs = lowsOf(flipped, atr);
 
@@ -98,6 +97,8 @@ export function prepareSeries(bars: Bars): Series {
       unbrokenFrom,
       readable,
       closeTotals,
+      rangeTotals,
+      volumeTotals,
       lastAsLow: own.lastAsLow,
       lastAsHigh: opposite.lastAsLow,
       troughs: own.troughs,

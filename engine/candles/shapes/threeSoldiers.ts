@@ -1,6 +1,6 @@
 import { atLeast, atMost, isSolid, isUnbroken, riseOf, upperShadowPct } from '@/engine/candles/measure';
 import type { CandleShape } from '@/engine/candles/shape';
-import { exceeds, meanOver, percentMove, type Side } from '@/engine/series';
+import { exceeds, meanClose, percentMove, type Side } from '@/engine/series';
 
 const RULE = {
   trendDays: 10,
@@ -33,8 +33,9 @@ function stepsUp({ open, close }: Side, bar: number, range: number): boolean {
 }
 
 /** Soldiers may set out a few days after a decline's low, so it is enough that price is still under its average. */
-function startsLow({ close }: Side, first: number, range: number): boolean {
-  const average = meanOver(close, first - RULE.trendDays, first - 1);
+function startsLow(side: Side, first: number, range: number): boolean {
+  const { close } = side;
+  const average = meanClose(side, first - RULE.trendDays, first - 1);
   return atMost(Math.max(close[first - 2], close[first - 1]), average - RULE.minBelowRanges * range);
 }
 

@@ -1,6 +1,6 @@
 import type { BarPoint } from '@/domain/signals';
 import { balance, flawOf, type Tolerance } from '@/engine/patterns/core';
-import { exceeds, largestStep, lowestClose, meanOver, type Side } from '@/engine/series';
+import { exceeds, largestStep, lowestClose, meanRange, type Side } from '@/engine/series';
 
 import { roundnessOf } from './curve';
 import { profileOf } from './profile';
@@ -70,6 +70,6 @@ export function bowlBetween(
     flawOf(roundnessPct, TOLERANCES.roundness) +
     flawOf((100 * (bottom.price - lowest)) / depth, TOLERANCES.undercut) +
     flawOf((100 * largestStep(side, left.bar, right.bar)) / depth, TOLERANCES.step) +
-    flawOf(depth / meanOver(side.atr, left.bar, right.bar), TOLERANCES.depthRanges);
+    flawOf(depth / meanRange(side, left.bar, right.bar), TOLERANCES.depthRanges);
   return exceeds(flaws, allowance) ? undefined : { bottom, roundnessPct, balancePct, flaws };
 }

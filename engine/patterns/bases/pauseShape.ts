@@ -1,5 +1,5 @@
 import { anchorAt, levelLine, mark, priceOn, SIZE_LIMITS, type Shape } from '@/engine/patterns/core';
-import { lowestClose, meanOver, percentMove, type Side } from '@/engine/series';
+import { lowestClose, meanVolume, percentMove, type Side } from '@/engine/series';
 
 import { deepestAllowed, LINGER_BARS, PAUSE_RULE, type Pause } from './pause';
 import { POLE_RULE } from './pole';
@@ -20,8 +20,7 @@ export function pauseShape(side: Side, pause: Pause, symmetry: number): Shape {
   const { foot, height, range } = pole;
   const trough = lowerEdge[1];
   const slipped = Math.min(lowest, priceOn(lower, lastBar + 1)) - (POLE_AND_PAUSE.maxSlipPct / 100) * height;
-  const volumeShare =
-    meanOver(side.volume, top.bar + 1, lastBar) / meanOver(side.volume, foot.bar + 1, top.bar);
+  const volumeShare = meanVolume(side, top.bar + 1, lastBar) / meanVolume(side, foot.bar + 1, top.bar);
   const givenBack = foot.price + height - lowestClose(side, top.bar + 1, lastBar).price;
   return {
     seenAt: lastBar,

@@ -1,4 +1,4 @@
-import { clamp, meanOver, type Side } from '@/engine/series';
+import { clamp, meanVolume, type Side } from '@/engine/series';
 
 /** Lifts a mark of exactly one half clear of rounding noise. */
 const HALF_UP = 1e-6;
@@ -14,7 +14,7 @@ export function balance(a: number, b: number): number {
 }
 
 /** Marks how far volume dried up from the first half of the bars `from`..`to` to the second; 50 if unchanged. */
-export function fadingVolumeMark({ volume }: Side, from: number, to: number): number {
+export function fadingVolumeMark(side: Side, from: number, to: number): number {
   const middle = (from + to) >> 1;
-  return mark(meanOver(volume, middle + 1, to) / meanOver(volume, from, middle), 1.5, 0.5);
+  return mark(meanVolume(side, middle + 1, to) / meanVolume(side, from, middle), 1.5, 0.5);
 }

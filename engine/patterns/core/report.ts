@@ -5,15 +5,15 @@ import type { Detection, PatternLife } from '@/engine/types';
 import { isStanding, type Life } from './life';
 import { priceOn } from './line';
 
-const MIRRORED_ROLES: Partial<Record<AnchorRole, AnchorRole>> = {
-  peak: 'trough',
-  trough: 'peak',
-  upper: 'lower',
-  lower: 'upper',
-};
+function mirrorRole(role: AnchorRole): AnchorRole {
+  if (role === 'peak') return 'trough';
+  if (role === 'trough') return 'peak';
+  if (role === 'upper') return 'lower';
+  return role === 'lower' ? 'upper' : role;
+}
 
 function mirrorAnchor({ bar, price, role }: BarAnchor): BarAnchor {
-  return { bar, price: -price, role: MIRRORED_ROLES[role] ?? role };
+  return { bar, price: -price, role: mirrorRole(role) };
 }
 
 /** In bar order. They come nearly sorted, so inserting each is much quicker than `sort`. */

@@ -35,22 +35,3 @@ export interface Corridor {
   upperClimbPct: number;
   lowerClimbPct: number;
 }
-
-function flip(points: BarPoint[]): BarPoint[] {
-  const flipped: BarPoint[] = [];
-  for (const { bar, price } of points) flipped.push({ bar, price: -price });
-  return flipped;
-}
-
-/** The same corridor in the prices of the other side. */
-export function mirrorCorridor(corridor: Corridor): Corridor {
-  return {
-    seenAt: corridor.seenAt,
-    touches: flip(corridor.touches),
-    startsOnPeak: !corridor.startsOnPeak,
-    upper: flip(corridor.lower),
-    lower: flip(corridor.upper),
-    upperClimbPct: -corridor.lowerClimbPct,
-    lowerClimbPct: -corridor.upperClimbPct,
-  };
-}

@@ -3,17 +3,14 @@ import { exceeds, highestPoint, lowestPoint, type Side } from '@/engine/series';
 
 import type { Corridor } from './corridor';
 
-export type LineName = 'upper' | 'lower';
-
 /** The corridor with one line redrawn level through its extreme, if each touch of that line is near enough to it. */
 export function withLevelLine(
   side: Side,
   corridor: Corridor,
-  line: LineName,
+  isUpper: boolean,
   levelPct: number,
 ): Corridor | undefined {
   const { seenAt, touches, startsOnPeak, upperClimbPct, lowerClimbPct } = corridor;
-  const isUpper = line === 'upper';
   const extreme: BarPoint = (isUpper ? highestPoint : lowestPoint)(
     side,
     touches[0].bar,

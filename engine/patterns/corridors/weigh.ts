@@ -11,7 +11,7 @@ import {
   wickFlaws,
   type Line,
 } from '@/engine/patterns/core';
-import { exceeds, meanClose, meanOver, type Side } from '@/engine/series';
+import { exceeds, meanClose, meanRange, type Side } from '@/engine/series';
 
 import { CORRIDOR_RULE, type Corridor, type CorridorRule } from './corridor';
 import { longestLeg, spacingFlaws } from './spacing';
@@ -71,7 +71,7 @@ export function weighCorridor(
   flaws += flawOf((100 * Math.abs(offCentre)) / width, TOLERANCE.offCentrePct);
   if (isRuledOut(flaws, maxFlaws, days)) return undefined;
 
-  const range = meanOver(side.atr, startBar, endBar);
+  const range = meanRange(side, startBar, endBar);
   if (touches.length === CORRIDOR_RULE.minTouches) flaws += flawOf(height / range, TOLERANCE.fourTouchRanges);
   if (isRuledOut(flaws, maxFlaws, days)) return undefined;
   const stray = meanStray(side, touches);

@@ -10,7 +10,7 @@ import {
   meanStray,
   wickFlaws,
 } from '@/engine/patterns/core';
-import { exceeds, meanOver, type Side, type Turn } from '@/engine/series';
+import { exceeds, meanRange, type Side, type Turn } from '@/engine/series';
 
 import { approachPct, declineStart } from './decline';
 import type { ReversalRule } from './rule';
@@ -69,7 +69,7 @@ export function weighReversal(side: Side, reversal: Reversal, rule: ReversalRule
   flaws += flawOf(rule.leadPct - (100 * (lead.price - neck)) / height, TOLERANCE.leadShortfallPct);
   if (isRuledOut(flaws, rule.maxFlaws, days)) return undefined;
 
-  const range = meanOver(side.atr, first.bar, last.bar);
+  const range = meanRange(side, first.bar, last.bar);
   if (exceeds(uneven, Math.max(rule.levelRanges * range, (rule.levelHeightPct / 100) * height)))
     return undefined;
   const stray = meanStray(side, points);

@@ -1,6 +1,5 @@
 import type { PatternDetector } from '@/engine/patterns/core';
 import { amongCorridors, CORRIDOR_RULE } from '@/engine/patterns/corridors';
-import { exceeds } from '@/engine/series';
 
 const RULE = { ...CORRIDOR_RULE, minNarrowingPct: 40, slipRanges: 0.3 };
 
@@ -10,8 +9,8 @@ export const ascendingTriangle: PatternDetector = {
   mirrored: 'descending_triangle',
   thresholds: RULE,
   find: amongCorridors(RULE, {
-    slopes: (upper, lower) =>
-      !exceeds(Math.abs(upper), RULE.levelPct) && !exceeds(RULE.minNarrowingPct, lower),
-    levelLines: ['upper'],
+    upperClimb: { min: -RULE.levelPct, max: RULE.levelPct },
+    lowerClimb: { min: RULE.minNarrowingPct },
+    level: 'upper',
   }),
 };

@@ -9,7 +9,7 @@ import {
   type PatternDetector,
   type Shape,
 } from '@/engine/patterns/core';
-import { exceeds, meanOver, percentApart, type Side } from '@/engine/series';
+import { exceeds, meanVolume, percentApart, type Side } from '@/engine/series';
 
 const RULE = {
   ...SIZE_LIMITS,
@@ -33,7 +33,7 @@ const deepestAllowed = ({ crest, lowest }: Cup): number =>
 
 function shapeOf(side: Side, cup: Cup, handle: BarPoint, seenAt: number, staleAfter: number): Shape {
   const { left, right, bowl, lowest, depthPct, rimGapPct, leadPct } = cup;
-  const rimVolume = meanOver(side.volume, right.bar - RIM_BARS + 1, right.bar);
+  const rimVolume = meanVolume(side, right.bar - RIM_BARS + 1, right.bar);
   return {
     seenAt,
     startBar: left.bar,
@@ -53,7 +53,7 @@ function shapeOf(side: Side, cup: Cup, handle: BarPoint, seenAt: number, staleAf
       fit: mark(bowl.roundnessPct, 50, 92),
       symmetry: mark(bowl.balancePct - rimGapPct, 0, 90),
       trend: mark(leadPct, 0, 150),
-      volume: mark(meanOver(side.volume, right.bar + 1, seenAt) / rimVolume, 1.5, 0.4),
+      volume: mark(meanVolume(side, right.bar + 1, seenAt) / rimVolume, 1.5, 0.4),
     },
     figures: {
       cupDays: right.bar - left.bar,

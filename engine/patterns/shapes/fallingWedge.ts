@@ -1,6 +1,5 @@
 import type { PatternDetector } from '@/engine/patterns/core';
 import { amongCorridors, CORRIDOR_RULE } from '@/engine/patterns/corridors';
-import { exceeds } from '@/engine/series';
 
 const RULE = {
   ...CORRIDOR_RULE,
@@ -17,9 +16,7 @@ export const fallingWedge: PatternDetector = {
   mirrored: 'rising_wedge',
   thresholds: RULE,
   find: amongCorridors(RULE, {
-    slopes: (upper, lower) =>
-      exceeds(-lower, RULE.minSlopePct) &&
-      !exceeds(-lower, RULE.maxSlopePct) &&
-      !exceeds(RULE.minNarrowingPct, lower - upper),
+    lowerClimb: { min: -RULE.maxSlopePct, max: -RULE.minSlopePct },
+    narrowing: { min: RULE.minNarrowingPct },
   }),
 };

@@ -1,6 +1,5 @@
 import type { PatternDetector } from '@/engine/patterns/core';
 import { amongCorridors, CORRIDOR_RULE } from '@/engine/patterns/corridors';
-import { exceeds } from '@/engine/series';
 
 const RULE = {
   ...CORRIDOR_RULE,
@@ -16,8 +15,9 @@ export const rectangle: PatternDetector = {
   mirrored: 'rectangle',
   thresholds: RULE,
   find: amongCorridors(RULE, {
-    slopes: (upper, lower) => !exceeds(Math.max(Math.abs(upper), Math.abs(lower)), RULE.maxSlopePct),
+    upperClimb: { min: -RULE.maxSlopePct, max: RULE.maxSlopePct },
+    lowerClimb: { min: -RULE.maxSlopePct, max: RULE.maxSlopePct },
     leansWithTrend: true,
-    levelLines: ['upper', 'lower'],
+    level: 'both',
   }),
 };

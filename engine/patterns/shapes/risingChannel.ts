@@ -1,6 +1,5 @@
 import type { PatternDetector } from '@/engine/patterns/core';
 import { amongCorridors, CORRIDOR_RULE } from '@/engine/patterns/corridors';
-import { exceeds } from '@/engine/series';
 
 const RULE = { ...CORRIDOR_RULE, minSlopePct: 60, maxWidthChangePct: 30 };
 
@@ -10,8 +9,8 @@ export const risingChannel: PatternDetector = {
   mirrored: 'falling_channel',
   thresholds: RULE,
   find: amongCorridors(RULE, {
-    slopes: (upper, lower) =>
-      !exceeds(RULE.minSlopePct, Math.min(upper, lower)) &&
-      !exceeds(Math.abs(upper - lower), RULE.maxWidthChangePct),
+    upperClimb: { min: RULE.minSlopePct },
+    lowerClimb: { min: RULE.minSlopePct },
+    narrowing: { min: -RULE.maxWidthChangePct, max: RULE.maxWidthChangePct },
   }),
 };

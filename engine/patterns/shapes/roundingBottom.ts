@@ -13,7 +13,7 @@ import {
   type Shape,
   type Tolerance,
 } from '@/engine/patterns/core';
-import { exceeds, largestStep, meanOver, percentApart, tieMargin, type Side } from '@/engine/series';
+import { exceeds, largestStep, meanVolume, percentApart, tieMargin, type Side } from '@/engine/series';
 
 const RULE = {
   ...SIZE_LIMITS,
@@ -44,6 +44,8 @@ const MIN_REACH = 3;
 const REFIT_STEP = 0.04;
 
 function shapeOf(side: Side, left: BarPoint, lowest: number, right: BarPoint): Shape | undefined {
+  const heightPct = percentApart(left.price, lowest);
+  if (exceeds(RULE.minHeightPct, heightPct)) return undefined;
   const days = right.bar - left.bar;
   const bowl = bowlBetween(side, left, lowest, right, RULE.maxFlaws - flawOf(days, TOLERANCES.days));
   if (!bowl) return undefined;
@@ -54,7 +56,7 @@ function shapeOf(side: Side, left: BarPoint, lowest: number, right: BarPoint): S
   if (exceeds(flaws, RULE.maxFlaws)) return undefined;
 
   const third = Math.floor(days / 3);
-  const middleVolume = meanOver(side.volume, left.bar + third, right.bar - third);
+  const middleVolume = meanVolume(side, left.bar + third, right.bar - third);
   const leadIn = declineInto(side, left.bar, right.bar).price - riseInto(side, left.bar, right.bar).price;
   return {
     seenAt: right.bar,
@@ -74,11 +76,11 @@ function shapeOf(side: Side, left: BarPoint, lowest: number, right: BarPoint): S
       fit: mark(bowl.roundnessPct, 60, 94),
       symmetry: mark(bowl.balancePct, 20, 95),
       trend: mark(leadIn / height, 0, 1.5),
-      volume: mark(middleVolume / meanOver(side.volume, left.bar, right.bar), 1.5, 0.4),
+      volume: mark(middleVolume / meanVolume(side, left.bar, right.bar), 1.5, 0.4),
     },
     figures: {
       days,
-      heightPct: percentApart(left.price, lowest),
+      heightPct,
       roundnessPct: bowl.roundnessPct,
     },
   };
@@ -117,7 +119,7 @@ export const roundingBottom: PatternDetector = {
   find(side) {
     const shapes: Shape[] = [];
     for (const { bar, reach } of side.peaks) {
-      if (reach >= MIN_REACH) followRim(side, trimmedTurn(side, bar, 1), shapes);
+      if (reach >= MIN_REACH && side.readable[bar]) followRim(side, trimmedTurn(side, bar, 1), shapes);
     }
     return shapes;
   },

@@ -1,6 +1,5 @@
 import type { PatternDetector } from '@/engine/patterns/core';
 import { amongCorridors, CORRIDOR_RULE } from '@/engine/patterns/corridors';
-import { exceeds } from '@/engine/series';
 
 const RULE = { ...CORRIDOR_RULE, maxFlaws: 0.8, minSlopePct: 14, minNarrowingPct: 42 };
 
@@ -10,8 +9,9 @@ export const symmetricalTriangle: PatternDetector = {
   mirrored: 'symmetrical_triangle',
   thresholds: RULE,
   find: amongCorridors(RULE, {
-    slopes: (upper, lower) =>
-      exceeds(Math.min(-upper, lower), RULE.minSlopePct) && !exceeds(RULE.minNarrowingPct, lower - upper),
+    upperClimb: { max: -RULE.minSlopePct },
+    lowerClimb: { min: RULE.minSlopePct },
+    narrowing: { min: RULE.minNarrowingPct },
     leansWithTrend: true,
   }),
 };

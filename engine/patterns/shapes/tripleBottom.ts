@@ -38,10 +38,12 @@ function middleOf({ troughs }: Side, { first, last, from, to }: Floor): Turn | u
 function shapeOf(side: Side, floor: Floor): Shape | undefined {
   const { first, last, from, to, dipRanges } = floor;
   const days = last.bar - first.bar;
+  const levelRanges = widestLevelRanges(days);
+  if (exceeds(dipRanges, MAX_DIP_RANGES) || exceeds(-dipRanges, levelRanges)) return undefined;
   const trendFlaw = flawOf(first.reach, TOLERANCE.reach);
-  if (exceeds(dipRanges, MAX_DIP_RANGES) || isRuledOut(trendFlaw, RULE.maxFlaws, days)) return undefined;
+  if (isRuledOut(trendFlaw, RULE.maxFlaws, days)) return undefined;
   const middle = middleOf(side, floor);
-  const tolerance = widestLevelRanges(days) * side.atr[last.bar];
+  const tolerance = levelRanges * side.atr[last.bar];
   if (!middle || exceeds(middle.price, lowerOf(first, last).price + tolerance)) return undefined;
 
   const left = highestPoint(side, first.bar + 1, middle.bar - 1);

@@ -24,7 +24,8 @@ import {
   largestStep,
   lowestClose,
   meanClose,
-  meanOver,
+  meanRange,
+  meanVolume,
   percentApart,
   percentMove,
   type Side,
@@ -79,8 +80,7 @@ function shapeOf(side: Side, lead: BarPoint, first: Pullback, trough: Turn): Sha
   const startBar = first.high.bar;
   const lastSharePct = (100 * last.depth) / first.depth;
   const volumePct =
-    (100 * meanOver(side.volume, last.high.bar + 1, trough.bar)) /
-    meanOver(side.volume, startBar, first.low.bar);
+    (100 * meanVolume(side, last.high.bar + 1, trough.bar)) / meanVolume(side, startBar, first.low.bar);
   const closingDepth =
     highestClose(side, startBar - 1, startBar + 1) - lowestClose(side, startBar, trough.bar).price;
   const turns: BarAnchor[] = [];
@@ -93,7 +93,7 @@ function shapeOf(side: Side, lead: BarPoint, first: Pullback, trough: Turn): Sha
     flawOf(pctOfFirst(advance), TOLERANCES.advance) +
     flawOf(offsetPct, TOLERANCES.offset) +
     flawOf((100 * first.depth) / (first.high.price - lead.price), TOLERANCES.retrace) +
-    flawOf(closingDepth / meanOver(side.atr, startBar, trough.bar), TOLERANCES.firstRanges) +
+    flawOf(closingDepth / meanRange(side, startBar, trough.bar), TOLERANCES.firstRanges) +
     flawOf(lastSharePct, TOLERANCES.lastShare) +
     flawOf(volumePct, TOLERANCES.volume) +
     flawOf(pctOfFirst(largestStep(side, startBar, trough.bar)), TOLERANCES.step) +
