@@ -1,6 +1,13 @@
 import type { Stock } from '@/domain/market';
 import { hasStatus, type SignalKey } from '@/domain/signals';
-import { signalsOfStock, type IndexedGroup, type SearchIndex, type SignalSummary } from '@/domain/snapshot';
+import {
+  itemsInEvery,
+  rowSetOf,
+  signalsOfStock,
+  type IndexedGroup,
+  type SearchIndex,
+  type SignalSummary,
+} from '@/domain/snapshot';
 
 import type { SearchQuery } from './query';
 import { withinScope, type GroupCodes } from './scope';
@@ -10,9 +17,11 @@ function atQuality(group: IndexedGroup, floor: number): IndexedGroup {
   const { quality } = group;
   if (!quality || floor === 0) return group;
   const keep = (column: number[]): number[] => column.filter((_, row) => quality[row] >= floor);
+  const stock = keep(group.stock);
   return {
     ...group,
-    stock: keep(group.stock),
+    stock,
+    stockSet: rowSetOf(stock),
     sinceAge: keep(group.sinceAge),
     quality: keep(quality),
     failedAge: group.failedAge && keep(group.failedAge),
@@ -35,27 +44,12 @@ export function acceptedGroups(index: SearchIndex, query: SearchQuery, type: Sig
     .map((group) => atQuality(group, minQuality));
 }
 
-/** The stocks in scope that have an accepted signal for every condition, in no particular order. */
+/** The stocks in scope that have an accepted signal for every condition, in code order. */
 export function matchStocks(index: SearchIndex, query: SearchQuery, groups?: GroupCodes): Stock[] {
-  const { stocks } = index;
-  const { conditions } = query;
-  if (conditions.length === 0) return withinScope(stocks, query, groups);
-
-  const conditionsMet = new Uint8Array(stocks.length);
-  const matches: Stock[] = [];
-  for (let earlier = 0; earlier < conditions.length; earlier++) {
-    const met = earlier + 1;
-    const isLast = met === conditions.length;
-    for (const { stock: positions } of acceptedGroups(index, query, conditions[earlier])) {
-      for (let row = 0, rows = positions.length; row < rows; row++) {
-        const position = positions[row];
-        if (conditionsMet[position] !== earlier) continue;
-        conditionsMet[position] = met;
-        if (isLast) matches.push(stocks[position]);
-      }
-    }
-  }
-  return withinScope(matches, query, groups);
+  const choices = query.conditions.map((type) =>
+    acceptedGroups(index, query, type).map((group) => group.stockSet),
+  );
+  return withinScope(itemsInEvery(index.stocks, choices), query, groups);
 }
 
 /** Why a stock matched: its newest accepted signal for each condition, in the query's order. */

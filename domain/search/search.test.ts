@@ -8,12 +8,10 @@ import {
   CAP_BANDS,
   DEFAULT_QUERY,
   EXCLUSIONS,
-  isRuledOut,
   isSameScreen,
   matchedSignals,
   newToday,
   restrictionsOf,
-  sameDayClash,
   SEARCH_SORTS,
   searchStocks,
   waysOut,
@@ -155,17 +153,6 @@ test('lifting restrictions one by one ends at every stock', () => {
     };
     expect(plainMatches(snapshot, liftAll(query))).toEqual(snapshot.stocks);
   });
-});
-
-test('choices that can never match are known before the search', () => {
-  const bullish = { ...DEFAULT_QUERY, direction: 'bull' };
-  const types = ['double_top', 'double_bottom', 'rectangle'];
-  expect(types.filter((key) => isRuledOut(bullish, key))).toEqual(['double_top']);
-  expect(types.filter((key) => isRuledOut(DEFAULT_QUERY, key))).toEqual([]);
-
-  const opposites = { ...DEFAULT_QUERY, conditions: ['rsi_overbought', 'hammer', 'rsi_oversold'] };
-  expect(sameDayClash({ ...opposites, windowDays: 1 })).toEqual(['rsi_oversold', 'rsi_overbought']);
-  expect(sameDayClash({ ...opposites, windowDays: 10 })).toBeUndefined();
 });
 
 test('a screen is the same whatever the order of its conditions or results', () => {

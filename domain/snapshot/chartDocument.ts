@@ -66,14 +66,3 @@ export function readChart(data: string): ChartData {
     signals: signals.filter((signal) => isSignalKey(signal.type)).map((signal) => signalSchema.parse(signal)),
   };
 }
-
-/** A document at `candles/{code}/days/{date}`. */
-export const candleSchema = z.object({
-  code: z.string(),
-  date: z.iso.date(),
-  open: z.number().positive(),
-  high: z.number().positive(),
-  low: z.number().positive(),
-  close: z.number().positive(),
-  volume: z.number().nonnegative(),
-});

@@ -1,3 +1,4 @@
+export * from './candleDocument';
 export * from './chartDocument';
 export * from './compression';
 export * from './content';
@@ -5,6 +6,7 @@ export * from './freshness';
 export * from './header';
 export type { Overview } from './overviewPack';
 export * from './packs';
+export * from './rowSet';
 export * from './searchIndex';
 export { makeThumbnail, THUMBNAIL_GRID, type Thumbnail } from './thumbnail';
 export { thumbnailOf, type ThumbnailPack } from './thumbnailPack';

@@ -2,6 +2,7 @@ import { MARKETS, type Stock } from '@/domain/market';
 import { isSignalKey, signalId, type Signal, type SignalKey } from '@/domain/signals';
 import { compareText, groupBy } from '@/utils/collections';
 
+import { rowSetOf, type RowSet } from './rowSet';
 import {
   groupSignals,
   toSearchPack,
@@ -20,6 +21,7 @@ export interface IndexedGroup extends SignalGroup {
   type: SignalKey;
   /** Its place among the pack's groups, which the thumbnail pack shares. */
   position: number;
+  stockSet: RowSet;
 }
 
 /** The search pack, opened. Signals stay in columns until one is asked for. */
@@ -54,7 +56,7 @@ export function openSearchPack({ dates, sectorIds, stocks: columns, groups }: Se
   });
   // A later server may publish types that this app has no words for.
   const known = groups
-    .map((group, position) => ({ ...group, position }))
+    .map((group, position) => ({ ...group, position, stockSet: rowSetOf(group.stock) }))
     .filter((group): group is IndexedGroup => isSignalKey(group.type));
   return { date, dates, stocks, stockPosition, groupsOf: groupBy(known, (group) => group.type) };
 }
