@@ -8,7 +8,7 @@ const FILLED_CELL = /<(?:\w+:)?c [^<>]{0,60}?r="([A-Z]+)(\d+)"[^<>/]{0,60}>/g;
 /** A tag that two steps share is seen whole in the second. */
 const OVERLAP = 160;
 
-const columnNumber = (letters: string): number =>
+export const columnNumber = (letters: string): number =>
   [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
 
 /**
