@@ -13,12 +13,13 @@ export const DAY_FIGURES = [
   'marketCap',
 ] as const;
 export type DayFigure = (typeof DAY_FIGURES)[number];
+export type DayFigures = Record<DayFigure, Float64Array>;
 
 /**
  * One day as the exchange published it, unadjusted: a row for each KOSPI and KOSDAQ stock, ordered by code.
  * `change` is 대비, so the day's base price is `close - change`.
  */
-export interface TradingDay extends Record<DayFigure, Float64Array> {
+export interface TradingDay extends DayFigures {
   date: string;
   codes: string[];
   names: string[];
@@ -26,9 +27,9 @@ export interface TradingDay extends Record<DayFigure, Float64Array> {
 }
 
 /** A day's columns of figures, each made by `columnOf`. */
-export function dayFigures(
-  columnOf: (figure: DayFigure, position: number) => Float64Array,
-): Record<DayFigure, Float64Array> {
+export function dayFigures<Column>(
+  columnOf: (figure: DayFigure, position: number) => Column,
+): Record<DayFigure, Column> {
   const columns = DAY_FIGURES.map((figure, position) => [figure, columnOf(figure, position)]);
   return Object.fromEntries(columns);
 }

@@ -18,7 +18,7 @@ import {
   readChart,
   snapshotHeaderSchema,
 } from '@/domain/snapshot';
-import { scanMarket, surveyMarket } from '@/server/scan';
+import { scanMarket } from '@/server/scan';
 import { randomMarket } from '@/test/support/syntheticMarket';
 
 import { bundleCommand } from './bundle.mjs';
@@ -64,7 +64,7 @@ describe('scan', () => {
       days: 200,
       lastDay: '2025-06-27',
     });
-    expect((await jsonOf('scan large')).signals).toEqual(surveyMarket(large).signals);
+    expect((await jsonOf('scan large')).signals).toEqual(scanMarket(large).content.signals);
   });
 
   test('says so when --as-of falls on a closed day', async () => {

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { MARKETS, type Market, type MarketHistory } from '@/domain/market';
 import { parseDate, readHistory, type ReadOptions } from '@/server/files';
-import { scanWindow, surveyInThreads, type ScanOptions, type Survey } from '@/server/scan';
+import { scanWindow, surveyMarket, type ScanOptions, type Survey } from '@/server/scan';
 
 import { progress, warn } from './output';
 
@@ -51,5 +51,5 @@ export async function readScanWindow(
 }
 
 export function surveyWindow(window: MarketHistory): Promise<Survey> {
-  return surveyInThreads(window, bundledScript('detectorThread'));
+  return surveyMarket(window, bundledScript('detectorThread'));
 }

@@ -1,10 +1,14 @@
 import type { ClosePoint, Market, TradingDay } from '@/domain/market';
 
-export interface ReadOptions {
+/** What the operator says of files that do not say it themselves. */
+export interface Stated {
   /** The day held by price files that have no date column, whatever their names say. */
   date?: string;
   /** The market of price and index files that do not name theirs. */
   market?: Market;
+}
+
+export interface ReadOptions extends Stated {
   /** The bundle of `threads/readerThread.ts`. With it, many files are read on several cores. */
   threadScript?: string;
   onProgress?: (filesRead: number, fileCount: number) => void;

@@ -2,10 +2,10 @@ import { Refusal } from '@/server/refusal';
 
 import { parseDate } from './cells/dates';
 import { type Downloads, type FileDay, joinDownloads, type ReadOptions } from './downloads';
+import type { FileContent } from './fileReader';
 import { listFiles } from './listFiles';
 import { checkPages } from './pages';
-import { type FileContent, readBatch } from './readBatch';
-import { readInThreads, threadsWorthStarting } from './threads/readInThreads';
+import { helpersWorthStarting, readInThreads } from './threads/readInThreads';
 
 function checkDateWasUsed(date: string, days: readonly FileDay[]): void {
   if (days.length === 0 || days.some((day) => day.date === date)) return;
@@ -18,16 +18,14 @@ function checkDateWasUsed(date: string, days: readonly FileDay[]): void {
 export async function readFiles(paths: readonly string[], options: ReadOptions = {}): Promise<Downloads> {
   const { market, threadScript, onProgress, onWarning } = options;
   const date = options.date === undefined ? undefined : parseDate(options.date);
-  const batch = { files: await listFiles(paths, onWarning), date, market };
-  const threadCount = threadsWorthStarting(batch.files.length);
-  const reading =
-    threadScript && threadCount > 1 ? readInThreads(batch, threadScript, threadCount) : readBatch(batch);
+  const files = await listFiles(paths, onWarning);
+  const scripts = threadScript ? Array<string>(helpersWorthStarting(files.length)).fill(threadScript) : [];
 
   const contents: FileContent[] = [];
-  for await (const content of reading) {
+  for await (const content of readInThreads(files, { date, market }, scripts)) {
     contents.push(content);
     for (const warning of content.warnings) onWarning?.(warning);
-    onProgress?.(contents.length, batch.files.length);
+    onProgress?.(contents.length, files.length);
   }
 
   checkPages(contents.flatMap(({ pages }) => pages));

@@ -3,5 +3,5 @@ export { scanMarket, type MarketScan } from './scanMarket';
 export { SCAN_DAYS, scanWindow, type ScanOptions } from './scanWindow';
 export { stampNow, writeSnapshotFiles } from './snapshotFiles';
 export { stockHistories, type StockHistory } from './stockHistories';
-export { surveyMarket, type Survey } from './survey';
-export { surveyInThreads } from './surveyInThreads';
+export { surveyMarket } from './surveyMarket';
+export type { Survey } from './surveyTally';

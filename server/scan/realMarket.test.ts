@@ -9,7 +9,7 @@ import { readHistory } from '@/server/files';
 import { plainTrackRecord } from '@/test/support/plainTrackRecord';
 import { describeOnRealData, realData } from '@/test/support/realData';
 
-import { scanMarket, scanWindow, stockHistories, surveyMarket } from './index';
+import { scanMarket, stockHistories } from './index';
 
 function expected(name) {
   const text = readFileSync(realData('expected', name), 'utf8');
@@ -96,7 +96,7 @@ describeOnRealData('a scan of the real market', () => {
 
   test('shows the consolidation published as +29,948% as the loss that it was', () => {
     const day = dayOf('2026-02-09');
-    const { stocks } = surveyMarket(scanWindow({ ...history, days: history.days.slice(day - 1, day + 1) }));
+    const { stocks } = scanMarket({ ...history, days: history.days.slice(day - 1, day + 1) }).content;
     expect(stocks.find(({ code }) => code === '052670').changePct).toBe(-79.97);
   });
 
@@ -107,7 +107,7 @@ describeOnRealData('a scan of the real market', () => {
     const sectorOf = new Map(
       day.codes.map((code, row) => [code, nameOf(day.markets[row], history.sectorOf.get(code))]),
     );
-    const { sectors } = surveyMarket({ days: [day], sectorOf, indices: [] });
+    const { sectors } = scanMarket({ days: [day], sectorOf, indices: [] }).content;
     const errors = expected('sector-indices-20250808.csv').flatMap(({ idxCsf, idxNm, fltRt }) =>
       sectors
         .filter(({ name }) => name === nameOf(idxCsf.replace('시리즈', ''), idxNm))

@@ -7,11 +7,11 @@ import { Refusal } from '@/server/refusal';
 import { barsFromRows, randomWalk, sliceBars, withHalt } from '@/test/support/syntheticBars';
 import { marketOf, randomMarket, rawRowsOf, rowsWithSplit } from '@/test/support/syntheticMarket';
 
-import { replayPatterns, scanMarket, scanWindow, surveyMarket } from './index';
+import { replayPatterns, scanMarket } from './index';
 
 const closing = (closes, actions) =>
   rawRowsOf(barsFromRows(closes.map((close) => [close, close, close, close])), actions);
-const surveyOf = (market, options) => surveyMarket(scanWindow(market, options));
+const contentOf = (market, options) => scanMarket(market, options).content;
 
 describe('a scan of a long history', () => {
   const market = randomMarket(60, 800);
@@ -71,7 +71,7 @@ describe('as of a date', () => {
   });
 
   test('a Sunday means the Friday before, and one day is enough', () => {
-    expect(surveyOf(market, { asOf: '2024-03-10' }).date).toBe('2024-03-08');
+    expect(contentOf(market, { asOf: '2024-03-10' }).date).toBe('2024-03-08');
     expect(scanMarket(market, { asOf: '2024-01-02' }).content).toMatchObject({
       stocks: { length: 10 },
       signals: [],
@@ -101,7 +101,7 @@ test('the day’s changes are the differences between two evenings', () => {
   for (let days = 116; days <= 130; days++) {
     const after = stateAfter(days);
     const differences = [...after].filter(([id, outcome]) => before.get(id) !== outcome);
-    const { changes, signals } = surveyOf(market, { asOf: market.days[days - 1].date });
+    const { changes, signals } = contentOf(market, { asOf: market.days[days - 1].date });
     expect(changes.map(({ code, type, since, kind }) => [signalId(code, type, since), kind])).toEqual(
       differences.map(([id, outcome]) => [id, kindOf[outcome]]),
     );
@@ -147,7 +147,7 @@ test('the day after a split, the whole chart is on the new scale', () => {
 });
 
 test('a change rounds its half away from zero, and starts from the corrected base', () => {
-  const { stocks } = surveyOf(
+  const { stocks } = contentOf(
     marketOf({
       '000010': closing([8000, 8010]),
       '000020': closing([8000, 7990]),
@@ -160,7 +160,7 @@ test('a change rounds its half away from zero, and starts from the corrected bas
 });
 
 test('a sector follows its common shares by weight, delisted ones while they lasted', () => {
-  const { sectors, sectorTrends, stocks } = surveyOf(
+  const { sectors, sectorTrends, stocks } = contentOf(
     marketOf(
       {
         '000010': closing([3000, 3000, 3300]),

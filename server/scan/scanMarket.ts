@@ -10,7 +10,7 @@ import { groupBy } from '@/utils/collections';
 import { buildChart } from './charts';
 import { scanWindow, type ScanOptions } from './scanWindow';
 import { stockHistories } from './stockHistories';
-import { SurveyTally } from './survey';
+import { SurveyTally } from './surveyTally';
 
 export interface MarketScan {
   content: SnapshotContent;

@@ -62,8 +62,8 @@ function readingsOf(spelling: string, orders: readonly string[] = ORDERS): Map<s
 }
 
 /** The distinct ISO dates that a spelling could mean. */
-export function possibleDates(spelling: string, orders?: readonly string[]): string[] {
-  return [...new Set(readingsOf(spelling, orders).values())];
+export function possibleDates(spelling: string): string[] {
+  return [...new Set(readingsOf(spelling).values())];
 }
 
 /**
@@ -72,14 +72,15 @@ export function possibleDates(spelling: string, orders?: readonly string[]): str
  */
 export function parseDates(spellings: readonly string[], placeOf: (at: number) => string): string[] {
   let orders = ORDERS;
-  spellings.forEach((spelling, at) => {
-    orders = [...readingsOf(spelling, orders).keys()];
-    if (orders.length > 0) return;
+  const readings = spellings.map((spelling, at) => {
+    const dateUnder = readingsOf(spelling, orders);
+    orders = [...dateUnder.keys()];
+    if (orders.length > 0) return dateUnder;
     const fault = readingsOf(spelling).size > 0 ? 'is not written like the dates above it' : 'is not a date';
     throw new Refusal(`${placeOf(at)}${quoted(spelling)} ${fault}. Write it as YYYY-MM-DD.`);
   });
   return spellings.map((spelling, at) => {
-    const dates = possibleDates(spelling, orders);
+    const dates = [...new Set(orders.map((order) => readings[at].get(order)!))];
     if (dates.length === 1) return dates[0];
     throw new Refusal(
       `${placeOf(at)}${quoted(spelling)} is ambiguous: it could be ${dates.join(' or ')}. Write it as YYYY-MM-DD.`,

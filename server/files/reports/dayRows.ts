@@ -1,8 +1,8 @@
-import { DAY_FIGURES, dayFigures, type Market } from '@/domain/market';
+import { DAY_FIGURES, dayFigures } from '@/domain/market';
 import { readFigure, TO_RECOMPUTE } from '@/server/files/cells/numbers';
 import type { FileDay } from '@/server/files/downloads';
 
-import type { Listing } from './listings';
+import { labelColumns, type Listing } from './listings';
 
 const WIDTH = DAY_FIGURES.length;
 const FIRST_CAPACITY = 8;
@@ -10,6 +10,7 @@ const FIRST_CAPACITY = 8;
 /** Gathers one day's rows in file order, without an object for each. */
 export class DayRows {
   private readonly listings: Listing[] = [];
+  private readonly ranks: number[] = [];
   private readonly rows: number[] = [];
   private figures = new Float64Array(FIRST_CAPACITY * WIDTH);
 
@@ -33,31 +34,33 @@ export class DayRows {
         positions[at] < 0 ? TO_RECOMPUTE : readFigure(cells[positions[at]], DAY_FIGURES[at]);
     }
     this.listings.push(listing);
+    this.ranks.push(listing.rank);
     this.rows.push(row);
   }
 
   /** The rows as columns, ordered by code. */
   toColumns(): Omit<FileDay, 'file' | 'date' | 'datedByName'> {
     const order = this.orderByCode();
-    const listings = order.map((from) => this.listings[from]);
+    const rows = new Int32Array(order.length);
+    for (let at = 0; at < order.length; at++) rows[at] = this.rows[order[at]];
     return {
-      rows: new Int32Array(order.map((from) => this.rows[from])),
-      codes: listings.map(({ code }) => code),
-      names: listings.map(({ name }) => name),
-      markets: listings[0].market && listings.map(({ market }) => market as Market),
+      rows,
+      ...labelColumns(this.listings, order),
       ...dayFigures((_, offset) => this.column(order, offset)),
     };
   }
 
-  private column(order: readonly number[], offset: number): Float64Array {
+  private column(order: Int32Array, offset: number): Float64Array {
     const { figures } = this;
     const column = new Float64Array(order.length);
     for (let at = 0; at < order.length; at++) column[at] = figures[order[at] * WIDTH + offset];
     return column;
   }
 
-  private orderByCode(): number[] {
-    const { listings } = this;
-    return listings.map((_, at) => at).sort((a, b) => listings[a].rank - listings[b].rank);
+  private orderByCode(): Int32Array {
+    const { ranks } = this;
+    const order: number[] = [];
+    for (let at = 0; at < ranks.length; at++) order.push(at);
+    return new Int32Array(order.sort((a, b) => ranks[a] - ranks[b]));
   }
 }

@@ -23,13 +23,14 @@ function dateFromName(table: Table): string {
 /** Every stock's prices, on one day or, with a date column, on several. */
 export function priceReport(table: Table, header: Header, context: ReadContext): ReportReader {
   const file = sourceOf(table);
+  const { readListing } = context;
   const { date = -1, code = -1, name = -1, market = -1 } = header;
   const positions = DAY_FIGURES.map((figure) => header[figure] ?? -1);
   const rowsByDateCell = new Map<string, DayRows>();
   let current: { dateCell: string; rows: DayRows } | undefined;
 
   function add(cells: string[], row: number): void {
-    const listing = context.readListing(cells[code], cells[name], market < 0 ? undefined : cells[market]);
+    const listing = readListing(cells[code], cells[name], market < 0 ? undefined : cells[market]);
     if (listing.market === 'KONEX') return;
     const dateCell = date < 0 ? '' : cells[date];
     if (!current || current.dateCell !== dateCell) {

@@ -1,8 +1,8 @@
-import type { Downloads, ReadOptions } from '@/server/files/downloads';
+import type { Downloads, Stated } from '@/server/files/downloads';
 
 import type { ListingReader } from './listings';
 
-export interface ReadContext extends Pick<ReadOptions, 'date' | 'market'> {
+export interface ReadContext extends Stated {
   warn: (message: string) => void;
   readListing: ListingReader;
 }

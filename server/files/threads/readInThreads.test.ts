@@ -5,8 +5,7 @@ import { expect, test } from 'vitest';
 
 import { writeSampleMarket } from '@/dev/sample';
 import { listFiles } from '@/server/files/listFiles';
-import { readBatch } from '@/server/files/readBatch';
-import { folderOf, refusalOf } from '@/test/support/exchangeFiles';
+import { csvOf, folderOf, recordsOf, refusalOf, WEEK } from '@/test/support/exchangeFiles';
 
 import { readInThreads } from './readInThreads';
 
@@ -17,7 +16,17 @@ async function collect(reading) {
 }
 
 test('threads give the same contents, and the same first refusal, as one reader', async () => {
-  const [folder, script] = [folderOf({ 'notes.txt': '메모' }), join(folderOf(), 'thread.cjs')];
+  const records = recordsOf(WEEK[0]);
+  // The first files go to one helper, which sees its stocks renamed and then without a market.
+  const folder = folderOf({
+    '20260316.csv': csvOf(records),
+    '20260317.csv': csvOf(records.map((record) => ({ ...record, 종목명: `새${record.종목명}` }))),
+    '20260318.csv': csvOf(
+      records.map(({ 시장구분, ...record }) => ({ ...record, 종목명: `새${record.종목명}` })),
+    ),
+    'about.txt': '메모',
+  });
+  const script = join(folderOf(), 'thread.cjs');
   await writeSampleMarket(folder, { stocks: 60, days: 20 });
   await build({
     entryPoints: [join(import.meta.dirname, 'readerThread.ts')],
@@ -25,15 +34,16 @@ test('threads give the same contents, and the same first refusal, as one reader'
     bundle: true,
     platform: 'node',
   });
-  const batch = { files: await listFiles([folder]) };
+  const files = await listFiles([folder]);
+  const readWith = (...scripts) => collect(readInThreads(files, {}, scripts));
 
-  expect(await collect(readInThreads(batch, script, 3))).toEqual(await collect(readBatch(batch)));
+  expect(await readWith(script, script, script)).toEqual(await readWith());
 
-  for (const at of [7, 8]) writeFileSync(batch.files[at], '');
-  expect(await refusalOf(collect(readInThreads(batch, script, 3)))).toContain(batch.files[7]);
+  for (const at of [7, 8, 12]) writeFileSync(files[at], '');
+  expect(await refusalOf(readWith(script, script, script))).toContain(files[7]);
 });
 
 test('a thread that cannot start fails the reading', async () => {
-  const reading = readInThreads({ files: ['a.csv', 'b.csv'] }, join(folderOf(), 'absent.cjs'), 2);
+  const reading = readInThreads(['a.csv', 'b.csv'], {}, [join(folderOf(), 'absent.cjs')]);
   await expect(collect(reading)).rejects.toThrow(/absent\.cjs/);
 });

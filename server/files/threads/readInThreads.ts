@@ -1,39 +1,30 @@
-import { on } from 'node:events';
 import { availableParallelism } from 'node:os';
-import { Worker } from 'node:worker_threads';
 
-import type { Batch, FileContent } from '@/server/files/readBatch';
-import { Refusal } from '@/server/refusal';
+import type { Stated } from '@/server/files/downloads';
+import { type FileContent, fileReader } from '@/server/files/fileReader';
+import { Helper, shareOut } from '@/server/threads';
 
-import { contentUnpacker, type ThreadMessage } from './messages';
+import { contentUnpacker, type PackedContent } from './messages';
 
-const MAX_THREADS = 4;
-/** Starting a thread takes about as long as reading this many days. */
-const MIN_FILES_A_THREAD = 25;
+const MAX_HELPERS = 3;
+/** Starting a thread and warming it up takes about as long as reading this many days. */
+const MIN_FILES_A_HELPER = 50;
+const MAX_BACKLOG = 4;
 
-export function threadsWorthStarting(fileCount: number): number {
-  return Math.min(MAX_THREADS, availableParallelism(), Math.floor(fileCount / MIN_FILES_A_THREAD));
+export function helpersWorthStarting(fileCount: number): number {
+  return Math.min(MAX_HELPERS, availableParallelism() - 1, Math.floor(fileCount / MIN_FILES_A_HELPER));
 }
 
-/** `readBatch`, with the files dealt out among worker threads that each run it. */
-export async function* readInThreads(
-  batch: Batch,
-  script: string,
-  threadCount: number,
+/** Each file's content, in order, read by this thread and by a helper for each of `scripts`. */
+export function readInThreads(
+  files: readonly string[],
+  stated: Stated,
+  scripts: readonly string[],
 ): AsyncGenerator<FileContent> {
-  const threads = Array.from({ length: threadCount }, (_, turn) => {
-    const files = batch.files.filter((_file, at) => at % threadCount === turn);
-    const worker = new Worker(script, { workerData: { ...batch, files } });
-    return { worker, messages: on(worker, 'message'), unpack: contentUnpacker() };
+  const delegates = scripts.map((script) => {
+    const helper = new Helper<string, PackedContent>(script, stated);
+    const unpack = contentUnpacker();
+    return { helper, run: (file: string) => helper.ask(file).then(unpack) };
   });
-  try {
-    for (const at of batch.files.keys()) {
-      const { messages, unpack } = threads[at % threadCount];
-      const [message]: [ThreadMessage] = (await messages.next()).value;
-      if ('refusal' in message) throw new Refusal(message.refusal);
-      yield unpack(message);
-    }
-  } finally {
-    await Promise.all(threads.map(({ worker }) => worker.terminate()));
-  }
+  return shareOut(files, { runHere: fileReader(stated), delegates, maxBacklog: MAX_BACKLOG });
 }

@@ -1,20 +1,13 @@
-import { parentPort, workerData } from 'node:worker_threads';
+import { workerData } from 'node:worker_threads';
 
-import { readBatch } from '@/server/files/readBatch';
-import { Refusal } from '@/server/refusal';
+import { fileReader } from '@/server/files/fileReader';
+import { answerQuestions } from '@/server/threads';
 
-import { contentPacker } from './messages';
+import { buffersOf, contentPacker } from './messages';
 
 // The entry of a worker thread. It is bundled by itself, and `readFiles` is given the bundle as `threadScript`.
 
-async function readAndPost(): Promise<void> {
-  const pack = contentPacker();
-  try {
-    for await (const content of readBatch(workerData)) parentPort?.postMessage(...pack(content));
-  } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    parentPort?.postMessage({ refusal: error.message });
-  }
-}
+const read = fileReader(workerData);
+const pack = contentPacker();
 
-void readAndPost();
+void answerQuestions((file: string) => read(file).then(pack), buffersOf);

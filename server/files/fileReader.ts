@@ -1,6 +1,6 @@
 import { Refusal } from '@/server/refusal';
 
-import { type Downloads, joinDownloads, type ReadOptions } from './downloads';
+import { type Downloads, joinDownloads, type Stated } from './downloads';
 import { tablesOf } from './formats/tablesOf';
 import type { FilePage } from './pages';
 import { listingReader } from './reports/listings';
@@ -8,11 +8,6 @@ import { readTable } from './reports/readTable';
 import type { ReadContext } from './reports/report';
 import { REPORTS_TO_DOWNLOAD } from './reports/reportsOf';
 import { sourceOf } from './table';
-
-/** Files for one thread to read, with the flags that bear on them. */
-export interface Batch extends Pick<ReadOptions, 'date' | 'market'> {
-  files: string[];
-}
 
 export interface FileContent extends Downloads {
   pages: FilePage[];
@@ -41,8 +36,8 @@ async function readContent(file: string, shared: Omit<ReadContext, 'warn'>): Pro
   return { ...joinDownloads(reports), pages, warnings };
 }
 
-/** Each file's content, in order. */
-export async function* readBatch({ files, ...flags }: Batch): AsyncGenerator<FileContent> {
-  const shared = { ...flags, readListing: listingReader() };
-  for (const file of files) yield readContent(file, shared);
+/** Reads one file at a time, and remembers the stocks that it has met. */
+export function fileReader(stated: Stated): (file: string) => Promise<FileContent> {
+  const shared = { ...stated, readListing: listingReader() };
+  return (file) => readContent(file, shared);
 }

@@ -1,12 +1,11 @@
 import type { MarketHistory, Stock } from '@/domain/market';
 import type { Signal } from '@/domain/signals';
 import { SNAPSHOT_WINDOW_DAYS, type PatternChange, type SnapshotContent } from '@/domain/snapshot';
-import { detectSignals } from '@/engine';
 import type { Detection } from '@/engine/types';
 
 import { SectorTally } from './sectors';
 import { changeAt, toSignal } from './signals';
-import { stockHistories, type StockHistory } from './stockHistories';
+import type { StockHistory } from './stockHistories';
 import { toStock } from './stocks';
 
 /** A snapshot less the parts that only the app shows. */
@@ -61,10 +60,4 @@ export class SurveyTally {
       ...this.sectors.result(),
     };
   }
-}
-
-export function surveyMarket(window: MarketHistory): Survey {
-  const tally = new SurveyTally(window);
-  for (const stock of stockHistories(window)) tally.add(stock, detectSignals(stock.bars));
-  return tally.result();
 }

@@ -1,0 +1,2 @@
+export { answerQuestions, Helper } from './helper';
+export { shareOut } from './shareOut';
