@@ -1,4 +1,4 @@
-import { lowestPoint, percentMove, type Side } from '@/engine/series';
+import { highestClose, lowestClose, lowestPoint, percentMove, type Side } from '@/engine/series';
 
 import { atLeast, atMost } from './measure';
 
@@ -46,12 +46,8 @@ export function declineEndingIn(side: Side, first: number, last: number): number
   const nearLow = lowestPoint(side, start, first - 1).price + LOW_TOLERANCE * side.atr[first - 1];
   if (!atMost(lowestPoint(side, first, last).price, nearLow)) return undefined;
 
-  let top = -Infinity;
-  let bottom = Infinity;
-  for (let bar = start; bar < first; bar++) {
-    top = Math.max(top, side.close[bar]);
-    bottom = Math.min(bottom, side.close[bar]);
-  }
+  const top = highestClose(side, start, first - 1);
+  const bottom = lowestClose(side, start, first - 1).price;
   const latest = side.close[first - 1];
   const fallPct = -percentMove(top, latest);
   const isTrend =

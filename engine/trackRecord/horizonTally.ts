@@ -2,7 +2,7 @@ import { SIGNAL_KEYS, type Direction, type SignalKey } from '@/domain/signals';
 import { MIN_TRACK_CASES, type HorizonRecord } from '@/domain/snapshot';
 import type { Bars, Detection } from '@/engine/types';
 
-import { movesAfter } from './moves';
+import { movesAfter, NO_MOVE } from './moves';
 import { moveStats } from './moveStats';
 
 interface Cases {
@@ -11,13 +11,19 @@ interface Cases {
   countOn: Int32Array;
 }
 
-const ascending = (moves: number[]): Float64Array => new Float64Array(moves).sort();
+/** Every stock's move after one day, in ascending order. */
+function movesOn(day: number, stocks: Int32Array[]): Int32Array {
+  const moves = new Int32Array(stocks.length);
+  let count = 0;
+  for (const stock of stocks) if (stock[day] !== NO_MOVE) moves[count++] = stock[day];
+  return moves.subarray(0, count).sort();
+}
 
 /** The moves over one horizon: after every signal, and for every stock on every day. */
 export class HorizonTally {
   private readonly cases: Map<SignalKey, Record<Direction, Cases>>;
-  private readonly marketOn: number[][];
-  private sortedMarketOn: Float64Array[] | undefined;
+  private readonly movesOfStocks: Int32Array[] = [];
+  private marketOn: Int32Array[] | undefined;
 
   constructor(
     private readonly days: number,
@@ -25,20 +31,17 @@ export class HorizonTally {
   ) {
     const noCases = (): Cases => ({ moves: [], countOn: new Int32Array(dayCount) });
     this.cases = new Map(SIGNAL_KEYS.map((type) => [type, { bull: noCases(), bear: noCases() }]));
-    this.marketOn = Array.from({ length: dayCount }, () => []);
   }
 
   add(bars: Bars, holderScales: number[], detections: Detection[]): void {
     const moves = movesAfter(bars, holderScales, this.days, this.dayCount);
-    for (let day = 0; day < moves.length; day++) {
-      if (!Number.isNaN(moves[day])) this.marketOn[day].push(moves[day]);
-    }
-    this.sortedMarketOn = undefined;
+    this.movesOfStocks.push(moves);
+    this.marketOn = undefined;
     for (const { type, direction, since, at, pattern } of detections) {
       if (pattern && pattern.state !== 'completed') continue;
       // A pattern counts from its breakout, and a run once, from its first day.
       const known = bars.day[pattern ? at : since];
-      if (Number.isNaN(moves[known])) continue;
+      if (moves[known] === NO_MOVE) continue;
       const cases = this.cases.get(type)![direction];
       cases.moves.push(moves[known]);
       cases.countOn[known]++;
@@ -48,14 +51,14 @@ export class HorizonTally {
   record(type: SignalKey, direction: Direction): HorizonRecord | undefined {
     const { moves, countOn } = this.cases.get(type)![direction];
     if (moves.length < MIN_TRACK_CASES) return undefined;
-    this.sortedMarketOn ??= this.marketOn.map(ascending);
-    const sameDays = this.sortedMarketOn
+    this.marketOn ??= Array.from({ length: this.dayCount }, (_, day) => movesOn(day, this.movesOfStocks));
+    const sameDays = this.marketOn
       .map((dayMoves, day) => ({ moves: dayMoves, weight: countOn[day] }))
       .filter(({ weight }) => weight > 0);
     return {
       days: this.days,
       cases: moves.length,
-      signal: moveStats([{ moves: ascending(moves), weight: 1 }], direction),
+      signal: moveStats([{ moves: new Int32Array(moves).sort(), weight: 1 }], direction),
       market: moveStats(sameDays, direction),
     };
   }

@@ -5,7 +5,7 @@ import { MOVE_UNITS } from './moves';
 
 /** Moves in ascending order, which together count as `weight` cases. */
 export interface MoveSample {
-  moves: Float64Array;
+  moves: Int32Array;
   weight: number;
 }
 
@@ -17,11 +17,11 @@ export function percentOf(share: number): number {
   return Math.round(share * 10_000) / 100 + 0;
 }
 
-/** The least whole number from `low` to `high` that passes a test which every greater one passes too. */
-function leastPassing(low: number, high: number, passes: (value: number) => boolean): number {
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (passes(middle)) high = middle;
+function countAtMost(moves: Int32Array, limit: number): number {
+  let low = 0;
+  for (let high = moves.length; low < high;) {
+    const middle = (low + high) >> 1;
+    if (moves[middle] > limit) high = middle;
     else low = middle + 1;
   }
   return low;
@@ -31,18 +31,28 @@ function shareAtMost(samples: MoveSample[], limit: number): number {
   let within = 0;
   let total = 0;
   for (const { moves, weight } of samples) {
-    within += (weight * leastPassing(0, moves.length, (at) => moves[at] > limit)) / moves.length;
+    within += (weight * countAtMost(moves, limit)) / moves.length;
     total += weight;
   }
   return within / total;
 }
 
+/** The least move from `low` on that has `share` of the cases at or under it. */
+function quantile(samples: MoveSample[], share: number, low: number): number {
+  let high = low;
+  while (shareAtMost(samples, high) < share) high += MOVE_UNITS;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (shareAtMost(samples, middle) >= share) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
 /** Searching by value spares merging a million moves for each signal type. */
 function weightedMedian(samples: MoveSample[]): number {
-  const highest = samples.reduce((top, { moves }) => Math.max(top, moves[moves.length - 1]), 0);
-  const [lower, upper] = [0.5 - SHARE_TOLERANCE, 0.5 + SHARE_TOLERANCE].map((share) =>
-    leastPassing(-MOVE_UNITS, highest, (limit) => shareAtMost(samples, limit) >= share),
-  );
+  const lower = quantile(samples, 0.5 - SHARE_TOLERANCE, -MOVE_UNITS);
+  const upper = quantile(samples, 0.5 + SHARE_TOLERANCE, lower);
   return (lower + upper) / 2;
 }
 
