@@ -9,7 +9,7 @@ test('runs in Seoul at 05:00 in Korea, with half an hour and retries', () => {
   expect(nightlyScan.__endpoint).toMatchObject({
     region: ['asia-northeast3'],
     timeoutSeconds: 1800,
-    availableMemoryMb: 2048,
+    availableMemoryMb: 8192,
     scheduleTrigger: {
       schedule: '0 5 * * *',
       timeZone: 'Asia/Seoul',

@@ -14,7 +14,8 @@ export const nightlyScan = onSchedule(
     region: REGION,
     // The most that a scheduled function may take.
     timeoutSeconds: 1800,
-    memory: '2GiB',
+    // Today's market takes under 1 GB, and ten times its stocks nearly 4.
+    memory: '8GiB',
     // Each retry starts after a killed run's lease has lapsed, and carries on where that run stopped.
     retryCount: 3,
     minBackoffSeconds: 120,
