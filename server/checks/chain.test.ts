@@ -74,6 +74,11 @@ test('a code that a workbook turned into a number is caught by its neighbour', a
     '20260317.xlsx': workbookOf({ Sheet1: gridOf(coded(tuesday, 10)) }),
   };
   expect(await refusalOf(planOf(files))).toMatch(/xlsx\) has .* as 000010, but .* as 0010E0/);
+
+  const [{ day }] = (await planOf({ '20260317.xlsx': files['20260317.xlsx'] })).days;
+  expect(await refusalOf(planOf({ '20260316.csv': files['20260316.csv'] }, { days: [day] }))).toMatch(
+    /\(stored\) has .* as 000010.*--replace/,
+  );
 });
 
 describe('a file downloaded a day late', () => {

@@ -48,15 +48,19 @@ function checkNotCutShort(short: SourcedDay, whole: SourcedDay, absent: number, 
   );
 }
 
-/** A workbook keeps 0010E0 as the number 10, which reads back as 000010. Only another day can show that. */
+/** To a spreadsheet 0010E0 is 10, and without its format reads back as 000010. Only another day can show that. */
 function checkCodesKept(day: SourcedDay, neighbour: SourcedDay): void {
   const { codes, names } = neighbour.day;
   codes.forEach((code, at) => {
     if (!code.endsWith('E0') || day.day.codes.includes(code)) return;
     const misread = `00${code.slice(0, 4)}`;
     if (day.day.names[day.day.codes.indexOf(misread)] !== names[at]) return;
+    const cure =
+      day.files.length > 0
+        ? 'Use the file as it was downloaded'
+        : 'Import its file as it was downloaded, with --replace';
     throw new Refusal(
-      `${describeDay(day)} has ${names[at]} as ${misread}, but ${describeDay(neighbour)} as ${code}: a spreadsheet turned the code into a number. Use the file as it was downloaded.`,
+      `${describeDay(day)} has ${names[at]} as ${misread}, but ${describeDay(neighbour)} as ${code}: a spreadsheet turned the code into a number. ${cure}.`,
     );
   });
 }

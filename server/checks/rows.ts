@@ -9,6 +9,7 @@ export interface Row<Day extends TradingDay = TradingDay> {
   market: Market;
 }
 
+/** The close comes early, as the difference that tells most. */
 const ROW_FIELDS = ['codes', 'names', 'markets', 'close', ...DAY_FIGURES] as const;
 
 /** Both markets for a whole day, one for half a day. */
