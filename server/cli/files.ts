@@ -23,8 +23,10 @@ export function fileCommand(program: Command, name: string): Command {
     .option('--date <date>', 'the day of a price file that does not state it', parseDate);
 }
 
-export function marketOption(): Option {
-  return new Option('--market <market>', 'the market of a file that does not state it').choices(MARKETS);
+export function marketOption(alsoDoes = ''): Option {
+  return new Option('--market <market>', `the market of a file that does not state it${alsoDoes}`).choices(
+    MARKETS,
+  );
 }
 
 export function asOfOption(): Option {

@@ -1,6 +1,14 @@
 import type { Command } from 'commander';
 
-import { scanMarket, stampNow, writeSnapshotFiles, type ScanOptions } from '@/server/scan';
+import type { MarketHistory } from '@/domain/market';
+import {
+  scanMarket,
+  stampNow,
+  writeSnapshotFiles,
+  type ScanOptions,
+  type Stamp,
+  type Survey,
+} from '@/server/scan';
 
 import { asOfOption, fileCommand, marketOption, readScanWindow, surveyWindow, type FileFlags } from './files';
 import { print } from './output';
@@ -11,15 +19,17 @@ interface ScanFlags extends FileFlags, ScanOptions {
   json?: boolean;
 }
 
+function writeScan(window: MarketHistory, folder: string, stamp: Stamp): Survey {
+  const whole = scanMarket(window);
+  writeSnapshotFiles(whole, folder, stamp);
+  console.error(`Wrote the snapshot to ${folder}.`);
+  return whole.content;
+}
+
 async function scan(paths: string[], flags: ScanFlags): Promise<void> {
   const window = await readScanWindow(paths, flags);
   const stamp = stampNow();
-  const whole = flags.out ? scanMarket(window) : undefined;
-  if (flags.out && whole) {
-    writeSnapshotFiles(whole, flags.out, stamp);
-    console.error(`Wrote the snapshot to ${flags.out}.`);
-  }
-  const survey = whole?.content ?? (await surveyWindow(window));
+  const survey = flags.out ? writeScan(window, flags.out, stamp) : await surveyWindow(window);
   if (!flags.json) return print(formatSummary(survey));
   const { date, stocks, signals, sectors, indices } = survey;
   const snapshot = { date, stockCount: stocks.length, ...stamp };

@@ -14,7 +14,7 @@ import { Refusal } from '@/server/refusal';
 
 import type { MarketScan } from './scanMarket';
 
-type Stamp = Pick<SnapshotHeader, 'version' | 'publishedAt'>;
+export type Stamp = Pick<SnapshotHeader, 'version' | 'publishedAt'>;
 
 /** Without Firestore's counter, the version is the time in milliseconds, so that it rises from run to run. */
 export function stampNow(): Stamp {

@@ -3,33 +3,43 @@ import { availableParallelism } from 'node:os';
 import type { MarketHistory } from '@/domain/market';
 import { detectSignals } from '@/engine';
 import type { Bars, Detection } from '@/engine/types';
-import { Helper, shareOut } from '@/server/threads';
+import { Helper, shareOut, type Delegate } from '@/server/threads';
 
+import { recentOtherSignals } from './recentDetections';
 import { stockHistories, type StockHistory } from './stockHistories';
 import { SurveyTally, type Survey } from './surveyTally';
 
-/** Each thread keeps much of a second core busy with V8's compiling and collecting. */
-const MAX_HELPERS = Math.min(3, Math.floor(availableParallelism() / 2));
-/** With fewer daily rows than this, a thread saves less time than it takes to warm up. */
-const MIN_ROWS_A_HELPER = 400_000;
-const MAX_BACKLOG = 32;
+/** Two find the chart patterns as fast as this thread does the rest. */
+const MAX_HELPERS = 2;
+/** With fewer daily rows than this, a helper saves less time than it takes to start. */
+const MIN_ROWS_A_HELPER = 200_000;
+/** Enough stocks to keep a helper busy, without holding the whole market's bars. */
+const MAX_BACKLOG = 128;
 
-type Findings = [StockHistory, Detection[]];
+/** The work is split by detector rather than by stock, so that V8 compiles a detector in fewer threads. */
+function patternFinder(script: string): Delegate<StockHistory, [StockHistory, Detection[]]> {
+  const helper = new Helper<Bars, Detection[]>(script);
+  return {
+    helper,
+    async run(stock) {
+      const others = recentOtherSignals(stock.bars);
+      const patterns = await helper.ask(stock.bars);
+      return [stock, patterns.concat(others)];
+    },
+  };
+}
 
 /** The survey of a `scanWindow`. `script`, the bundle of detectorThread.ts, helps with a large one. */
 export async function surveyMarket(window: MarketHistory, script: string): Promise<Survey> {
   const rows = window.days.reduce((sum, day) => sum + day.codes.length, 0);
-  const delegates = Array.from({ length: Math.min(MAX_HELPERS, rows / MIN_ROWS_A_HELPER) }, () => {
-    const helper = new Helper<Bars, Detection[]>(script);
-    return {
-      helper,
-      run: async (stock: StockHistory): Promise<Findings> => [stock, await helper.ask(stock.bars)],
-    };
-  });
-  const runHere = async (stock: StockHistory): Promise<Findings> => [stock, detectSignals(stock.bars)];
-
+  const count = Math.min(MAX_HELPERS, availableParallelism() - 1, Math.floor(rows / MIN_ROWS_A_HELPER));
+  const stocks = stockHistories(window);
   const tally = new SurveyTally(window);
-  const sharing = { runHere, delegates, maxBacklog: MAX_BACKLOG };
-  for await (const findings of shareOut(stockHistories(window), sharing)) tally.add(...findings);
+  if (count === 0) {
+    for (const stock of stocks) tally.add(stock, detectSignals(stock.bars));
+  } else {
+    const delegates = Array.from({ length: count }, () => patternFinder(script));
+    for await (const found of shareOut(stocks, { delegates, maxBacklog: MAX_BACKLOG })) tally.add(...found);
+  }
   return tally.result();
 }

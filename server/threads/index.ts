@@ -1,2 +1,2 @@
 export { answerQuestions, Helper } from './helper';
-export { shareOut } from './shareOut';
+export { type Delegate, shareOut } from './shareOut';

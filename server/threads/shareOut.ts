@@ -3,37 +3,39 @@ import { setImmediate } from 'node:timers/promises';
 import type { Helper } from './helper';
 
 /** A helper, and how to have it do a task. */
-interface Delegate<Task, Result> {
+export interface Delegate<Task, Result> {
   helper: Pick<Helper<never, unknown>, 'backlog' | 'stop'>;
   run: (task: Task) => Promise<Result>;
 }
 
 interface Sharing<Task, Result> {
-  runHere: (task: Task) => Promise<Result>;
   delegates: Delegate<Task, Result>[];
-  /** Enough tasks to keep a helper busy while this thread does one. */
+  /** Enough tasks to keep a helper busy while this thread is. */
   maxBacklog: number;
+  /** Does a task on this thread when the helpers have their fill. Without it, the task waits for them. */
+  runHere?: (task: Task) => Promise<Result>;
 }
 
-/**
- * Each task's result, or the first failure, in the order of the tasks. This thread does a task itself whenever
- * the helpers have their fill, and stops them at the end.
- */
+/** Each task's result, or the first failure, in the order of the tasks. The helpers are stopped at the end. */
 export async function* shareOut<Task, Result>(
   tasks: Iterable<Task>,
-  { runHere, delegates, maxBacklog }: Sharing<Task, Result>,
+  { delegates, maxBacklog, runHere }: Sharing<Task, Result>,
 ): AsyncGenerator<Result> {
+  const runner = (): typeof runHere =>
+    delegates.find(({ helper }) => helper.backlog < maxBacklog)?.run ?? runHere;
   const queue: Promise<Result>[] = [];
-  const settled = new Set<Promise<Result>>();
+  const settled = new WeakSet<Promise<Result>>();
   try {
     for (const task of tasks) {
-      const delegate = delegates.find(({ helper }) => helper.backlog < maxBacklog);
-      const result = (delegate?.run ?? runHere)(task);
+      let run;
+      while (!(run = runner())) yield queue.shift()!;
+      const result = run(task);
       const settling = Promise.allSettled([result]).then(() => settled.add(result));
       queue.push(result);
+      if (run === runHere) await settling;
       // The helpers' answers come in only when the event loop turns.
-      if (!delegate) await settling.then(() => setImmediate());
-      while (settled.delete(queue[0])) yield queue.shift()!;
+      await setImmediate();
+      while (settled.has(queue[0])) yield queue.shift()!;
     }
     yield* queue;
   } finally {

@@ -1,7 +1,6 @@
 import { Option, type Command } from 'commander';
 
-import { MARKETS } from '@/domain/market';
-import { fileCommand } from '@/server/cli/files';
+import { fileCommand, marketOption } from '@/server/cli/files';
 import { parseDate } from '@/server/files';
 
 function withProject(command: Command): Command {
@@ -12,12 +11,7 @@ function withProject(command: Command): Command {
 export function addOperatorCommands(program: Command): void {
   withProject(fileCommand(program, 'import'))
     .description('check exchange files and store them')
-    .addOption(
-      new Option(
-        '--market <market>',
-        'the market of a file that does not state it; also allows half a day',
-      ).choices(MARKETS),
-    )
+    .addOption(marketOption('; also allows half a day'))
     .option('--replace', 'replace stored prices or index closes that differ')
     .option('--dry-run', 'check the files and store nothing')
     .action(async (paths, flags) => (await import('./import')).runImport(paths, flags));
