@@ -58,7 +58,7 @@ export const search = {
   'filter.group': '관심 그룹',
   'filter.deletedGroup': '삭제된 관심 그룹',
 
-  'starter.freshBottoms': '넥라인 넘은 이중바닥',
+  'starter.freshBottoms': '넥라인 넘은 쌍바닥',
   'starter.coiledTriangles': '돌파 앞둔 삼각수렴',
   'starter.highsOnVolume': '거래량 실린 신고가',
   'starter.oversoldTurn': '과매도 뒤 반등',
