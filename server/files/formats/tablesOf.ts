@@ -5,7 +5,6 @@ import { hasSignature, loadBytes } from './bytes';
 import { csvTable } from './csv';
 import { jsonTable } from './json';
 import { textPieces } from './text';
-import { workbookTables } from './xlsx';
 
 /** A bracket alone is not enough: the portal's titles begin with a screen number, as in "[12001]". */
 const JSON_OPENING = /^\s*(\{|\[\s*[{[\]])/;
@@ -14,7 +13,8 @@ const MARKUP_OPENING = /^\s*<[!?a-z]/i;
 /** The tables in a file. Its content tells the format, since extensions are often wrong. */
 export async function tablesOf(file: string): Promise<Table[]> {
   const bytes = loadBytes(file);
-  if (hasSignature(bytes, 'zip')) return workbookTables(file, bytes);
+  // Every thread would otherwise load the workbook's libraries, which few runs need.
+  if (hasSignature(bytes, 'zip')) return (await import('./xlsx')).workbookTables(file, bytes);
   if (hasSignature(bytes, 'xls')) {
     throw new Refusal(`${file} is an old or password-protected workbook. Save it as plain xlsx or CSV.`);
   }
