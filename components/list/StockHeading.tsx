@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ChangeText } from '@/components/ui/ChangeText';
 import { flex, Row } from '@/components/ui/Row';
@@ -9,16 +10,18 @@ import { formatNumber, formatWon } from '@/utils/format';
 
 import { template } from './template';
 
+const styles = StyleSheet.create({ close: { marginLeft: 'auto', paddingLeft: 2 } });
+
 const Lines = template<'name' | 'mark' | 'close' | 'listing' | 'change'>((slot) => (
   <>
-    <Row>
-      <Row gap={6} style={flex.fill}>
-        <Text variant="heading" numberOfLines={1} style={flex.shrink}>
-          {slot('name')}
-        </Text>
-        {slot('mark')}
-      </Row>
-      <Text variant="heading">{slot('close')}</Text>
+    <Row gap={6}>
+      <Text variant="heading" numberOfLines={1} style={flex.shrink}>
+        {slot('name')}
+      </Text>
+      {slot('mark')}
+      <Text variant="heading" style={styles.close}>
+        {slot('close')}
+      </Text>
     </Row>
     <Row gap={4}>
       <Text variant="secondary" tone="muted" style={flex.fill}>

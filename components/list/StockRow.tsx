@@ -10,6 +10,12 @@ import type { Stock } from '@/domain/market';
 import { StockHeading } from './StockHeading';
 import { template } from './template';
 
+/** Of a row without children, at the standard text size, with the gap below it. */
+export const PLAIN_ROW_HEIGHT = 71;
+
+/** Long enough that a finger which goes on to scroll does not dim the row. Browsers know it by the second name. */
+const PRESS_DELAY = { unstable_pressDelay: 150, delayPressIn: 150 };
+
 /** Opens a stock's chart; `signal` is the id of the signal to show, and `from` lets it step through results. */
 export function openChart(code: string, options: { signal?: string; from?: 'results' } = {}): void {
   router.push({ pathname: '/stock/[code]', params: { code, ...options } });
@@ -27,8 +33,8 @@ interface Props extends TouchableProps {
 export function StockRow({ stock, mark, accessory, children, style, ...rest }: Props): ReactNode {
   const Top = accessory === undefined ? View : BesideAccessory;
   return (
-    <Card variant="flush" testID={`stock-${stock.code}`} style={[styles.card, style]}>
-      <Touchable style={styles.body} onPress={() => openChart(stock.code)} {...rest}>
+    <Card variant="bare" testID={`stock-${stock.code}`} style={[styles.card, style]}>
+      <Touchable style={styles.body} onPress={() => openChart(stock.code)} {...PRESS_DELAY} {...rest}>
         <Top>
           <StockHeading stock={stock} mark={mark} />
         </Top>

@@ -34,7 +34,7 @@ export function NoMatches({ query }: { query: SearchQuery }): ReactNode {
       />
       {ways.length > 0 && <SectionHeading title={t('results.waysOut')} />}
       {ways.map(({ restriction, count }) => (
-        <Card key={restriction.kind + labelOf(restriction)} variant="flush">
+        <Card key={restriction.kind + labelOf(restriction)} variant="bare">
           <Touchable style={styles.way} onPress={() => changeQuery(restriction.lift)}>
             <Text variant="label" style={flex.fill}>
               {restriction.lift.windowDays

@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { RADIUS } from '@/constants/layout';
-import { tint, type Tone } from '@/constants/palette';
-import { useTheme } from '@/contexts/ThemeContext';
+import { tint, TONES, type Tone } from '@/constants/palette';
+import { useStyles, type Theme } from '@/contexts/ThemeContext';
 
 import { Text } from './Text';
 
@@ -15,22 +15,20 @@ interface Props {
 
 /** A small tinted label that cannot be tapped. */
 export const Badge = memo(function Badge({ label, tone = 'muted', testID }: Props): ReactNode {
-  const { colors } = useTheme();
   return (
-    <View testID={testID} style={[styles.badge, tint(colors[tone])]}>
-      <Text variant="badge" tone={tone}>
-        {label}
-      </Text>
-    </View>
+    <Text testID={testID} variant="badge" tone={tone} style={useStyles(makeStyles)[tone]}>
+      {label}
+    </Text>
   );
 });
 
-const styles = StyleSheet.create({
-  badge: {
-    maxWidth: '100%',
-    paddingHorizontal: 7,
-    paddingVertical: 2,
-    borderRadius: RADIUS.badge,
-    borderWidth: 1,
-  },
-});
+const SHAPE = {
+  maxWidth: '100%',
+  paddingHorizontal: 7,
+  paddingVertical: 2,
+  borderRadius: RADIUS.badge,
+  borderWidth: 1,
+} as const;
+
+const makeStyles = ({ colors }: Theme) =>
+  StyleSheet.create(Object.fromEntries(TONES.map((tone) => [tone, { ...SHAPE, ...tint(colors[tone]) }])));

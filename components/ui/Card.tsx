@@ -6,8 +6,8 @@ import { tint } from '@/constants/palette';
 import { useStyles, type Theme } from '@/contexts/ThemeContext';
 
 interface Props extends ViewProps {
-  /** `flush` has no padding, for rows that reach the edges; `summary` is tinted; `inset` lies in a card. */
-  variant?: 'plain' | 'hero' | 'flush' | 'summary' | 'inset';
+  /** `bare` has no padding, and `flush` also clips what reaches its edges; `summary` is tinted; `inset` lies in a card. */
+  variant?: 'plain' | 'hero' | 'bare' | 'flush' | 'summary' | 'inset';
 }
 
 export function Card({ variant = 'plain', style, ...rest }: Props): ReactNode {
@@ -31,6 +31,7 @@ const makeStyles = ({ colors }: Theme) =>
     plain: { padding: SPACE.cardPadding, gap: 10 },
     hero: { padding: SPACE.heroPadding, gap: 12, borderRadius: RADIUS.hero },
     inset: { backgroundColor: colors.inset, borderRadius: RADIUS.track },
+    bare: {},
     flush: { overflow: 'hidden' },
     summary: {
       padding: SPACE.cardPadding,

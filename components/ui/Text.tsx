@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 
-import type { Tone } from '@/constants/palette';
+import { TONES, type Tone } from '@/constants/palette';
 import {
   MAX_SYSTEM_TEXT_SCALE,
   SMALLEST_FONT_SIZE,
   TEXT_VARIANTS,
   type TextVariant,
 } from '@/constants/typography';
-import { useStyles, useTheme, type Theme } from '@/contexts/ThemeContext';
+import { useStyles, type Theme } from '@/contexts/ThemeContext';
 import { roundTo } from '@/utils/numbers';
 
 interface Props extends TextProps {
@@ -17,20 +17,19 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', tone = 'text', style, ...rest }: Props): ReactNode {
-  const { colors } = useTheme();
-  const styles = useStyles(makeStyles);
+  const { variants, tones } = useStyles(makeStyles);
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_SYSTEM_TEXT_SCALE}
       lineBreakStrategyIOS="hangul-word"
-      style={[styles[variant], { color: colors[tone] }, style]}
+      style={[variants[variant], tones[tone], style]}
       {...rest}
     />
   );
 }
 
-const makeStyles = ({ textScale }: Theme) =>
-  StyleSheet.create(
+const makeStyles = ({ colors, textScale }: Theme) => ({
+  variants: StyleSheet.create(
     Object.fromEntries(
       Object.entries(TEXT_VARIANTS).map(([name, figures]): [string, TextStyle] => [
         name,
@@ -43,4 +42,8 @@ const makeStyles = ({ textScale }: Theme) =>
         },
       ]),
     ),
-  );
+  ),
+  tones: StyleSheet.create(
+    Object.fromEntries([...TONES, 'onAccent' as const].map((tone) => [tone, { color: colors[tone] }])),
+  ),
+});

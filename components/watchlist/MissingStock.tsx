@@ -19,7 +19,7 @@ export function MissingStock({ code, name, accessory }: Props): ReactNode {
   const { t } = useText();
   const delisted = useHasSnapshot();
   return (
-    <Card variant="flush" testID={`stock-${code}`} style={styles.card}>
+    <Card variant="bare" testID={`stock-${code}`} style={styles.card}>
       <Row accessible style={flex.fill}>
         <View style={flex.fill}>
           <Text variant="heading" tone={delisted ? 'muted' : 'text'} numberOfLines={1}>
