@@ -1,18 +1,21 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SortMenu } from '@/components/list/SortMenu';
 import { StockList } from '@/components/list/StockList';
+import { PLAIN_ROW_HEIGHT } from '@/components/list/StockRow';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { RowWithStar } from '@/components/watchlist/RowWithStar';
 import { useText } from '@/contexts/LanguageContext';
-import type { ClosePoint, Sector } from '@/domain/market';
+import type { ClosePoint, Sector, Stock } from '@/domain/market';
 import { sortStocks, STOCK_SORTS, type StockSort } from '@/domain/search';
 import { useSnapshot } from '@/hooks/useSnapshot';
 import { formatNumber } from '@/utils/format';
 
 import { SectorCard } from './SectorCard';
+
+const renderRow = (stock: Stock): ReactElement => <RowWithStar stock={stock} />;
 
 /** A sector's constituents under its card. */
 export function SectorStocks({ sector, trend }: { sector: Sector; trend: ClosePoint[] }): ReactNode {
@@ -40,9 +43,10 @@ export function SectorStocks({ sector, trend }: { sector: Sector; trend: ClosePo
   return (
     <StockList
       testID="constituents"
-      data={sorted}
-      renderItem={({ item }) => <RowWithStar stock={item} />}
-      ListHeaderComponent={header}
+      header={header}
+      stocks={sorted}
+      renderRow={renderRow}
+      rowHeight={PLAIN_ROW_HEIGHT}
     />
   );
 }

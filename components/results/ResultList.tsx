@@ -1,14 +1,15 @@
-import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useCallback, useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 
-import { StockList } from '@/components/list/StockList';
+import { StockList, type StockListHandle } from '@/components/list/StockList';
 import type { Stock } from '@/domain/market';
 import type { SearchQuery } from '@/domain/search';
 import { useLastViewedResult } from '@/hooks/useSearch';
 import { useThumbnails } from '@/hooks/useSnapshot';
 
 import { ResultRow } from './ResultRow';
+
+const ROW_HEIGHT = 129;
 
 interface Props {
   results: Stock[];
@@ -18,37 +19,39 @@ interface Props {
 }
 
 export function ResultList({ results, query, fresh, header }: Props): ReactNode {
-  const list = useRef<FlashListRef<Stock>>(null);
+  const list = useRef<StockListHandle>(null);
+  const isFocused = useIsFocused();
   const thumbnails = useThumbnails();
-  const renderRow = useCallback<ListRenderItem<Stock>>(
-    ({ item }) => <ResultRow stock={item} query={query} isNew={fresh.has(item)} thumbnails={thumbnails} />,
+  const renderRow = useCallback(
+    (stock: Stock) => (
+      <ResultRow stock={stock} query={query} isNew={fresh.has(stock)} thumbnails={thumbnails} />
+    ),
     [query, fresh, thumbnails],
   );
 
   useEffect(() => {
     useLastViewedResult.setState({ code: null });
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    list.current?.toTop();
   }, [query]);
 
   // The list stays where it was, unless the user stepped through charts to a stock that is out of sight.
-  useFocusEffect(
-    useCallback(() => {
-      const { code } = useLastViewedResult.getState();
-      const index = list.current?.props.data?.findIndex((stock) => stock.code === code) ?? -1;
-      if (!list.current || index < 0) return;
-      const { startIndex, endIndex } = list.current.computeVisibleIndices();
-      if (index < startIndex || index > endIndex)
-        void list.current.scrollToIndex({ index, viewPosition: 0.4 });
-    }, []),
-  );
+  const revealLastViewed = useEffectEvent(() => {
+    const { code } = useLastViewedResult.getState();
+    const position = results.findIndex((stock) => stock.code === code);
+    if (position >= 0) list.current?.reveal(position);
+  });
+  useEffect(() => {
+    if (isFocused) revealLastViewed();
+  }, [isFocused]);
 
   return (
     <StockList
       ref={list}
       testID="results"
-      data={results}
-      renderItem={renderRow}
-      ListHeaderComponent={header}
+      header={header}
+      stocks={results}
+      renderRow={renderRow}
+      rowHeight={ROW_HEIGHT}
     />
   );
 }

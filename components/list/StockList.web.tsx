@@ -1,0 +1,61 @@
+import { useImperativeHandle, useState, type CSSProperties, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { usePagePadding } from '@/components/shell/Page';
+
+import type { StockListProps } from './StockList';
+import { useRecycler, type Room } from './useRecycler';
+
+/** Contained, so that a change inside it does not lay out the page around it. */
+const SCROLLER: CSSProperties = { flex: 1, overflowY: 'auto', overflowAnchor: 'none', contain: 'strict' };
+const CELL: CSSProperties = { position: 'absolute', top: 0, left: 0, right: 0, contain: 'layout' };
+
+function Rows({
+  ref,
+  stocks,
+  renderRow,
+  ...room
+}: Omit<StockListProps, 'testID' | 'header'> & Room): ReactNode {
+  const { virtualizer, cells } = useRecycler(stocks.length, room);
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      toTop: () => virtualizer.scrollToOffset(0),
+      reveal(index) {
+        const seen = virtualizer.range;
+        if (seen && (index < seen.startIndex || index > seen.endIndex))
+          virtualizer.scrollToIndex(index, { align: 'center' });
+      },
+    }),
+    [virtualizer],
+  );
+
+  return (
+    <div ref={virtualizer.containerRef} style={{ position: 'relative' }}>
+      {cells.map(({ key, index }) => (
+        <div key={key} data-index={index} style={CELL}>
+          {renderRow(stocks[index])}
+        </div>
+      ))}
+    </div>
+  );
+}
+
+/** A browser has one thread, and cannot spare the time that FlashList takes to measure every row for each new one. */
+export function StockList({ testID, header, ...rows }: StockListProps): ReactNode {
+  const { paddingHorizontal, ...padding } = usePagePadding();
+  const [scroller, setScroller] = useState<HTMLElement | null>(null);
+  const [headerHeight, setHeaderHeight] = useState(0);
+
+  return (
+    <div
+      ref={setScroller}
+      data-testid={testID}
+      style={{ ...SCROLLER, ...padding, paddingInline: paddingHorizontal }}
+    >
+      <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>{header}</View>
+      <Rows scroller={scroller} top={padding.paddingTop + headerHeight} {...rows} />
+    </div>
+  );
+}
