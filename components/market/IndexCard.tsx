@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { LineChart } from '@/components/chart/LineChart';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { flex, Row } from '@/components/ui/Row';
+import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { toneOfChange } from '@/constants/palette';
 import { useText } from '@/contexts/LanguageContext';
@@ -41,7 +41,7 @@ export function IndexCard({ market, points, months }: IndexSeries & { months: Pe
         </Row>
         {latest ? (
           <Row>
-            <View accessible style={flex.fill}>
+            <View accessible>
               <Text variant="hero">{formatNumber(latest.close, 2)}</Text>
               {move && (
                 <Text variant="control" tone={toneOfChange(move.points)}>

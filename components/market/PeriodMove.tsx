@@ -12,7 +12,7 @@ export function PeriodMove({ points }: { points: ClosePoint[] }): ReactNode {
   if (points.length < 2) return null;
   return (
     <View accessible style={styles.figure}>
-      <Text variant="caption" tone="dim">
+      <Text variant="caption" tone="dim" style={styles.since}>
         {t('market.since', { date: points[0].date })}
       </Text>
       <ChangeText percent={moveBetween(points[0], points[points.length - 1]).percent} />
@@ -20,4 +20,7 @@ export function PeriodMove({ points }: { points: ClosePoint[] }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ figure: { alignSelf: 'flex-end', alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+  figure: { flex: 1, alignSelf: 'flex-end', alignItems: 'flex-end' },
+  since: { textAlign: 'right' },
+});

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { LineChart } from '@/components/chart/LineChart';
 import { Card } from '@/components/ui/Card';
 import { ChangeText } from '@/components/ui/ChangeText';
-import { flex, Row } from '@/components/ui/Row';
+import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/layout';
 import { useText } from '@/contexts/LanguageContext';
@@ -46,7 +46,7 @@ export function SectorCard({ sector, trend, stocks }: Props): ReactNode {
       <PeriodChoice value={months} onChange={setMonths} />
       <Card variant="hero" testID="sector-trend" style={styles.card}>
         <Row>
-          <View accessible style={flex.fill}>
+          <View accessible>
             <Text variant="caption" tone="dim">
               {t('market.sectorChange')}
             </Text>

@@ -13,8 +13,8 @@ export const SCREEN_OPTIONS = { headerShown: false, presentation: 'transparentMo
 
 /** Hides a covered screen from the eye and the keyboard, and leaves it its size. */
 export function ScreenHost({ children }: PropsWithChildren): ReactNode {
-  const visibility = useIsFocused() ? 'visible' : 'hidden';
-  const style = { flex: 1, backgroundColor: useTheme().colors.background, visibility } as ViewStyle;
+  const contentVisibility = useIsFocused() ? 'visible' : 'hidden';
+  const style = { flex: 1, backgroundColor: useTheme().colors.background, contentVisibility } as ViewStyle;
   return (
     <View style={style}>
       <BottomSheetModalProvider>{children}</BottomSheetModalProvider>

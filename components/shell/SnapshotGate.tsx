@@ -38,9 +38,12 @@ export function SnapshotGate({ children }: { children: ReactNode }): ReactNode {
   return <Page>{problem && problem !== 'delayed' ? <NoData reason={problem} /> : <Skeleton />}</Page>;
 }
 
-/** The same for the overview pack, which on a first launch arrives after search is ready. */
+/** Stands in for the overview pack, which on a first launch arrives after search is ready. */
+export function NoOverview(): ReactNode {
+  return useOverview().isError ? <NoData reason="offline" /> : <Skeleton rows={2} />;
+}
+
 export function OverviewGate({ children }: { children: (overview: Overview) => ReactNode }): ReactNode {
-  const { data, isError } = useOverview();
-  if (data) return children(data);
-  return isError ? <NoData reason="offline" /> : <Skeleton rows={2} />;
+  const { data } = useOverview();
+  return data ? children(data) : <NoOverview />;
 }

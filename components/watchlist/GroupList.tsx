@@ -15,7 +15,9 @@ import { StockSheet } from './StockSheet';
 import { useListDrag } from './useListDrag';
 import { WatchRow } from './WatchRow';
 
-const RENDERED_SCREENS = 7;
+const RENDERED_SCREENS = 5;
+/** As many as a phone shows under the briefing. */
+const ROWS_AT_A_TIME = 3;
 /** The tallest row on the smallest phone. */
 const SCREENS_PER_ROW = 0.4;
 const OPAQUE = { opacity: 1 };
@@ -63,8 +65,8 @@ export function GroupList({ group }: { group: WatchGroup }): ReactNode {
         )}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
-        initialNumToRender={5}
-        maxToRenderPerBatch={5}
+        initialNumToRender={ROWS_AT_A_TIME}
+        maxToRenderPerBatch={ROWS_AT_A_TIME}
         windowSize={windowSize}
         contentContainerStyle={usePagePadding()}
         refreshControl={refreshControl}

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { usePagePadding } from '@/components/shell/Page';
@@ -15,6 +15,31 @@ const TAB_PADDING = 10;
 /** How much of the tab before the selected one stays in view. */
 const PEEK = 40;
 
+interface TabProps {
+  group: WatchGroup;
+  isSelected: boolean;
+  onSelect: (groupId: string) => void;
+  onWidth: (groupId: string, width: number) => void;
+}
+
+const GroupTab = memo(function GroupTab({ group, isSelected, onSelect, onWidth }: TabProps): ReactNode {
+  const styles = useStyles(makeStyles);
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      style={styles.tab}
+      onLayout={({ nativeEvent }) => onWidth(group.id, nativeEvent.layout.width)}
+      onPress={() => onSelect(group.id)}
+    >
+      <Text variant="heading" tone={isSelected ? 'text' : 'dim'} numberOfLines={1}>
+        {group.name}
+      </Text>
+      {isSelected && <View style={styles.underline} />}
+    </Touchable>
+  );
+});
+
 interface Props {
   groups: WatchGroup[];
   selected: WatchGroup;
@@ -28,12 +53,13 @@ export function GroupTabs({ groups, selected, onSelect, onNewGroup }: Props): Re
   const paddingHorizontal = usePagePadding().paddingHorizontal - TAB_PADDING;
   const strip = useRef<ScrollView>(null);
   const [widths, setWidths] = useState<Record<string, number>>({});
+  const noteWidth = useCallback(
+    (id: string, width: number) => setWidths((known) => ({ ...known, [id]: width })),
+    [],
+  );
+  const start = groups.slice(0, groups.indexOf(selected)).reduce((sum, { id }) => sum + (widths[id] ?? 0), 0);
 
-  useEffect(() => {
-    const before = groups.slice(0, groups.indexOf(selected));
-    const start = before.reduce((sum, { id }) => sum + (widths[id] ?? 0), 0);
-    strip.current?.scrollTo({ x: Math.max(0, start - PEEK) });
-  }, [groups, selected, widths]);
+  useEffect(() => strip.current?.scrollTo({ x: Math.max(0, start - PEEK) }), [start]);
 
   return (
     <View style={[styles.bar, { paddingHorizontal }]}>
@@ -44,22 +70,14 @@ export function GroupTabs({ groups, selected, onSelect, onNewGroup }: Props): Re
         role="tablist"
         aria-label={t('watch.groups')}
       >
-        {groups.map(({ id, name }) => (
-          <Touchable
-            key={id}
-            role="tab"
-            aria-selected={id === selected.id}
-            style={styles.tab}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setWidths((known) => ({ ...known, [id]: layout.width }))
-            }
-            onPress={() => onSelect(id)}
-          >
-            <Text variant="heading" tone={id === selected.id ? 'text' : 'dim'} numberOfLines={1}>
-              {name}
-            </Text>
-            {id === selected.id && <View style={styles.underline} />}
-          </Touchable>
+        {groups.map((group) => (
+          <GroupTab
+            key={group.id}
+            group={group}
+            isSelected={group === selected}
+            onSelect={onSelect}
+            onWidth={noteWidth}
+          />
         ))}
       </ScrollView>
       <View style={styles.rule} />

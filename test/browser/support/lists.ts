@@ -20,6 +20,7 @@ function readRows(list) {
         rows.set(code, {
           code,
           top: scroller.scrollTop + row.getBoundingClientRect().top,
+          height: row.getBoundingClientRect().height,
           text: row.innerText,
           changePct: parseFloat(texts('change')[0]),
           badges: texts('signal-badge'),
