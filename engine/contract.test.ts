@@ -6,7 +6,7 @@ import { comparable, contractFaults, knownWithin } from '@/test/support/detectio
 import { barsFromRows, randomWalk, scaleBars, sliceBars, withHalt } from '@/test/support/syntheticBars';
 import { groupBy } from '@/utils/collections';
 
-import { detectSignals } from './index';
+import { detectChartPatterns, detectOtherSignals, detectSignals } from './index';
 
 // Coarse ticks make exact ties as common as they are in real prices; every eighth bar gets a long wick.
 const MARKET = Array.from({ length: 200 }, (_, seed) => {
@@ -40,6 +40,15 @@ test.each(SIGNAL_KEYS)('%s is not changed or backdated by later bars', (type) =>
 
 test('every detection keeps the contract', () => {
   expect(MARKET.flatMap(({ bars, detections }) => contractFaults(bars, detections))).toEqual([]);
+});
+
+test('the two halves give the same detections, from whichever bar the second starts', () => {
+  for (const [position, { bars, detections }] of MARKET.entries()) {
+    const fromBar = 3 * position - 6;
+    expect([...detectChartPatterns(bars), ...detectOtherSignals(bars, fromBar)]).toEqual(
+      detections.filter(({ at, pattern }) => pattern || at >= fromBar),
+    );
+  }
 });
 
 test.each([0.02, 1.4717, 1500])('multiplying prices by %d changes nothing', (factor) => {

@@ -19,14 +19,14 @@ function isUnderWay({ close, atr }: Side, first: number): boolean {
   return false;
 }
 
-/** The readable bars whose previous closes make a decline. */
-export function barsAfterDecline(side: Side): number[] {
+/** The readable bars, from `fromBar` on, whose previous closes make a decline. */
+export function barsAfterDecline(side: Side, fromBar: number): number[] {
   const { close, atr, readable } = side;
   const { trendDays, minTrendRanges } = DECLINE;
   const found: number[] = [];
   // No close of the trend's days is above it, which spares most bars the search for a high one.
   let ceiling = Infinity;
-  for (let first = trendDays; first < close.length; first++) {
+  for (let first = Math.max(trendDays, fromBar); first < close.length; first++) {
     const level = close[first - 1] + minTrendRanges * atr[first - 1];
     if (close[first - 2] > ceiling) ceiling = close[first - 2];
     if (!atLeast(ceiling, level) || readable[first] === 0) continue;

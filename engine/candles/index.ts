@@ -21,6 +21,7 @@ const PINS = [hammer, invertedHammer, dragonflyDoji];
 const ANSWERS = [engulfing, harami, piercingLine, morningStar];
 /** These count only at the end of a decline. */
 const REVERSALS = [...PINS, ...ANSWERS];
+const MOST_BARS = Math.max(...REVERSALS.map(({ bars }) => bars));
 
 export const CANDLE_THRESHOLDS: Partial<Record<SignalKey, Thresholds>> = Object.fromEntries(
   [...REVERSALS, threeSoldiers, longCandle].flatMap((shape) => {
@@ -59,9 +60,9 @@ function addReversals(shapes: CandleShape[], side: Side, first: number, detectio
 }
 
 /** Adds the shapes that end on a rising candle, which a bar is on only one of the `sides`. */
-function addSurges(sides: Side[], detections: Detection[]): void {
+function addSurges(sides: Side[], fromBar: number, detections: Detection[]): void {
   const { open, close, readable } = sides[0];
-  for (let bar = 0; bar < readable.length; bar++) {
+  for (let bar = Math.max(0, fromBar); bar < readable.length; bar++) {
     if (readable[bar] === 0) continue;
     const side = sides[Number(close[bar] < open[bar])];
     if (longCandle.matches(side, bar)) detections.push(detectionOf(longCandle, side, bar));
@@ -69,16 +70,16 @@ function addSurges(sides: Side[], detections: Detection[]): void {
   }
 }
 
-/** Every candlestick pattern in a stock's history. */
-export function detectCandles({ upright, mirrored }: Series): Detection[] {
+/** Every candlestick pattern in a stock's history that ends on `fromBar` or later. */
+export function detectCandles({ upright, mirrored }: Series, fromBar = 0): Detection[] {
   const detections: Detection[] = [];
   const sides = [upright, mirrored];
-  addSurges(sides, detections);
+  addSurges(sides, fromBar, detections);
   for (const side of sides) {
-    for (const first of barsAfterDecline(side)) {
+    for (const first of barsAfterDecline(side, fromBar - MOST_BARS + 1)) {
       if (!isSolid(side, first)) addReversals(PINS, side, first, detections);
       if (fallOf(side, first) > 0) addReversals(ANSWERS, side, first, detections);
     }
   }
-  return detections;
+  return detections.filter(({ at }) => at >= fromBar);
 }

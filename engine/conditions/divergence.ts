@@ -71,13 +71,14 @@ function firstLowOf(side: Side, rsi: Float64Array, position: number): Turn | und
 export const DIVERGENCE_THRESHOLDS = { rsi_bull_divergence: RULE, rsi_bear_divergence: RULE };
 
 /** Price makes a lower low while RSI makes a higher one. It is known once the second low is confirmed. */
-export function findDivergences(side: Side, rsi: Float64Array): Detection[] {
+export function findDivergences(side: Side, rsi: Float64Array, fromBar: number): Detection[] {
   const { troughs, sign, direction } = side;
   const role = sign > 0 ? 'trough' : 'peak';
   const found: Detection[] = [];
   for (let position = 1; position < troughs.length; position++) {
     const second = troughs[position];
-    if (second.reach < RULE.minDays || !side.readable[second.confirmedAt]) continue;
+    if (second.confirmedAt < fromBar || second.reach < RULE.minDays || !side.readable[second.confirmedAt])
+      continue;
     const first = firstLowOf(side, rsi, position);
     if (!first) continue;
     found.push({

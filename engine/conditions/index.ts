@@ -31,13 +31,15 @@ export const CONDITION_THRESHOLDS: Partial<Record<SignalKey, Thresholds>> = {
   ),
 };
 
-/** Every indicator and trend signal in a stock's history. */
-export function detectConditions(series: Series): Detection[] {
+/** Every indicator and trend signal in a stock's history that is dated `fromBar` or later. */
+export function detectConditions(series: Series, fromBar = 0): Detection[] {
   const { upright, mirrored } = series;
   const indicators = computeIndicators(upright.close);
-  const found = findDivergences(upright, indicators.rsi).concat(findDivergences(mirrored, indicators.rsi));
+  const found = findDivergences(upright, indicators.rsi, fromBar).concat(
+    findDivergences(mirrored, indicators.rsi, fromBar),
+  );
   for (const { read } of CONDITIONS) {
-    for (const reading of read(series, indicators)) addZoneSignals(reading, upright.close, found);
+    for (const reading of read(series, indicators)) addZoneSignals(reading, upright.close, fromBar, found);
   }
   return found;
 }

@@ -25,6 +25,7 @@ function directionOf(type: SignalKey, ofZone: Direction): Direction {
 export function addZoneSignals(
   { zones, each, upper, lower, figuresAt }: ZoneReading,
   close: Float64Array,
+  fromBar: number,
   found: Detection[],
 ): void {
   const upperDirection = directionOf(upper, 'bull');
@@ -41,6 +42,7 @@ export function addZoneSignals(
 
     const since = each === 'exit' ? bar : first;
     const at = each === 'run' ? bar - 1 : since;
+    if (at < fromBar) continue;
     found.push({
       type: zone > 0 ? upper : lower,
       direction: zone > 0 ? upperDirection : lowerDirection,

@@ -1,11 +1,11 @@
 import { availableParallelism } from 'node:os';
 
 import type { MarketHistory } from '@/domain/market';
-import { detectSignals } from '@/engine';
+import { SNAPSHOT_WINDOW_DAYS } from '@/domain/snapshot';
+import { detectOtherSignals, detectSignals } from '@/engine';
 import type { Bars, Detection } from '@/engine/types';
 import { Helper, shareOut, type Delegate } from '@/server/threads';
 
-import { recentOtherSignals } from './recentDetections';
 import { stockHistories, type StockHistory } from './stockHistories';
 import { SurveyTally, type Survey } from './surveyTally';
 
@@ -22,7 +22,7 @@ function patternFinder(script: string): Delegate<StockHistory, [StockHistory, De
   return {
     helper,
     async run(stock) {
-      const others = recentOtherSignals(stock.bars);
+      const others = detectOtherSignals(stock.bars, stock.bars.day.length - SNAPSHOT_WINDOW_DAYS);
       const patterns = await helper.ask(stock.bars);
       return [stock, patterns.concat(others)];
     },
