@@ -1,4 +1,4 @@
-import { useImperativeHandle, useState, type CSSProperties, type ReactNode } from 'react';
+import { memo, useImperativeHandle, useState, type CSSProperties, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { usePagePadding } from '@/components/shell/Page';
@@ -8,7 +8,21 @@ import { useRecycler, type Room } from './useRecycler';
 
 /** Contained, so that a change inside it does not lay out the page around it. */
 const SCROLLER: CSSProperties = { flex: 1, overflowY: 'auto', overflowAnchor: 'none', contain: 'strict' };
-const CELL: CSSProperties = { position: 'absolute', top: 0, left: 0, right: 0, contain: 'layout' };
+const CELL: CSSProperties = { position: 'absolute', top: 0, left: 0, right: 0, contain: 'content' };
+/** Every view is positioned by default, which gives it a paint layer. Nothing in a row's buttons needs one. */
+const LAYERLESS = '.stock-list button, .stock-list button div { position: static; z-index: auto }';
+
+interface CellProps extends Pick<StockListProps, 'stocks' | 'renderRow'> {
+  index: number;
+}
+
+const Cell = memo(function Cell({ index, stocks, renderRow }: CellProps): ReactNode {
+  return (
+    <div data-index={index} style={CELL}>
+      {renderRow(stocks[index])}
+    </div>
+  );
+});
 
 function Rows({
   ref,
@@ -32,11 +46,9 @@ function Rows({
   );
 
   return (
-    <div ref={virtualizer.containerRef} style={{ position: 'relative' }}>
+    <div ref={virtualizer.containerRef} className="stock-list" style={{ position: 'relative' }}>
       {cells.map(({ key, index }) => (
-        <div key={key} data-index={index} style={CELL}>
-          {renderRow(stocks[index])}
-        </div>
+        <Cell key={key} index={index} stocks={stocks} renderRow={renderRow} />
       ))}
     </div>
   );
@@ -54,6 +66,9 @@ export function StockList({ testID, header, ...rows }: StockListProps): ReactNod
       data-testid={testID}
       style={{ ...SCROLLER, ...padding, paddingInline: paddingHorizontal }}
     >
+      <style href="stock-list" precedence="default">
+        {LAYERLESS}
+      </style>
       <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>{header}</View>
       <Rows scroller={scroller} top={padding.paddingTop + headerHeight} {...rows} />
     </div>

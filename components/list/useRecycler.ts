@@ -10,9 +10,9 @@ import { useWindowDimensions } from 'react-native';
 import { clamp } from '@/utils/numbers';
 
 /** How far rows are drawn beyond each edge of the window. */
-const MARGIN = 900;
-/** Each batch of rows has a cost of its own, and must be laid out and painted within two frames. */
-const STEP = 330;
+const MARGIN = 1000;
+/** About four rows: each batch has a cost of its own, but a larger one would hold up a frame. */
+const STEP = 470;
 
 export interface Room {
   scroller: HTMLElement | null;
