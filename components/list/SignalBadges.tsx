@@ -4,9 +4,17 @@ import { Badge } from '@/components/ui/Badge';
 import { DIRECTION_TONES } from '@/constants/palette';
 import { useText } from '@/contexts/LanguageContext';
 import type { SignalSummary } from '@/domain/snapshot';
+import type { Translate } from '@/locales/translate';
 import { formatMonthDay } from '@/utils/format';
 
-export const ARROWS = { bull: '▲', bear: '▼' } as const;
+const ARROWS = { bull: '▲', bear: '▼' } as const;
+
+export function nameWithArrow(
+  { type, direction }: Pick<SignalSummary, 'type' | 'direction'>,
+  t: Translate,
+): string {
+  return `${ARROWS[direction]} ${t(`signal.${type}`)}`;
+}
 
 /** "Forming" or "Failed", and nothing for a signal that stands. */
 export function StatusTag({ signal }: { signal: Pick<SignalSummary, 'status' | 'failedOn'> }): ReactNode {
@@ -24,7 +32,7 @@ export function SignalBadges({ signals }: { signals: SignalSummary[] }): ReactNo
       <Badge
         testID="signal-badge"
         tone={DIRECTION_TONES[signal.direction]}
-        label={`${ARROWS[signal.direction]} ${t(`signal.${signal.type}`)} · ${formatMonthDay(signal.occurredOn)}`}
+        label={`${nameWithArrow(signal, t)} · ${formatMonthDay(signal.occurredOn)}`}
       />
       <StatusTag signal={signal} />
     </Fragment>

@@ -21,7 +21,7 @@ export function BreadthBar({ stocks }: { stocks: readonly Stock[] }): ReactNode 
   const breadth = useMemo(() => breadthOf(stocks), [stocks]);
 
   return (
-    <View accessible testID="breadth" style={styles.breadth}>
+    <View accessible style={styles.breadth}>
       <Row gap={2}>
         {PARTS.filter(([part]) => breadth[part] > 0).map(([part, tone]) => (
           <View key={part} style={[styles.share, { flex: breadth[part], backgroundColor: colors[tone] }]} />

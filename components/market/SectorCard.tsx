@@ -44,7 +44,7 @@ export function SectorCard({ sector, trend, stocks }: Props): ReactNode {
   return (
     <>
       <PeriodChoice value={months} onChange={setMonths} />
-      <Card variant="hero" testID="sector-trend" style={styles.card}>
+      <Card variant="hero" style={styles.card}>
         <Row>
           <View accessible>
             <Text variant="caption" tone="dim">

@@ -34,7 +34,7 @@ export const SectorRow = memo(function SectorRow({ sector, largestMove, onOpen }
   };
 
   return (
-    <Touchable testID={`sector-${sector.id}`} style={styles.row} onPress={() => onOpen(sector.id)}>
+    <Touchable style={styles.row} onPress={() => onOpen(sector.id)}>
       <View style={flex.fill}>
         <Text variant="label">{nameOf(sector)}</Text>
         <Text variant="secondary" tone="muted">

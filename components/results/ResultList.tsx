@@ -9,6 +9,7 @@ import { useThumbnails } from '@/hooks/useSnapshot';
 
 import { ResultRow } from './ResultRow';
 
+/** Of a row whose badges are no taller than its small chart. */
 const ROW_HEIGHT = 129;
 
 interface Props {

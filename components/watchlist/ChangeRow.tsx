@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Toast from 'react-native-toast-message';
 
-import { ARROWS } from '@/components/list/SignalBadges';
+import { nameWithArrow } from '@/components/list/SignalBadges';
 import { openChart } from '@/components/list/StockRow';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
@@ -45,7 +45,7 @@ export function ChangeRow({ change }: { change: PatternChange }): ReactNode {
       <View style={styles.words}>
         <Text variant="label">{name}</Text>
         <Text variant="secondary" tone={DIRECTION_TONES[direction]}>
-          {`${ARROWS[direction]} ${t(`signal.${type}`)}`}
+          {nameWithArrow(change, t)}
         </Text>
       </View>
       <Badge label={t(`briefing.${kind}`)} tone={KIND_TONES[kind]} />
