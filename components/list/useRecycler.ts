@@ -1,4 +1,5 @@
 import {
+  elementScroll,
   observeElementOffset,
   useVirtualizer,
   type Range,
@@ -37,6 +38,10 @@ const observeInSteps: typeof observeElementOffset = (virtualizer, report) => {
   });
 };
 
+/** A correction for the height of a row above starts from the true offset, as the reported one lags by a step. */
+const scrollFromHere: typeof elementScroll = (offset, options, virtualizer) =>
+  elementScroll(options.adjustments ? virtualizer.scrollElement!.scrollTop : offset, options, virtualizer);
+
 function around({ startIndex, endIndex, count }: Range, wanted: number): number[] {
   const length = Math.min(wanted, count);
   const first = clamp(Math.ceil((startIndex + endIndex - wanted) / 2) + 1, 0, count - length);
@@ -61,6 +66,7 @@ export function useRecycler(count: number, { scroller, top, rowHeight }: Room): 
     scrollMargin: top,
     rangeExtractor: useCallback((range: Range) => around(range, cellCount), [cellCount]),
     observeElementOffset: observeInSteps,
+    scrollToFn: scrollFromHere,
     useScrollendEvent: true,
     useFlushSync: false,
     directDomUpdates: true,
