@@ -1,4 +1,4 @@
-import { clamp, exceeds } from '@/engine/series';
+import { clamp, exceeds, tieMargin } from '@/engine/series';
 
 import type { Shape } from './shape';
 
@@ -19,9 +19,10 @@ export function flawOf(value: number, { fine, fatal }: Tolerance): number {
 }
 
 /** A long stretch of chart offers many more ways to draw a zigzag, so it must be cleaner to mean as much. */
-export function isRuledOut(flaws: number, maxFlaws: number, days: number): boolean {
+export function flawLimit(maxFlaws: number, days: number): number {
   const { from, to } = STRICTER_DAYS;
-  return !exceeds(maxFlaws * from, flaws * clamp(days, from, to));
+  const limit = (maxFlaws * from) / clamp(days, from, to);
+  return limit - tieMargin(limit);
 }
 
 export function byFlaws({ flaws: a = 0 }: Shape, { flaws: b = 0 }: Shape): number {

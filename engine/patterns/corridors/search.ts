@@ -1,4 +1,4 @@
-import { isRuledOut, oncePer } from '@/engine/patterns/core';
+import { flawLimit, oncePer } from '@/engine/patterns/core';
 import { clamp, tieMargin, type Side } from '@/engine/series';
 
 import { withClosingTouch } from './closingTouch';
@@ -18,7 +18,7 @@ const OVERSHOOT_RANGES = 0.8;
 
 function isWellSpaced({ touches }: Corridor): boolean {
   const days = touches[touches.length - 1].bar - touches[0].bar;
-  return days >= CORRIDOR_RULE.minDays && !isRuledOut(spacingFlaws(touches), CORRIDOR_RULE.maxFlaws, days);
+  return days >= CORRIDOR_RULE.minDays && spacingFlaws(touches) <= flawLimit(CORRIDOR_RULE.maxFlaws, days);
 }
 
 /** Every corridor that starts on its highest peak or its lowest trough, or one nearly so. */

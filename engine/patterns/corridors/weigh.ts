@@ -4,7 +4,7 @@ import {
   fadingVolumeMark,
   flawOf,
   gapBetween,
-  isRuledOut,
+  flawLimit,
   mark,
   meanStray,
   priceOn,
@@ -62,28 +62,29 @@ export function weighCorridor(
   const startBar = touches[0].bar;
   const endBar = touches[touches.length - 1].bar;
   const days = endBar - startBar;
+  const limit = flawLimit(maxFlaws, days);
   let flaws = spacingFlaws(touches);
-  if (isRuledOut(flaws, maxFlaws, days)) return undefined;
+  if (flaws > limit) return undefined;
 
   const height = gapBetween(upper, lower, touches[1].bar);
   const width = gapBetween(upper, lower, startBar + days / 2);
   const offCentre = meanClose(side, startBar, endBar) - priceOn(lower, startBar + days / 2) - width / 2;
   flaws += flawOf((100 * Math.abs(offCentre)) / width, TOLERANCE.offCentrePct);
-  if (isRuledOut(flaws, maxFlaws, days)) return undefined;
+  if (flaws > limit) return undefined;
 
   const range = meanRange(side, startBar, endBar);
   if (touches.length === CORRIDOR_RULE.minTouches) flaws += flawOf(height / range, TOLERANCE.fourTouchRanges);
-  if (isRuledOut(flaws, maxFlaws, days)) return undefined;
+  if (flaws > limit) return undefined;
   const stray = meanStray(side, touches);
   flaws +=
     flawOf(height / range, TOLERANCE.heightRanges) +
     flawOf(beyondNoisePct(stray, width, range), TOLERANCE.strayPct);
-  if (isRuledOut(flaws, maxFlaws, days)) return undefined;
+  if (flaws > limit) return undefined;
 
   const lead = leadOf(side, corridor);
   const leadPct = (100 * Math.abs(touches[0].price - lead.price)) / height;
   flaws += flawOf(leadPct, TOLERANCE.leadPct) + wickFlaws(side, touches, seenAt, height, range);
-  if (isRuledOut(flaws, maxFlaws, days)) return undefined;
+  if (flaws > limit) return undefined;
   if (!closesStayInside(side, upper, lower, startBar, endBar, CORRIDOR_RULE.maxPokeRanges * range))
     return undefined;
 

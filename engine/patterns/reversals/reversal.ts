@@ -4,7 +4,7 @@ import {
   beyondNoisePct,
   flawOf,
   fadingVolumeMark,
-  isRuledOut,
+  flawLimit,
   largestSetback,
   mark,
   meanStray,
@@ -55,19 +55,19 @@ export interface Verdict {
 /** Weighs what every neckline reversal needs: a decline before it, height, level lows and clean legs. */
 export function weighReversal(side: Side, reversal: Reversal, rule: ReversalRule): Verdict | undefined {
   const { first, last, points, height, uneven } = reversal;
-  const days = last.bar - first.bar;
+  const limit = flawLimit(rule.maxFlaws, last.bar - first.bar);
   let flaws =
     reversal.flaws +
     flawOf((100 * uneven) / height, TOLERANCE.unevenPct) +
     flawOf(first.reach, TOLERANCE.reach);
-  if (isRuledOut(flaws, rule.maxFlaws, days)) return undefined;
+  if (flaws > limit) return undefined;
   flaws += flawOf(approachPct(side, first, last, height), TOLERANCE.approachPct);
-  if (isRuledOut(flaws, rule.maxFlaws, days)) return undefined;
+  if (flaws > limit) return undefined;
 
   const lead = declineStart(side, first, last);
   const neck = (points[1].price + points[points.length - 2].price) / 2;
   flaws += flawOf(rule.leadPct - (100 * (lead.price - neck)) / height, TOLERANCE.leadShortfallPct);
-  if (isRuledOut(flaws, rule.maxFlaws, days)) return undefined;
+  if (flaws > limit) return undefined;
 
   const range = meanRange(side, first.bar, last.bar);
   if (exceeds(uneven, Math.max(rule.levelRanges * range, (rule.levelHeightPct / 100) * height)))
@@ -77,9 +77,9 @@ export function weighReversal(side: Side, reversal: Reversal, rule: ReversalRule
     flawOf(height / range, TOLERANCE.heightRanges) +
     flawOf(beyondNoisePct(stray, height, range), TOLERANCE.strayPct) +
     wickFlaws(side, points, last.confirmedAt, height, range);
-  if (isRuledOut(flaws, rule.maxFlaws, days)) return undefined;
+  if (flaws > limit) return undefined;
   flaws += flawOf(beyondNoisePct(largestSetback(side, points), height, range), TOLERANCE.setbackPct);
-  if (isRuledOut(flaws, rule.maxFlaws, days)) return undefined;
+  if (flaws > limit) return undefined;
 
   const centre = points[points.length >> 1].bar;
   const qualityParts = {

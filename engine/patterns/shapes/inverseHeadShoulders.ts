@@ -1,7 +1,7 @@
 import {
   balance,
   flawOf,
-  isRuledOut,
+  flawLimit,
   lineThrough,
   priceOn,
   type PatternDetector,
@@ -51,10 +51,11 @@ function closingDepth(side: Side, shoulder: Turn, head: Turn): number {
 function shapeOf(side: Side, { first, last, lowest: head, dipRanges }: Floor): Shape | undefined {
   if (!head || !exceeds(dipRanges, MIN_HEAD_RANGES)) return undefined;
   const days = last.bar - first.bar;
+  const limit = flawLimit(RULE.maxFlaws, days);
   let flaws =
     flawOf(100 * balance(head.bar - first.bar, last.bar - head.bar), TOLERANCE.spacingPct) +
     flawOf(head.reach, TOLERANCE.headReach);
-  if (isRuledOut(flaws, RULE.maxFlaws, days)) return undefined;
+  if (flaws > limit) return undefined;
 
   // Each shoulder is the lowest point on its side of a peak.
   const right = highestPoint(side, head.bar + 1, last.bar - 1);
@@ -77,7 +78,7 @@ function shapeOf(side: Side, { first, last, lowest: head, dipRanges }: Floor): S
     flawOf((100 * depth) / height, TOLERANCE.shoulderPct) +
     flawOf((100 * width) / days, TOLERANCE.widthPct) +
     flawOf((100 * Math.abs(left.price - right.price)) / height, TOLERANCE.neckTiltPct);
-  if (isRuledOut(flaws, RULE.maxFlaws, days)) return undefined;
+  if (flaws > limit) return undefined;
   const closing = Math.min(closingDepth(side, first, head), closingDepth(side, last, head));
   flaws += flawOf((100 * closing) / height, TOLERANCE.closingShoulderPct);
 

@@ -1,4 +1,4 @@
-import { balance, flawOf, isRuledOut, type PatternDetector, type Shape } from '@/engine/patterns/core';
+import { balance, flawOf, flawLimit, type PatternDetector, type Shape } from '@/engine/patterns/core';
 import {
   amongFloors,
   higherOf,
@@ -41,7 +41,7 @@ function shapeOf(side: Side, floor: Floor): Shape | undefined {
   const levelRanges = widestLevelRanges(days);
   if (exceeds(dipRanges, MAX_DIP_RANGES) || exceeds(-dipRanges, levelRanges)) return undefined;
   const trendFlaw = flawOf(first.reach, TOLERANCE.reach);
-  if (isRuledOut(trendFlaw, RULE.maxFlaws, days)) return undefined;
+  if (trendFlaw > flawLimit(RULE.maxFlaws, days)) return undefined;
   const middle = middleOf(side, floor);
   const tolerance = levelRanges * side.atr[last.bar];
   if (!middle || exceeds(middle.price, lowerOf(first, last).price + tolerance)) return undefined;
