@@ -6,7 +6,7 @@ import { newColumn } from './column';
 import { gateOf, type Gate } from './gate';
 import { lastAsLowOf } from './links';
 import { runningTotals } from './totals';
-import { findTroughs, type Turn } from './turningPoints';
+import { findTroughs, Turn } from './turningPoints';
 
 /**
  * A stock as a bullish rule reads it. The mirrored side holds every price negated, highs and lows swapped, so
@@ -58,7 +58,7 @@ function lowsOf({ low, close }: Bars, atr: Float64Array): Lows {
 function mirrorTurns(turns: Turn[]): Turn[] {
   const mirrored: Turn[] = [];
   for (const { bar, price, confirmedAt, reach } of turns)
-    mirrored.push({ bar, price: -price, confirmedAt, reach });
+    mirrored.push(new Turn(bar, -price, confirmedAt, reach));
   return mirrored;
 }
 

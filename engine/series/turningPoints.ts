@@ -8,11 +8,19 @@ const TURN_BARS = 2;
 const SWIFT_TURN_RANGES = 1.5;
 const MAX_REACH = 120;
 
-export interface Turn extends BarPoint {
-  /** The bar at whose close it became known. */
-  confirmedAt: number;
-  /** Its scale: how many bars before it stayed short of its price, up to 120. */
-  reach: number;
+/**
+ * A class, like all that is made by the hundred and kept until a stock is done. If V8 collects during the first
+ * stock, it takes such object literals for long-lived ones ever after, which slows a whole scan by a tenth.
+ */
+export class Turn implements BarPoint {
+  constructor(
+    readonly bar: number,
+    readonly price: number,
+    /** The bar at whose close it became known. */
+    readonly confirmedAt: number,
+    /** Its scale: how many bars before it stayed short of its price, up to 120. */
+    readonly reach: number,
+  ) {}
 }
 
 /** The troughs of a series in bar order, which is also their order of confirmation. Of equal lows the first counts. */
@@ -33,7 +41,7 @@ export function findTroughs(
     const isSwift = exceeds(close[bar + 1], price + SWIFT_TURN_RANGES * atr[bar]);
     const confirmedAt = bar + (isSwift ? 1 : TURN_BARS);
     if (confirmedAt >= low.length || lastAsLow[confirmedAt] < bar) continue;
-    troughs.push({ bar, price, confirmedAt, reach: Math.min(reach, MAX_REACH) });
+    troughs.push(new Turn(bar, price, confirmedAt, Math.min(reach, MAX_REACH)));
   }
   return troughs;
 }

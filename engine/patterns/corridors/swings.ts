@@ -6,15 +6,17 @@ import { CORRIDOR_RULE } from './corridor';
 const MAX_CUT_RANGES = 0.65;
 
 /** A peak or a trough. Its levels count outward (a trough's are negated prices), so one rule serves both. */
-export interface Swing {
-  turn: Turn;
-  bar: number;
-  reach: number;
-  /** 1 for a peak and 0 for a trough: an index, since a branch on it would be taken at random. */
-  line: number;
-  level: number;
-  /** A trendline that passes beyond this level clips only its wick. */
-  core: number;
+export class Swing {
+  constructor(
+    readonly turn: Turn,
+    readonly bar: number,
+    readonly reach: number,
+    /** 1 for a peak and 0 for a trough: an index, since a branch on it would be taken at random. */
+    readonly line: number,
+    readonly level: number,
+    /** A trendline that passes beyond this level clips only its wick. */
+    readonly core: number,
+  ) {}
 }
 
 function swingOf({ close, atr }: Side, turn: Turn, line: number): Swing {
@@ -26,7 +28,7 @@ function swingOf({ close, atr }: Side, turn: Turn, line: number): Swing {
     outermostClose - CORRIDOR_RULE.maxPokeRanges * atr[bar],
     level - MAX_CUT_RANGES * atr[bar],
   );
-  return { turn, bar, reach, line, level, core: core - tieMargin(price) };
+  return new Swing(turn, bar, reach, line, level, core - tieMargin(price));
 }
 
 /** One wide bar can be both a peak and a trough. They come as they became known, or else as its body runs. */

@@ -4,15 +4,17 @@ import { exceeds, tieMargin, type Side, type Turn } from '@/engine/series';
 import { REVERSAL_RULE } from './rule';
 
 /** Two troughs at roughly one level. */
-export interface Floor {
-  first: Turn;
-  last: Turn;
-  /** Their positions in `side.troughs`. */
-  from: number;
-  to: number;
-  /** The lowest trough between them, and how many average ranges it lies under both. */
-  lowest: Turn | undefined;
-  dipRanges: number;
+export class Floor {
+  constructor(
+    readonly first: Turn,
+    readonly last: Turn,
+    /** Their positions in `side.troughs`. */
+    readonly from: number,
+    readonly to: number,
+    /** The lowest trough between them, and how many average ranges it lies under both. */
+    readonly lowest: Turn | undefined,
+    readonly dipRanges: number,
+  ) {}
 }
 
 /** A low bounds a stretch up to this many times as long as the one that it undercuts. */
@@ -42,7 +44,7 @@ const floorsOf = oncePer(({ troughs, atr, readable }: Side): Floor[] => {
         !exceeds(Math.abs(first.price - last.price), widestLevelRanges(days) * range)
       ) {
         const dipRanges = (Math.min(first.price, last.price) - lowestPrice) / range;
-        floors.push({ first, last, from, to, lowest, dipRanges });
+        floors.push(new Floor(first, last, from, to, lowest, dipRanges));
       }
       if (first.price > lowestPrice + margin) continue;
       lowest = first;
