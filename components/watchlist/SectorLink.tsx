@@ -10,14 +10,14 @@ import { SPACE, TOUCH_TARGET } from '@/constants/layout';
 import { toneOfChange } from '@/constants/palette';
 import { useText } from '@/contexts/LanguageContext';
 import { useSectorName } from '@/hooks/useSectorName';
-import { useOverview } from '@/hooks/useSnapshot';
+import { useSector } from '@/hooks/useSnapshot';
 import { formatChangePct } from '@/utils/format';
 
 /** Lies over a watched stock's card, beside its small chart, since one button cannot hold another. */
 export function SectorLink({ sectorId }: { sectorId: string }): ReactNode {
   const { t } = useText();
   const nameOf = useSectorName();
-  const sector = useOverview().data?.sectors.find(({ id }) => id === sectorId);
+  const sector = useSector(sectorId);
   if (!sector) return null;
   const change = formatChangePct(sector.changePct);
 
