@@ -59,6 +59,13 @@ function addReversals(shapes: CandleShape[], side: Side, first: number, detectio
   }
 }
 
+function addAfterDeclines(side: Side, fromBar: number, detections: Detection[]): void {
+  for (const first of barsAfterDecline(side, fromBar - MOST_BARS + 1)) {
+    if (!isSolid(side, first)) addReversals(PINS, side, first, detections);
+    if (fallOf(side, first) > 0) addReversals(ANSWERS, side, first, detections);
+  }
+}
+
 /** Adds the shapes that end on a rising candle, which a bar is on only one of the `sides`. */
 function addSurges(sides: Side[], fromBar: number, detections: Detection[]): void {
   const { open, close, readable } = sides[0];
@@ -75,11 +82,6 @@ export function detectCandles({ upright, mirrored }: Series, fromBar = 0): Detec
   const detections: Detection[] = [];
   const sides = [upright, mirrored];
   addSurges(sides, fromBar, detections);
-  for (const side of sides) {
-    for (const first of barsAfterDecline(side, fromBar - MOST_BARS + 1)) {
-      if (!isSolid(side, first)) addReversals(PINS, side, first, detections);
-      if (fallOf(side, first) > 0) addReversals(ANSWERS, side, first, detections);
-    }
-  }
+  for (const side of sides) addAfterDeclines(side, fromBar, detections);
   return detections.filter(({ at }) => at >= fromBar);
 }

@@ -59,8 +59,8 @@ export const threeSoldiers: CandleShape = {
     const move = side.close[bar] - side.open[bar - 2];
     return (
       atLeast(move, RULE.minMoveRanges * range) &&
-      atLeast(movePctOf(side, bar), RULE.minMovePct) &&
-      marches(side, bar - 2, range)
+      marches(side, bar - 2, range) &&
+      atLeast(movePctOf(side, bar), RULE.minMovePct)
     );
   },
   figures: (side, bar) => ({ threeDayMovePct: movePctOf(side, bar) }),

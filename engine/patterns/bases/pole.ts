@@ -60,18 +60,17 @@ function largestDip({ close }: Side, from: number, to: number): number {
 }
 
 /** The bar of a peak, unless only its wick tops an earlier close: then the bar after that close. */
-function topBarOf(side: Side, peakBar: number): number {
-  const crest = highestClose(side, peakBar - LATE_WICK_BARS - 1, peakBar);
-  let topBar = peakBar;
-  while (exceeds(crest, highestClose(side, topBar - 1, topBar))) topBar--;
-  return topBar;
+function topBarOf({ close }: Side, peakBar: number, crest: number): number {
+  let crestBar = peakBar;
+  while (exceeds(crest, close[crestBar])) crestBar--;
+  return Math.min(peakBar, crestBar + 1);
 }
 
 /** The steep, straight run into a peak, if there is one. */
 export function poleInto(side: Side, { bar, reach }: Turn): Pole | undefined {
   if (reach <= DAYS_BEFORE || bar < LATE_WICK_BARS + POLE_RULE.maxPoleDays + DAYS_BEFORE) return undefined;
-  const topBar = topBarOf(side, bar);
-  const crest = highestClose(side, topBar - 1, topBar);
+  const crest = highestClose(side, bar - LATE_WICK_BARS - 1, bar);
+  const topBar = topBarOf(side, bar, crest);
   const footBar = footBarOf(side, topBar, crest);
   if (footBar === topBar) return undefined;
 

@@ -25,6 +25,7 @@ export function flawLimit(maxFlaws: number, days: number): number {
   return limit - tieMargin(limit);
 }
 
-export function byFlaws({ flaws: a = 0 }: Shape, { flaws: b = 0 }: Shape): number {
-  return Number(exceeds(a, b)) - Number(exceeds(b, a));
+/** In the order seen, and of those seen together the least flawed first. */
+export function byFlaws({ seenAt, flaws: a = 0 }: Shape, { seenAt: other, flaws: b = 0 }: Shape): number {
+  return seenAt - other || Number(exceeds(a, b)) - Number(exceeds(b, a));
 }

@@ -26,7 +26,7 @@ export function largestSetback({ high, low, close }: Side, points: readonly BarP
   for (let leg = 1; leg < points.length; leg++) {
     const rises = points[leg].price > points[leg - 1].price;
     let extreme = points[leg - 1].price;
-    for (let bar = points[leg - 1].bar + 1; bar < points[leg].bar; bar++) {
+    for (let bar = points[leg - 1].bar + 1, end = points[leg].bar; bar < end; bar++) {
       largest = Math.max(largest, rises ? extreme - low[bar] : high[bar] - extreme);
       extreme = rises ? Math.max(extreme, close[bar]) : Math.min(extreme, close[bar]);
     }
@@ -38,11 +38,10 @@ export function largestSetback({ high, low, close }: Side, points: readonly BarP
 export function meanStray({ close }: Side, points: readonly BarPoint[]): number {
   let sum = 0;
   for (let leg = 1; leg < points.length; leg++) {
-    const from = points[leg - 1];
-    const to = points[leg];
-    const slope = (to.price - from.price) / (to.bar - from.bar);
-    for (let bar = from.bar; bar < to.bar; bar++)
-      sum += Math.abs(close[bar] - from.price - slope * (bar - from.bar));
+    const { bar: from, price } = points[leg - 1];
+    const { bar: to, price: next } = points[leg];
+    const slope = (next - price) / (to - from);
+    for (let bar = from; bar < to; bar++) sum += Math.abs(close[bar] - price - slope * (bar - from));
   }
   return sum / (points[points.length - 1].bar - points[0].bar);
 }
@@ -50,7 +49,8 @@ export function meanStray({ close }: Side, points: readonly BarPoint[]): number 
 /** How far a zigzag's turning points stand out from the closes around them, up to `lastBar`: a root mean square. */
 function typicalWick({ close }: Side, points: readonly BarPoint[], lastBar: number): number {
   let squares = 0;
-  for (const { bar, price } of points) {
+  for (let position = 0; position < points.length; position++) {
+    const { bar, price } = points[position];
     let wick = Infinity;
     const end = Math.min(bar + 2, lastBar);
     for (let each = bar - 2; each <= end; each++) wick = Math.min(wick, Math.abs(close[each] - price));

@@ -34,6 +34,7 @@ export class CorridorFit {
 
   /** The corridor whose first and last touch are the ends of the run, if there is one. */
   corridor(): Corridor | undefined {
+    if (this.size < CORRIDOR_RULE.minTouches) return undefined;
     const { roof, floor } = this;
     const first = this.swings[0];
     const last = this.swings[this.size - 1];
