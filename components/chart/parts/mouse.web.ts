@@ -1,7 +1,7 @@
 import type * as Phones from './mouse';
 import type { Point } from './useCrosshair';
 
-/** The crosshair follows a hovering mouse. */
+/** The crosshair follows a hovering mouse, and the wheel zooms. */
 export const listenToMouse: typeof Phones.listenToMouse = (view, crosshair, onWheel) => {
   const element = view as unknown as HTMLElement;
   const listening = new AbortController();
@@ -24,5 +24,14 @@ export const listenToMouse: typeof Phones.listenToMouse = (view, crosshair, onWh
     if (onWheel?.({ x: pointOf(event).x, deltaX: event.deltaX, deltaY: event.deltaY }))
       event.preventDefault();
   });
+  // The gestures follow pointer events. React and its responder system would only pass each touch move around.
+  window.addEventListener(
+    'touchmove',
+    (event) => element.contains(event.target as Node) && event.stopPropagation(),
+    {
+      capture: true,
+      signal: listening.signal,
+    },
+  );
   return () => listening.abort();
 };
