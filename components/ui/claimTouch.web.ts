@@ -2,8 +2,9 @@
 export function claimTouch(): void {
   const claim = new AbortController();
   const options = { capture: true, passive: false, signal: claim.signal };
+  // A chart stops its touch moves at the window.
   for (const type of ['touchmove', 'contextmenu']) {
-    document.addEventListener(type, (event) => event.cancelable && event.preventDefault(), options);
+    window.addEventListener(type, (event) => event.cancelable && event.preventDefault(), options);
   }
   document.addEventListener('click', (event) => event.stopPropagation(), options);
   for (const type of ['pointerdown', 'keydown'])

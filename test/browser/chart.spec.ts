@@ -59,6 +59,16 @@ test('A held finger reads a day’s prices and volume, and a tap puts the crossh
   await expect(app.part('chart-readout')).toHaveCount(0);
 });
 
+test('A held finger that moves upright takes the crosshair along, and not the page', async ({
+  app,
+  touch,
+}) => {
+  const { y } = await app.part('chart').boundingBox();
+  await touch.holdAndDrag(await pointIn(app.part('chart'), 0.3, 0.6), { down: -150 });
+  await expect(app.part('chart-readout')).toBeVisible();
+  expect((await app.part('chart').boundingBox()).y).toBe(y);
+});
+
 test('A sideways swipe pans to earlier days without zooming', async ({ app, touch, published }) => {
   const point = await pointIn(app.part('chart'), 0.1, 0.2);
   await touch.swipe(point, { right: 240 });
