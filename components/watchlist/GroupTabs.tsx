@@ -59,7 +59,9 @@ export function GroupTabs({ groups, selected, onSelect, onNewGroup }: Props): Re
   );
   const start = groups.slice(0, groups.indexOf(selected)).reduce((sum, { id }) => sum + (widths[id] ?? 0), 0);
 
-  useEffect(() => strip.current?.scrollTo({ x: Math.max(0, start - PEEK) }), [start]);
+  useEffect(() => {
+    strip.current?.scrollTo({ x: Math.max(0, start - PEEK) });
+  }, [start]);
 
   return (
     <View style={[styles.bar, { paddingHorizontal }]}>

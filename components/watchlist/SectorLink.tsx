@@ -23,7 +23,7 @@ export function SectorLink({ sectorId }: { sectorId: string }): ReactNode {
 
   return (
     <Touchable
-      aria-label={`${t('watch.openSector', { name: nameOf(sector) })} ${change}`}
+      aria-label={`${t('chart.openSector', { name: nameOf(sector) })} ${change}`}
       style={styles.link}
       onPress={() => openSector(sectorId)}
     >

@@ -32,7 +32,6 @@ export const watchlist = {
   'watch.addStocks': 'Add stocks',
   'watch.noData': 'No data',
   'watch.unlisted': 'No longer listed',
-  'watch.openSector': 'Sector: {name}',
   'watch.hint': 'Press and hold a stock to remove or move it. Hold and drag to reorder.',
   'watch.editStock': 'Edit {name}',
   'watch.remove': 'Remove from group',

@@ -29,7 +29,6 @@ export const watchlist = {
   'watch.addStocks': '종목 추가',
   'watch.noData': '데이터 없음',
   'watch.unlisted': '상장 목록에 없음',
-  'watch.openSector': '업종: {name}',
   'watch.hint': '종목을 길게 누르면 삭제하거나 옮길 수 있고, 누른 채 끌면 순서가 바뀝니다.',
   'watch.editStock': '{name} 편집',
   'watch.remove': '그룹에서 삭제',
