@@ -38,7 +38,8 @@ export function addZoneSignals(
     if (each !== 'day') while (bar < length && zones[bar] === zone) bar++;
     const isCrossing = zone + before === 0;
     before = zone;
-    if (each === 'crossing' ? !isCrossing : each === 'exit' && (bar === length || zones[bar] !== 0)) continue;
+    if (each === 'crossing' && !isCrossing) continue;
+    if (each === 'exit' && (bar === length || zones[bar] !== 0)) continue;
 
     const since = each === 'exit' ? bar : first;
     const at = each === 'run' ? bar - 1 : since;

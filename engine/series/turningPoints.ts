@@ -9,7 +9,7 @@ const SWIFT_TURN_RANGES = 1.5;
 const MAX_REACH = 120;
 
 /**
- * A class, like all that is made by the hundred and kept until a stock is done. If V8 collects during the first
+ * A class, like `Swing` and `Floor`: hundreds are kept until a stock is done. If V8 collects during the first
  * stock, it takes such object literals for long-lived ones ever after, which slows a whole scan by a tenth.
  */
 export class Turn implements BarPoint {

@@ -17,11 +17,11 @@ export function percentOf(share: number): number {
   return Math.round(share * 10_000) / 100 + 0;
 }
 
-function countAtMost(moves: Int32Array, limit: number): number {
-  let low = 0;
-  for (let high = moves.length; low < high;) {
-    const middle = (low + high) >> 1;
-    if (moves[middle] > limit) high = middle;
+/** The least whole number from `low` to `high` that passes a test which every greater one passes too. */
+function leastPassing(low: number, high: number, passes: (value: number) => boolean): number {
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (passes(middle)) high = middle;
     else low = middle + 1;
   }
   return low;
@@ -31,7 +31,7 @@ function shareAtMost(samples: MoveSample[], limit: number): number {
   let within = 0;
   let total = 0;
   for (const { moves, weight } of samples) {
-    within += (weight * countAtMost(moves, limit)) / moves.length;
+    within += (weight * leastPassing(0, moves.length, (at) => moves[at] > limit)) / moves.length;
     total += weight;
   }
   return within / total;
@@ -39,14 +39,9 @@ function shareAtMost(samples: MoveSample[], limit: number): number {
 
 /** The least move from `low` on that has `share` of the cases at or under it. */
 function quantile(samples: MoveSample[], share: number, low: number): number {
-  let high = low;
-  while (shareAtMost(samples, high) < share) high += MOVE_UNITS;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (shareAtMost(samples, middle) >= share) high = middle;
-    else low = middle + 1;
-  }
-  return low;
+  const holds = (limit: number): boolean => shareAtMost(samples, limit) >= share;
+  const highest = samples.reduce((top, { moves }) => Math.max(top, moves[moves.length - 1]), low);
+  return holds(low) ? low : leastPassing(low, highest, holds);
 }
 
 /** Searching by value spares merging a million moves for each signal type. */
