@@ -2,6 +2,8 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
 
+import { muteTouchMoves } from '@/components/ui/claimTouch';
+
 import { listenToMouse, type WheelHandler } from './mouse';
 import type { Crosshair } from './useCrosshair';
 
@@ -19,6 +21,7 @@ interface Props {
 export function Surface({ summary, gesture, crosshair, onWheel, ...rest }: Props): ReactNode {
   const view = useRef<View>(null);
   useEffect(() => listenToMouse(view.current!, crosshair, onWheel), [crosshair, onWheel]);
+  useEffect(() => muteTouchMoves(view.current!), []);
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View ref={view} accessible role="img" aria-label={summary} style={styles.surface} {...rest} />

@@ -24,14 +24,5 @@ export const listenToMouse: typeof Phones.listenToMouse = (view, crosshair, onWh
     if (onWheel?.({ x: pointOf(event).x, deltaX: event.deltaX, deltaY: event.deltaY }))
       event.preventDefault();
   });
-  // The gestures follow pointer events. React and its responder system would only pass each touch move around.
-  window.addEventListener(
-    'touchmove',
-    (event) => element.contains(event.target as Node) && event.stopPropagation(),
-    {
-      capture: true,
-      signal: listening.signal,
-    },
-  );
   return () => listening.abort();
 };
