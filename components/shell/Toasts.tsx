@@ -26,10 +26,12 @@ function ToastBody({ type, text1, isVisible }: ToastConfigParams<unknown>): Reac
 const render = (params: ToastConfigParams<unknown>): ReactNode => <ToastBody {...params} />;
 const CONFIG: ToastConfig = { success: render, error: render };
 
-/** Where `Toast.show({ type: 'success' | 'error', text1 })` appears. */
+/** Where `Toast.show({ type: 'success' | 'error', text1 })` appears. Touches pass through it to what it covers. */
 export function Toasts(): ReactNode {
   useStorageWarnings();
-  return <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + 64} visibilityTime={2500} />;
+  return (
+    <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + 64} visibilityTime={2500} swipeable={false} />
+  );
 }
 
 const makeStyles = ({ colors }: Theme) =>
@@ -40,5 +42,6 @@ const makeStyles = ({ colors }: Theme) =>
       borderRadius: RADIUS.track,
       backgroundColor: colors.card,
       boxShadow: `0 4px 16px ${colors.shadow}`,
+      pointerEvents: 'none',
     },
   });

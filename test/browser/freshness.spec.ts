@@ -81,10 +81,6 @@ test.describe('With the first day on the phone', () => {
     });
     await app.relaunch();
     await app.tap('Refresh');
-    // The toast slides in over the header, where it can take a tap that was meant for a button.
-    const toast = app.text(/^Updated to/);
-    const button = await app.button('Find a stock').boundingBox();
-    await expect.poll(async () => (await toast.boundingBox()).y).toBeGreaterThan(button.y + button.height);
     await expectClose('11,660');
     await expect.poll(() => app.stored('cache.snapshot.manifest')).toMatchObject({ header: { version } });
 

@@ -2,6 +2,8 @@ import { expect } from '@playwright/test';
 
 import { FIRST_DAY } from '@/test/seed';
 
+const HOUR_MS = 3_600_000;
+
 export const BOTH_SIGNALS = ['double_bottom', 'rsi_bull_divergence'];
 
 /** The app as a user meets it. Screens beneath the top one stay in the page, so only what is visible counts. */
@@ -37,6 +39,8 @@ export function appOn(page) {
       if (at) await page.clock.setSystemTime(at);
       await page.goto('/');
     },
+    /** A clock can only be paused at a time that it has yet to reach. */
+    stopClock: async () => page.clock.pauseAt((await page.evaluate(() => Date.now())) + HOUR_MS),
     stored: (key) => page.evaluate((name) => JSON.parse(localStorage.getItem(`neckline.${name}`)), key),
 
     /** Waits for it to slide in: reaching for a control that is still below the window would scroll the page. */
@@ -52,6 +56,11 @@ export function appOn(page) {
       await app.untilSheetCloses();
     },
     untilSheetCloses: () => expect(role('dialog')).toHaveCount(0),
+    async enlargeText() {
+      await app.tap('Settings');
+      await app.choose('Text size', 'Large');
+      await app.back();
+    },
     async pick(group, condition) {
       await app.openSheet(group);
       await role('checkbox', new RegExp(`^${condition} `)).tap();
