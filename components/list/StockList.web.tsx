@@ -2,6 +2,7 @@ import { memo, useImperativeHandle, useState, type CSSProperties, type ReactNode
 import { View } from 'react-native';
 
 import { usePagePadding } from '@/components/shell/Page';
+import { RADIUS } from '@/constants/layout';
 
 import type { StockListProps } from './StockList';
 import { useRecycler, type Room } from './useRecycler';
@@ -11,6 +12,8 @@ const SCROLLER: CSSProperties = { flex: 1, overflowY: 'auto', overflowAnchor: 'n
 const CELL: CSSProperties = { position: 'absolute', top: 0, left: 0, right: 0, contain: 'content' };
 /** Every view is positioned by default, which gives it a paint layer. Nothing in a row's buttons needs one. */
 const LAYERLESS = '.stock-list button, .stock-list button div { position: static; z-index: auto }';
+/** A cell clips what leaves it, so the ring is drawn inside the card. */
+const FOCUS_RING = `.stock-list button:focus-visible { outline-offset: -2px; border-radius: ${RADIUS.card}px }`;
 
 interface CellProps extends Pick<StockListProps, 'stocks' | 'renderRow'> {
   index: number;
@@ -67,7 +70,7 @@ export function StockList({ testID, header, ...rows }: StockListProps): ReactNod
       style={{ ...SCROLLER, ...padding, paddingInline: paddingHorizontal }}
     >
       <style href="stock-list" precedence="default">
-        {LAYERLESS}
+        {LAYERLESS + FOCUS_RING}
       </style>
       <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>{header}</View>
       <Rows scroller={scroller} top={padding.paddingTop + headerHeight} {...rows} />

@@ -10,6 +10,8 @@ import { useWindowDimensions } from 'react-native';
 
 import { clamp } from '@/utils/numbers';
 
+import { useReadingOrder } from './useReadingOrder';
+
 /** How far rows are drawn beyond each edge of the window. */
 const MARGIN = 1000;
 /** About four rows: each batch has a cost of its own, but a larger one would hold up a frame. */
@@ -24,7 +26,7 @@ export interface Room {
 
 interface Recycler {
   virtualizer: ReactVirtualizer<HTMLElement, HTMLElement>;
-  /** Each is rendered with its row's index as `data-index`. They keep their order, since moving one is slow. */
+  /** Each is rendered with its row's index as `data-index`. React never moves one, since that is slow. */
   cells: { key: number; index: number }[];
 }
 
@@ -84,6 +86,8 @@ export function useRecycler(count: number, { scroller, top, rowHeight }: Room): 
       refilled.forEach((cell, at) => resizeItem(indexFromElement(cell), heights[at]));
     });
   });
+
+  useReadingOrder(scroller);
 
   const cells = virtualizer.getVirtualIndexes().map((index) => ({ key: index % cellCount, index }));
   return { virtualizer, cells: cells.sort((a, b) => a.key - b.key) };

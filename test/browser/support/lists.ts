@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { codesOf } from './published';
 
-/** Every row of a virtual list from top to bottom, which is not their order in the page. It ends at the top. */
+/** Every row of a virtual list, in the order in which they are seen. It ends at the top. */
 function readRows(list) {
   return list.evaluate(async (scroller) => {
     const rows = new Map();
