@@ -11,14 +11,14 @@ import { formatNumber } from '@/utils/format';
 import { FilterChoices } from './FilterChoices';
 
 /** A chip that opens the optional filters, whose title counts the matches as they change. */
-export function FilterMenu({ label }: { label: string }): ReactNode {
+export function FilterMenu({ label, iconOnly }: { label: string; iconOnly?: boolean }): ReactNode {
   const { t } = useText();
   const count = formatNumber(useMatches(useSearchQuery()).length);
   const [open, setOpen] = useState(false);
   const title = `${t('filter.title')} · ${t('common.stocks', { count })}`;
   return (
     <>
-      <Chip icon="options-outline" label={label} onPress={() => setOpen(true)} />
+      <Chip icon="options-outline" label={label} iconOnly={iconOnly} onPress={() => setOpen(true)} />
       <Sheet open={open} onClose={() => setOpen(false)} title={title} closeLabel={t('common.done')}>
         <FilterChoices />
       </Sheet>

@@ -14,20 +14,24 @@ interface Props extends TouchableProps {
   label: string;
   selected?: boolean;
   icon?: IconName;
+  /** Leaves the label to screen readers. */
+  iconOnly?: boolean;
   trailingIcon?: IconName;
 }
 
 /** A chip is drawn 36 high inside a full touch target, so wrapped rows of chips need no row gap. */
-export function Chip({ label, selected, icon, trailingIcon, style, ...rest }: Props): ReactNode {
+export function Chip({ label, selected, icon, iconOnly, trailingIcon, style, ...rest }: Props): ReactNode {
   const styles = useStyles(makeStyles);
   const tone = selected ? 'accent' : 'muted';
   return (
-    <Touchable style={[styles.target, style]} {...rest}>
+    <Touchable aria-label={iconOnly ? label : undefined} style={[styles.target, style]} {...rest}>
       <View style={[styles.chip, selected && styles.selected]}>
-        {icon && <Icon name={icon} size={14} tone={tone} />}
-        <Text variant="control" tone={tone} numberOfLines={1} style={flex.shrink}>
-          {label}
-        </Text>
+        {icon && <Icon name={icon} size={iconOnly ? 18 : 14} tone={tone} />}
+        {!iconOnly && (
+          <Text variant="control" tone={tone} numberOfLines={1} style={flex.shrink}>
+            {label}
+          </Text>
+        )}
         {trailingIcon && <Icon name={trailingIcon} size={14} tone={tone} />}
       </View>
     </Touchable>

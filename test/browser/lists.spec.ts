@@ -2,12 +2,6 @@ import { expect, expectRows, pointIn, test } from './support';
 
 const SMALL_PHONE = { width: 320, height: 568 };
 
-async function enlargeText(app) {
-  await app.tap('Settings');
-  await app.choose('Text size', 'Large');
-  await app.back();
-}
-
 function gapsBetween(rows) {
   return new Set(
     rows.slice(1).map(({ top }, above) => Math.round(top - rows[above].top - rows[above].height)),
@@ -21,7 +15,7 @@ test('Results of unequal heights are evenly spaced, also after the window narrow
   page,
   published,
 }) => {
-  await enlargeText(app);
+  await app.enlargeText();
   await app.search();
   expect(gapsBetween(await expectRows(app.part('results'), published.stocks))).toEqual(new Set([8]));
   expect(await app.rows().count()).toBeLessThan(published.stocks.length);
@@ -69,8 +63,18 @@ test('Scrolling the look-up reaches the stocks beyond its first screen', async (
   );
 });
 
+test('The sort chip names its order in full in large text on a small phone', async ({ app, page }) => {
+  await page.setViewportSize(SMALL_PHONE);
+  await app.enlargeText();
+  await app.search();
+  await app.sortBy('Change %: high to low');
+  const hiddenWidth = await app.text('Change ↓').evaluate((label) => label.scrollWidth - label.clientWidth);
+  expect(hiddenWidth).toBe(0);
+  await expect(app.button('Filters')).toBeInViewport({ ratio: 1 });
+});
+
 test('An index’s level stays on one line in large text on a small phone', async ({ app, page }) => {
-  await enlargeText(app);
+  await app.enlargeText();
   await app.openTab('Market');
   const level = app
     .part('index-KOSPI')

@@ -1,7 +1,4 @@
-import { useWindowDimensions } from 'react-native';
-
-import { MAX_SYSTEM_TEXT_SCALE } from '@/constants/typography';
-import { useTheme } from '@/contexts/ThemeContext';
+import { useTextGrowth } from '@/hooks/useTextGrowth';
 
 interface LabelSize {
   height: number;
@@ -10,8 +7,7 @@ interface LabelSize {
 
 /** A chart's labels are placed before any text is laid out, so their size is estimated. */
 export function useLabelSize(): LabelSize {
-  const systemScale = Math.min(useWindowDimensions().fontScale, MAX_SYSTEM_TEXT_SCALE);
-  const scale = Math.max(1, useTheme().textScale) * systemScale;
+  const scale = useTextGrowth();
   return { height: Math.round(17 * scale), digitWidth: 7 * scale };
 }
 
