@@ -6,7 +6,7 @@ import { comparable, contractFaults, knownWithin } from '@/test/support/detectio
 import { barsFromRows, randomWalk, scaleBars, sliceBars, withHalt } from '@/test/support/syntheticBars';
 import { groupBy } from '@/utils/collections';
 
-import { detectChartPatterns, detectOtherSignals, detectSignals } from './index';
+import { detectSignals } from './index';
 
 // Coarse ticks make exact ties as common as they are in real prices; every eighth bar gets a long wick.
 const MARKET = Array.from({ length: 200 }, (_, seed) => {
@@ -42,12 +42,23 @@ test('every detection keeps the contract', () => {
   expect(MARKET.flatMap(({ bars, detections }) => contractFaults(bars, detections))).toEqual([]);
 });
 
-test('the two halves give the same detections, from whichever bar the second starts', () => {
+const datedFrom = (detections, fromBar) => detections.filter(({ at }) => at >= fromBar);
+
+test('starting late changes no detection', () => {
   for (const [position, { bars, detections }] of MARKET.entries()) {
     const fromBar = 3 * position - 6;
-    expect([...detectChartPatterns(bars), ...detectOtherSignals(bars, fromBar)]).toEqual(
-      detections.filter(({ at, pattern }) => pattern || at >= fromBar),
-    );
+    expect(detectSignals(bars, fromBar)).toEqual(datedFrom(detections, fromBar));
+  }
+});
+
+test.each(SIGNAL_KEYS)('%s is found from its own bar, however long it had waited', (type) => {
+  const waitOf = ({ detection: { at, since, pattern } }) => at - (pattern?.endBar ?? since);
+  const longestWaits = CASES.get(type).toSorted((a, b) => waitOf(b) - waitOf(a));
+  for (const { bars, detection } of longestWaits.slice(0, hasStatus(type) ? 20 : 1)) {
+    const then = sliceBars(bars, 0, detection.at + 1);
+    const found = detectSignals(then, detection.at);
+    expect(found).toEqual(datedFrom(detectSignals(then), detection.at));
+    expect(found).toContainEqual(expect.objectContaining({ type, since: detection.since }));
   }
 });
 

@@ -1,4 +1,4 @@
-import { highestClose, lowestClose, lowestPoint, percentMove, type Side } from '@/engine/series';
+import { highestClose, larger, lowestClose, lowestPoint, percentMove, type Side } from '@/engine/series';
 
 import { atLeast, atMost } from './measure';
 
@@ -13,31 +13,15 @@ const MAX_REBOUND = 0.3;
 /** How far above the decline's low a pattern may sit, in average ranges. */
 const LOW_TOLERANCE = 0.3;
 
-function isUnderWay({ close, atr }: Side, first: number): boolean {
-  const level = close[first - 1] + RECENT.ranges * atr[first - 1];
-  for (let bar = first - RECENT.bars; bar < first - 1; bar++) if (atLeast(close[bar], level)) return true;
-  return false;
-}
-
-/** The readable bars, from `fromBar` on, whose previous closes make a decline. */
-export function barsAfterDecline(side: Side, fromBar: number): number[] {
-  const { close, atr, readable } = side;
-  const { trendDays, minTrendRanges } = DECLINE;
-  const found: number[] = [];
-  // No close of the trend's days is above it, which spares most bars the search for a high one.
-  let ceiling = Infinity;
-  for (let first = Math.max(trendDays, fromBar); first < close.length; first++) {
-    const level = close[first - 1] + minTrendRanges * atr[first - 1];
-    if (close[first - 2] > ceiling) ceiling = close[first - 2];
-    if (!atLeast(ceiling, level) || readable[first] === 0) continue;
-
-    let top = -Infinity;
-    for (let bar = first - trendDays; bar < first - 1 && top < level; bar++)
-      if (close[bar] > top) top = close[bar];
-    if (!atLeast(top, level)) ceiling = top;
-    else if (isUnderWay(side, first)) found.push(first);
-  }
-  return found;
+/** Whether the closes before `first` fall far enough, and recently enough, to be a decline. */
+export function followsDecline({ close, atr }: Side, first: number): boolean {
+  const latest = close[first - 1];
+  const range = atr[first - 1];
+  let top = close[first - 2];
+  for (let back = 3; back <= RECENT.bars; back++) top = larger(top, close[first - back]);
+  if (!atLeast(top, latest + RECENT.ranges * range)) return false;
+  for (let back = RECENT.bars + 1; back <= DECLINE.trendDays; back++) top = larger(top, close[first - back]);
+  return atLeast(top, latest + DECLINE.minTrendRanges * range);
 }
 
 /** The size of the decline before `first` in percent, if it is a trend and the candles `first`..`last` lie at its low. */

@@ -2,8 +2,9 @@ import type { BarAnchor, SignalKey } from '@/domain/signals';
 import type { Series, Side } from '@/engine/series';
 import type { Detection, Thresholds } from '@/engine/types';
 
-import { barsAfterDecline, DECLINE, declineEndingIn } from './decline';
-import { fallOf, isSolid, isUnbroken } from './measure';
+import { DECLINE, declineEndingIn, followsDecline } from './decline';
+import { atLeast, isUnbroken } from './measure';
+import { isMostlyShadow } from './pin';
 import type { CandleShape } from './shape';
 import { dragonflyDoji } from './shapes/dragonflyDoji';
 import { engulfing } from './shapes/engulfing';
@@ -21,6 +22,7 @@ const PINS = [hammer, invertedHammer, dragonflyDoji];
 const ANSWERS = [engulfing, harami, piercingLine, morningStar];
 /** These count only at the end of a decline. */
 const REVERSALS = [...PINS, ...ANSWERS];
+const MIN_ANSWERED_RANGES = Math.min(...ANSWERS.map(({ thresholds }) => thresholds.minFirstBodyRanges));
 const MOST_BARS = Math.max(...REVERSALS.map(({ bars }) => bars));
 
 export const CANDLE_THRESHOLDS: Partial<Record<SignalKey, Thresholds>> = Object.fromEntries(
@@ -59,29 +61,25 @@ function addReversals(shapes: CandleShape[], side: Side, first: number, detectio
   }
 }
 
-function addAfterDeclines(side: Side, fromBar: number, detections: Detection[]): void {
-  for (const first of barsAfterDecline(side, fromBar - MOST_BARS + 1)) {
-    if (!isSolid(side, first)) addReversals(PINS, side, first, detections);
-    if (fallOf(side, first) > 0) addReversals(ANSWERS, side, first, detections);
-  }
-}
-
-/** Adds the shapes that end on a rising candle, which a bar is on only one of the `sides`. */
-function addSurges(sides: Side[], fromBar: number, detections: Detection[]): void {
-  const { open, close, readable } = sides[0];
-  for (let bar = Math.max(0, fromBar); bar < readable.length; bar++) {
-    if (readable[bar] === 0) continue;
-    const side = sides[Number(close[bar] < open[bar])];
-    if (longCandle.matches(side, bar)) detections.push(detectionOf(longCandle, side, bar));
-    if (threeSoldiers.matches(side, bar)) detections.push(detectionOf(threeSoldiers, side, bar));
-  }
-}
-
 /** Every candlestick pattern in a stock's history that ends on `fromBar` or later. */
 export function detectCandles({ upright, mirrored }: Series, fromBar = 0): Detection[] {
   const detections: Detection[] = [];
-  const sides = [upright, mirrored];
-  addSurges(sides, fromBar, detections);
-  for (const side of sides) addAfterDeclines(side, fromBar, detections);
+  const { open, close, atr, readable } = upright;
+  for (let bar = Math.max(0, fromBar - MOST_BARS + 1); bar < readable.length; bar++) {
+    if (readable[bar] === 0) continue;
+    const rise = close[bar] - open[bar];
+    // A candle rises on one side and falls on the other.
+    const rising = rise < 0 ? mirrored : upright;
+    const falling = rise < 0 ? upright : mirrored;
+    if (isMostlyShadow(upright, bar)) {
+      if (followsDecline(upright, bar)) addReversals(PINS, upright, bar, detections);
+      if (followsDecline(mirrored, bar)) addReversals(PINS, mirrored, bar, detections);
+    } else {
+      if (longCandle.matches(rising, bar)) detections.push(detectionOf(longCandle, rising, bar));
+      if (threeSoldiers.matches(rising, bar)) detections.push(detectionOf(threeSoldiers, rising, bar));
+    }
+    if (atLeast(Math.abs(rise), MIN_ANSWERED_RANGES * atr[bar - 1]) && followsDecline(falling, bar))
+      addReversals(ANSWERS, falling, bar, detections);
+  }
   return detections.filter(({ at }) => at >= fromBar);
 }

@@ -32,10 +32,10 @@ export function addZoneSignals(
   const lowerDirection = directionOf(lower, 'bear');
   const { length } = zones;
   for (let bar = 0, before = 0; bar < length;) {
-    const zone = zones[bar++];
+    const first = bar++;
+    const zone = zones[first];
+    if (zone === 0 || each !== 'day') while (bar < length && zones[bar] === zone) bar++;
     if (zone === 0) continue;
-    const first = bar - 1;
-    if (each !== 'day') while (bar < length && zones[bar] === zone) bar++;
     const isCrossing = zone + before === 0;
     before = zone;
     if (each === 'crossing' && !isCrossing) continue;

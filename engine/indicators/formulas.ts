@@ -28,7 +28,9 @@ export function simpleAverage(values: Column, period: number, out: Column): Colu
 export function exponentialAverage(values: Column, period: number, first: number, out: Column): Column {
   if (first >= values.length) return out;
   const weight = 2 / (period + 1);
-  let average = values.subarray(first - period + 1, first + 1).reduce((sum, value) => sum + value) / period;
+  let sum = 0;
+  for (let bar = first - period + 1; bar <= first; bar++) sum += values[bar];
+  let average = sum / period;
   out[first] = average;
   for (let bar = first + 1; bar < values.length; bar++) {
     average += weight * (values[bar] - average);

@@ -6,6 +6,9 @@ export const RSI = { rsiDays: 14 } as const;
 export const MACD = { fastDays: 12, slowDays: 26, signalDays: 9 } as const;
 export const BOLLINGER = { bandDays: 20, deviations: 2 } as const;
 
+/** No indicator needs more bars. */
+const HALF_YEAR_DAYS = 120;
+
 /** Columns as long as the closes, holding NaN until the indicator has enough bars. */
 export type Indicators = Record<
   'rsi' | 'macd' | 'macdSignal' | 'bollingerUpper' | 'bollingerLower' | 'ma5' | 'ma20' | 'ma60' | 'ma120',
@@ -15,11 +18,11 @@ export type Indicators = Record<
 /** TA-Lib's formulas over adjusted closes, oldest first. The scan and the chart's panes both use this. */
 export function computeIndicators(adjustedCloses: ArrayLike<number>): Indicators {
   const closes = adjustedCloses instanceof Float64Array ? adjustedCloses : new Float64Array(adjustedCloses);
-  const column = (): Float64Array => newColumn(Float64Array, closes.length).fill(NaN);
+  const column = (): Float64Array => newColumn(Float64Array, closes.length).fill(NaN, 0, HALF_YEAR_DAYS);
   const ma5 = simpleAverage(closes, 5, column());
   const ma20 = simpleAverage(closes, 20, column());
   const ma60 = simpleAverage(closes, 60, column());
-  const ma120 = simpleAverage(closes, 120, column());
+  const ma120 = simpleAverage(closes, HALF_YEAR_DAYS, column());
   const rsi = relativeStrength(closes, RSI.rsiDays, column());
 
   const firstAverage = MACD.slowDays - 1;

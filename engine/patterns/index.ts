@@ -12,10 +12,10 @@ export const PATTERN_THRESHOLDS: Partial<Record<SignalKey, Thresholds>> = Object
   ]),
 );
 
-/** Every chart pattern seen on any bar of a stock, each in its last state. */
-export function detectPatterns(series: Series): Detection[] {
+/** Every chart pattern that was forming or broke out on `fromBar` or later, each in its last state. */
+export function detectPatterns(series: Series, fromBar = 0): Detection[] {
   const detections: Detection[] = [];
   if (!series.upright.readable.includes(1)) return detections;
-  for (const family of PATTERN_FAMILIES) detections.push(...detectFamily(family, series));
+  for (const family of PATTERN_FAMILIES) detections.push(...detectFamily(family, series, fromBar));
   return detections;
 }

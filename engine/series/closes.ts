@@ -14,7 +14,11 @@ export function highestClose({ close }: Side, from: number, to: number): number 
 export function lowestClose({ close }: Side, from: number, to: number): BarPoint {
   const margin = tieMargin(close[from]);
   let best = from;
-  for (let bar = from + 1; bar <= to; bar++) if (close[bar] < close[best] - margin) best = bar;
+  for (let bar = from + 1, toBeat = close[from] - margin; bar <= to; bar++) {
+    if (close[bar] >= toBeat) continue;
+    best = bar;
+    toBeat = close[bar] - margin;
+  }
   return { bar: best, price: close[best] };
 }
 

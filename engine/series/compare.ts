@@ -23,6 +23,16 @@ export function percentMove(from: number, to: number): number {
   return (100 * (to - from)) / Math.abs(from);
 }
 
+// `Math.max` and `Math.min` of finite prices, up to rounding. They take no branch, which prices would make random.
+
+export function larger(a: number, b: number): number {
+  return (a + b + Math.abs(a - b)) / 2;
+}
+
+export function smaller(a: number, b: number): number {
+  return (a + b - Math.abs(a - b)) / 2;
+}
+
 export function clamp(value: number, low: number, high: number): number {
   return Math.min(high, Math.max(low, value));
 }

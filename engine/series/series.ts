@@ -28,8 +28,8 @@ export interface Side extends Bars, Gate {
   lastAsHigh: Int32Array;
   troughs: Turn[];
   peaks: Turn[];
-  /** Work that several detectors share, under the function that did it. */
-  findings: Map<unknown, unknown>;
+  /** The last result of each search that several detectors share. */
+  findings: Map<unknown, { fromBar: number; found: unknown }>;
 }
 
 export interface Series {

@@ -4,14 +4,13 @@ import { basename, dirname, resolve } from 'node:path';
 /** Firebase stays outside the bundle, and is loaded only by the commands that need it. */
 export const EXTERNAL_PACKAGES = ['firebase-admin'];
 
-/** Bundles the command into `outfile`, a .cjs file, with the scripts of its worker threads beside it. */
+/** Bundles the command into `outfile`, a .cjs file, with the script of its worker threads beside it. */
 export async function bundleCommand(outfile) {
   await build({
     absWorkingDir: dirname(import.meta.dirname),
     entryPoints: {
       [basename(outfile, '.cjs')]: 'cli/main.ts',
       readerThread: 'files/threads/readerThread.ts',
-      detectorThread: 'scan/detectorThread.ts',
     },
     outdir: dirname(resolve(outfile)),
     outExtension: { '.js': '.cjs' },

@@ -58,9 +58,9 @@ describe('scan', () => {
     expect(await jsonOf('scan market')).toEqual({ snapshot, stocks, signals, sectors, indices: [] });
   });
 
-  test('finds the same signals in a market large enough for worker threads', async () => {
+  test('finds the same signals in enough files for worker threads', async () => {
     const large = await writeSampleMarket(join(folder, 'large'), {
-      stocks: 2200,
+      stocks: 300,
       days: 200,
       lastDay: '2025-06-27',
     });

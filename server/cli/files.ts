@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { MARKETS, type Market, type MarketHistory } from '@/domain/market';
 import { parseDate, readHistory, type ReadOptions } from '@/server/files';
-import { scanWindow, surveyMarket, type ScanOptions, type Survey } from '@/server/scan';
+import { scanWindow, type ScanOptions } from '@/server/scan';
 
 import { progress, warn } from './output';
 
@@ -11,9 +11,6 @@ export interface FileFlags {
   date?: string;
   market?: Market;
 }
-
-/** The bundle of a worker thread, which lies beside the command's. */
-const bundledScript = (name: string): string => join(__dirname, `${name}.cjs`);
 
 /** A command that works on exchange files alone. */
 export function fileCommand(program: Command, name: string): Command {
@@ -34,7 +31,8 @@ export function asOfOption(): Option {
 }
 
 export function readOptions({ date, market }: FileFlags): ReadOptions {
-  const threadScript = bundledScript('readerThread');
+  // The worker thread's bundle lies beside the command's.
+  const threadScript = join(__dirname, 'readerThread.cjs');
   return { date, market, threadScript, onProgress: progress('Reading files'), onWarning: warn };
 }
 
@@ -50,8 +48,4 @@ export async function readScanWindow(
   const { date } = window.days[window.days.length - 1];
   if (flags.asOf && flags.asOf !== date) warn(`${flags.asOf} was not a trading day; scanning as of ${date}.`);
   return window;
-}
-
-export function surveyWindow(window: MarketHistory): Promise<Survey> {
-  return surveyMarket(window, bundledScript('detectorThread'));
 }

@@ -4,13 +4,14 @@ import type { MarketHistory } from '@/domain/market';
 import {
   scanMarket,
   stampNow,
+  surveyMarket,
   writeSnapshotFiles,
   type ScanOptions,
   type Stamp,
   type Survey,
 } from '@/server/scan';
 
-import { asOfOption, fileCommand, marketOption, readScanWindow, surveyWindow, type FileFlags } from './files';
+import { asOfOption, fileCommand, marketOption, readScanWindow, type FileFlags } from './files';
 import { print } from './output';
 import { formatSummary } from './scanSummary';
 
@@ -29,7 +30,7 @@ function writeScan(window: MarketHistory, folder: string, stamp: Stamp): Survey 
 async function scan(paths: string[], flags: ScanFlags): Promise<void> {
   const window = await readScanWindow(paths, flags);
   const stamp = stampNow();
-  const survey = flags.out ? writeScan(window, flags.out, stamp) : await surveyWindow(window);
+  const survey = flags.out ? writeScan(window, flags.out, stamp) : surveyMarket(window);
   if (!flags.json) return print(formatSummary(survey));
   const { date, stocks, signals, sectors, indices } = survey;
   const snapshot = { date, stockCount: stocks.length, ...stamp };

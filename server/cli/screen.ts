@@ -3,10 +3,10 @@ import type { Command } from 'commander';
 import type { Stock } from '@/domain/market';
 import { matchedSignals, searchStocks } from '@/domain/search';
 import { CHART_BARS, findStock, indexContent, type SignalSummary } from '@/domain/snapshot';
-import type { ScanOptions } from '@/server/scan';
+import { surveyMarket, type ScanOptions } from '@/server/scan';
 import { formatChangePct, formatNumber, formatWon } from '@/utils/format';
 
-import { asOfOption, fileCommand, readScanWindow, surveyWindow, type FileFlags } from './files';
+import { asOfOption, fileCommand, readScanWindow, type FileFlags } from './files';
 import { formatTable, print, warn, type Column } from './output';
 import { CODES_GROUP, queryOptions, toQuery, type QueryFlags } from './queryFlags';
 
@@ -38,7 +38,7 @@ function describeSignal({ occurredOn, direction, status, quality, failedOn }: Si
 }
 
 async function screen(paths: string[], flags: ScreenFlags): Promise<void> {
-  const survey = await surveyWindow(await readScanWindow(paths, flags));
+  const survey = surveyMarket(await readScanWindow(paths, flags));
   const index = indexContent(survey);
   const { date } = index;
   const query = toQuery(flags, survey.sectors);

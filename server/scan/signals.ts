@@ -47,10 +47,26 @@ export function toSignal({ code, bars }: StockHistory, detection: Detection, dat
 }
 
 /** What happened to a chart pattern on `bar`, the stock's latest, if anything did. */
-export function changeAt({ since, at, pattern }: Detection, bar: number): PatternChange['kind'] | undefined {
+function changeAt({ since, at, pattern }: Detection, bar: number): PatternChange['kind'] | undefined {
   if (!pattern) return undefined;
   if (pattern.failedAt === bar) return 'failed';
   if (pattern.droppedAt === bar) return pattern.state === 'expired' ? 'expired' : 'failed';
   if (pattern.state === 'completed' && at === bar) return 'completed';
   return since === bar ? 'began' : undefined;
+}
+
+/** What happened to a stock's chart patterns on the last of `dates`. */
+export function changesOf(
+  { code, bars }: StockHistory,
+  detections: Detection[],
+  dates: string[],
+): PatternChange[] {
+  const todaysBar = bars.day.lastIndexOf(dates.length - 1);
+  const changes: PatternChange[] = [];
+  for (const detection of detections) {
+    const { type, direction, since } = detection;
+    const kind = changeAt(detection, todaysBar);
+    if (kind) changes.push({ code, type, direction, since: dates[bars.day[since]], kind });
+  }
+  return changes;
 }

@@ -1,15 +1,15 @@
 import type { MarketHistory, Stock } from '@/domain/market';
 import type { Signal } from '@/domain/signals';
-import { SNAPSHOT_WINDOW_DAYS, type PatternChange, type SnapshotContent } from '@/domain/snapshot';
+import { SNAPSHOT_WINDOW_DAYS, type SnapshotContent } from '@/domain/snapshot';
 import type { Detection } from '@/engine/types';
 
 import { SectorTally } from './sectors';
-import { changeAt, toSignal } from './signals';
+import { toSignal } from './signals';
 import type { StockHistory } from './stockHistories';
 import { toStock } from './stocks';
 
 /** A snapshot less the parts that only the app shows. */
-export type Survey = Omit<SnapshotContent, 'trackRecord' | 'thumbnails'>;
+export type Survey = Omit<SnapshotContent, 'changes' | 'trackRecord' | 'thumbnails'>;
 
 /** Gathers the survey of a `scanWindow` from each of its stocks, in code order. It keeps no past detection. */
 export class SurveyTally {
@@ -17,7 +17,6 @@ export class SurveyTally {
   private readonly sectors: SectorTally;
   private readonly stocks: Stock[] = [];
   private readonly signals: Signal[] = [];
-  private readonly changes: PatternChange[] = [];
 
   constructor(private readonly window: MarketHistory) {
     this.dates = window.days.map((day) => day.date);
@@ -26,7 +25,7 @@ export class SurveyTally {
 
   /** Returns the detections that are in the snapshot, or nothing for a delisted stock. */
   add(stock: StockHistory, detections: Detection[]): Detection[] | undefined {
-    const { code, rows, bars } = stock;
+    const { rows, bars } = stock;
     const { dates, stocks } = this;
     const today = dates.length - 1;
     const isListed = rows.day.at(-1) === today;
@@ -34,28 +33,21 @@ export class SurveyTally {
     if (!isListed) return undefined;
 
     stocks.push(toStock(this.window.days[today], stocks.length, stock, sectorId));
-    const todaysBar = bars.day.lastIndexOf(today);
-    const current: Detection[] = [];
-    for (const detection of detections) {
-      const { type, direction, since, at, pattern } = detection;
-      const kind = changeAt(detection, todaysBar);
-      if (kind) this.changes.push({ code, type, direction, since: dates[bars.day[since]], kind });
-      if (today - bars.day[at] < SNAPSHOT_WINDOW_DAYS && pattern?.droppedAt === undefined)
-        current.push(detection);
-    }
+    const current = detections.filter(
+      ({ at, pattern }) => today - bars.day[at] < SNAPSHOT_WINDOW_DAYS && pattern?.droppedAt === undefined,
+    );
     for (const detection of current) this.signals.push(toSignal(stock, detection, dates));
     return current;
   }
 
   result(): Survey {
-    const { dates: tradingDates, stocks, signals, changes } = this;
+    const { dates: tradingDates, stocks, signals } = this;
     const date = tradingDates[tradingDates.length - 1];
     return {
       date,
       tradingDates,
       stocks,
       signals,
-      changes,
       indices: this.window.indices,
       ...this.sectors.result(),
     };

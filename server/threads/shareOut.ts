@@ -12,8 +12,8 @@ interface Sharing<Task, Result> {
   delegates: Delegate<Task, Result>[];
   /** Enough tasks to keep a helper busy while this thread is. */
   maxBacklog: number;
-  /** Does a task on this thread when the helpers have their fill. Without it, the task waits for them. */
-  runHere?: (task: Task) => Promise<Result>;
+  /** Does a task on this thread when the helpers have their fill. */
+  runHere: (task: Task) => Promise<Result>;
 }
 
 /** Each task's result, or the first failure, in the order of the tasks. The helpers are stopped at the end. */
@@ -21,14 +21,11 @@ export async function* shareOut<Task, Result>(
   tasks: Iterable<Task>,
   { delegates, maxBacklog, runHere }: Sharing<Task, Result>,
 ): AsyncGenerator<Result> {
-  const runner = (): typeof runHere =>
-    delegates.find(({ helper }) => helper.backlog < maxBacklog)?.run ?? runHere;
   const queue: Promise<Result>[] = [];
   const settled = new WeakSet<Promise<Result>>();
   try {
     for (const task of tasks) {
-      let run;
-      while (!(run = runner())) yield queue.shift()!;
+      const run = delegates.find(({ helper }) => helper.backlog < maxBacklog)?.run ?? runHere;
       const result = run(task);
       const settling = Promise.allSettled([result]).then(() => settled.add(result));
       queue.push(result);

@@ -1,7 +1,8 @@
-import { atLeast, atMost, bodyPct, lengthOf, lowerShadowPct, upperShadowPct } from '@/engine/candles/measure';
+import { atMost, bodyPct, lowerShadowPct, upperShadowPct } from '@/engine/candles/measure';
+import { PIN_RULE } from '@/engine/candles/pin';
 import type { CandleShape } from '@/engine/candles/shape';
 
-const RULE = { minLengthRanges: 0.7, maxBodyPct: 8, maxOtherShadowPct: 12 };
+const RULE = { minLengthRanges: PIN_RULE.minLengthRanges, maxBodyPct: 8, maxOtherShadowPct: 12 };
 
 /** Opens and closes at nearly one price, at the top of a long lower shadow. A bar locked at the limit has none. */
 export const dragonflyDoji: CandleShape = {
@@ -10,8 +11,6 @@ export const dragonflyDoji: CandleShape = {
   bars: 1,
   thresholds: RULE,
   matches: (side, bar) =>
-    atLeast(lengthOf(side, bar), RULE.minLengthRanges * side.atr[bar - 1]) &&
-    atMost(bodyPct(side, bar), RULE.maxBodyPct) &&
-    atMost(upperShadowPct(side, bar), RULE.maxOtherShadowPct),
+    atMost(bodyPct(side, bar), RULE.maxBodyPct) && atMost(upperShadowPct(side, bar), RULE.maxOtherShadowPct),
   figures: (side, bar) => ({ shadowPct: lowerShadowPct(side, bar) }),
 };

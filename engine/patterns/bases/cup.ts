@@ -1,6 +1,6 @@
 import type { BarPoint } from '@/domain/signals';
 import { flawOf, riseInto, type Tolerance } from '@/engine/patterns/core';
-import { exceeds, highestClose, percentApart, tieMargin, type Side } from '@/engine/series';
+import { exceeds, highestClose, percentApart, tieMargin, type Side, type Turn } from '@/engine/series';
 
 import { bowlBetween, type Bowl } from './bowl';
 import { trimmedTurn } from './tips';
@@ -51,38 +51,56 @@ function cupBetween(side: Side, left: BarPoint, lowest: number, right: BarPoint)
   return { left, right, bowl, crest: crestAt(side, right.bar), lowest, depthPct, rimGapPct, leadPct, flaws };
 }
 
-/** Of the cups whose right rim is the peak at `position` and holds for `holdDays`, the least flawed. */
-export function cupEndingAt(side: Side, position: number, holdDays: number): Cup | undefined {
-  const { peaks, close } = side;
-  if (peaks[position].reach < MIN_REACH.right) return undefined;
-  const right = trimmedTurn(side, peaks[position].bar, 1);
+/** Of the cups whose right rim is the one at `position` and holds for `holdDays`, the least flawed. */
+function cupEndingAt(side: Side, rims: Turn[], position: number, holdDays: number): Cup | undefined {
+  const { close } = side;
+  const right = trimmedTurn(side, rims[position].bar, 1);
   const heldTo = right.bar + holdDays;
   if (heldTo >= close.length || exceeds(highestClose(side, right.bar + 1, heldTo), right.price))
     return undefined;
 
   const margin = tieMargin(right.price);
+  const ceiling = right.price + margin;
   let best: Cup | undefined;
+  let leastFlaws = Infinity;
   let lowest = right.price;
   // The highest close since the walk back from the right rim last met a new low.
   let wall = -Infinity;
   let inside = right.bar - 1;
   for (let earlier = position - 1; earlier >= 0; earlier--) {
-    const { bar, price, reach } = peaks[earlier];
+    const { bar, price } = rims[earlier];
     if (right.bar - bar > CUP_RULE.maxCupDays) break;
-    if (right.bar - bar < CUP_RULE.minCupDays || reach < MIN_REACH.left) continue;
+    if (right.bar - bar < CUP_RULE.minCupDays) continue;
     // A peak that is not even halfway from the middle close up to the right rim needs no closer look.
     if (exceeds(close[(bar + right.bar) >> 1] + right.price, 2 * price)) continue;
 
     for (; inside > bar; inside--) {
-      if (close[inside] < lowest - margin) {
-        if (wall > right.price + margin) return best;
-        lowest = wall = close[inside];
-      } else if (close[inside] > wall) wall = close[inside];
+      const closed = close[inside];
+      if (closed < lowest - margin) {
+        if (wall > ceiling) return best;
+        lowest = wall = closed;
+      } else if (closed > wall) wall = closed;
     }
     if (exceeds(100 * (wall - right.price), TOLERANCES.shortfall.fatal * (wall - lowest))) break;
     const left = trimmedTurn(side, bar, 1);
     const cup = !exceeds(wall, left.price) && cupBetween(side, left, lowest, right);
-    if (cup && (!best || exceeds(best.flaws, cup.flaws))) best = cup;
+    if (!cup || !exceeds(leastFlaws, cup.flaws)) continue;
+    best = cup;
+    leastFlaws = cup.flaws;
   }
   return best;
+}
+
+/** A cup for each right rim, from `fromBar` on, that has one and holds for `holdDays`. */
+export function cupsOf(side: Side, fromBar: number, holdDays: number): Cup[] {
+  const cups: Cup[] = [];
+  const rims: Turn[] = [];
+  for (const peak of side.peaks) {
+    if (peak.reach < MIN_REACH.left) continue;
+    rims.push(peak);
+    if (peak.reach < MIN_REACH.right || peak.bar < fromBar) continue;
+    const cup = cupEndingAt(side, rims, rims.length - 1, holdDays);
+    if (cup) cups.push(cup);
+  }
+  return cups;
 }

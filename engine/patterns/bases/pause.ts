@@ -64,11 +64,14 @@ function enclose(pole: Pole, highs: number[], lows: number[], before: Pause | un
   if (!hasRoom || exceeds(100 * width, maxWidthPct * height)) return undefined;
 
   let filled = 0;
-  for (let day = 0; day < lows.length; day++) filled += highs[day + 1] - lows[day];
+  let lowest = Infinity;
+  for (let day = 0; day < lows.length; day++) {
+    filled += highs[day + 1] - lows[day];
+    lowest = Math.min(lowest, lows[day]);
+  }
   const fillPct = (100 * filled) / (width * lows.length);
   if (exceeds(PAUSE_RULE.minFillPct - (before ? SLACK.fill : 0), fillPct)) return undefined;
   const top = { bar: topBar, price: highs[0] };
-  const lowest = Math.min(...lows);
   const leeway = before ? SLACK.taper * (before.tapers ? 1 : -1) : 0;
   const bothFall = exceeds((WEDGE_SLOPE_SHARE * upper.slope) / height, lower.slope / height);
   const tapers = !bothFall && !exceeds(100 * gap, (PAUSE_RULE.maxTaperPct + leeway) * mouth);
@@ -77,6 +80,10 @@ function enclose(pole: Pole, highs: number[], lows: number[], before: Pause | un
 
 export function deepestAllowed({ foot, height }: Pole): number {
   return foot.price + height * (1 - PAUSE_RULE.maxRetracePct / 100);
+}
+
+export function lastBreakoutBar(top: BarPoint): number {
+  return top.bar + PAUSE_RULE.maxPauseDays + 1;
 }
 
 function breaksOut({ close }: Side, { upper, lastBar }: Pause, bar: number): boolean {
@@ -107,15 +114,20 @@ function followPause(side: Side, pole: Pole): Pause[] {
   return pauses;
 }
 
-/** Every pause on every day. Of two poles that share days, only the one whose pause is seen first counts. */
-export const pausesOf = oncePer((side: Side): Pause[] => {
+function readingsOf(side: Side, fromBar: number): Pause[] {
   const readings: Pause[] = [];
   for (const top of side.peaks) {
-    const pole = poleInto(side, top);
+    const pole = lastBreakoutBar(top) >= fromBar && poleInto(side, top);
     if (pole) readings.push(...followPause(side, pole));
   }
+  return readings;
+}
+
+/** Every pause on every day. Of two poles that share days, only the one whose pause is seen first counts. */
+export const pausesOf = oncePer((side: Side, fromBar: number): Pause[] => {
   const pauses: Pause[] = [];
-  for (const pause of readings.sort((a, b) => a.lastBar - b.lastBar)) {
+  if (fromBar > 0 && readingsOf(side, fromBar).length === 0) return pauses;
+  for (const pause of readingsOf(side, 0).sort((a, b) => a.lastBar - b.lastBar)) {
     const latest = pauses.at(-1);
     if (!latest || latest.pole === pause.pole || latest.top.bar <= pause.pole.foot.bar) pauses.push(pause);
   }

@@ -1,7 +1,15 @@
-import { anchorAt, levelLine, mark, priceOn, SIZE_LIMITS, type Shape } from '@/engine/patterns/core';
+import {
+  anchorAt,
+  levelLine,
+  mark,
+  priceOn,
+  SIZE_LIMITS,
+  type PatternDetector,
+  type Shape,
+} from '@/engine/patterns/core';
 import { lowestClose, meanVolume, percentMove, type Side } from '@/engine/series';
 
-import { deepestAllowed, LINGER_BARS, PAUSE_RULE, type Pause } from './pause';
+import { deepestAllowed, lastBreakoutBar, LINGER_BARS, PAUSE_RULE, pausesOf, type Pause } from './pause';
 import { POLE_RULE } from './pole';
 
 /** What flags and pennants share. The pause's length limits them, not the span of their turning points. */
@@ -15,7 +23,7 @@ export const POLE_AND_PAUSE = {
 };
 
 /** A flag or pennant as it stands on one day. */
-export function pauseShape(side: Side, pause: Pause, symmetry: number): Shape {
+function pauseShape(side: Side, pause: Pause, symmetry: number): Shape {
   const { pole, top, lastBar, lowest, upperEdge, lowerEdge, upper, lower, fillPct } = pause;
   const { foot, height, range } = pole;
   const trough = lowerEdge[1];
@@ -38,7 +46,7 @@ export function pauseShape(side: Side, pause: Pause, symmetry: number): Shape {
     trigger: upper,
     invalidation: levelLine({ bar: lastBar, price: Math.max(slipped, deepestAllowed(pole)) }),
     height,
-    staleAfter: Math.min(lastBar + LINGER_BARS, top.bar + PAUSE_RULE.maxPauseDays + 1),
+    staleAfter: Math.min(lastBar + LINGER_BARS, lastBreakoutBar(top)),
     qualityParts: {
       fit: mark(fillPct, 30, 85),
       symmetry,
@@ -51,5 +59,19 @@ export function pauseShape(side: Side, pause: Pause, symmetry: number): Shape {
       pauseDays: lastBar - top.bar,
       retracePct: (100 * Math.max(0, givenBack)) / height,
     },
+  };
+}
+
+/** A finder for one kind of pause. */
+export function amongPauses(
+  isOfKind: (pause: Pause, side: Side) => boolean,
+  symmetryOf: (pause: Pause) => number,
+): PatternDetector['find'] {
+  return (side, fromBar) => {
+    const shapes: Shape[] = [];
+    for (const pause of pausesOf(side, fromBar)) {
+      if (isOfKind(pause, side)) shapes.push(pauseShape(side, pause, symmetryOf(pause)));
+    }
+    return shapes;
   };
 }

@@ -2,6 +2,7 @@ import type { SignalKey } from '@/domain/signals';
 import { exceeds, percentApart, type Series, type Side } from '@/engine/series';
 import type { Detection } from '@/engine/types';
 
+import { lastsTo } from './life';
 import { followSightings } from './overlap';
 import { reportLife } from './report';
 import type { PatternDetector, Shape, Sighting } from './shape';
@@ -22,11 +23,10 @@ function meetsLimits({ startBar, endBar, anchors }: Shape, { thresholds }: Patte
   return !exceeds(Math.max(thresholds.minHeightPct, driftPct), percentApart(top, bottom));
 }
 
-/** Runs detectors whose shapes are rival readings of a chart through the one life cycle. */
-export function detectFamily(family: readonly PatternDetector[], series: Series): Detection[] {
+function sightingsOf(family: readonly PatternDetector[], series: Series, fromBar: number): Sighting[] {
   const sightings: Sighting[] = [];
   function look(detector: PatternDetector, type: SignalKey, side: Side): void {
-    for (const shape of detector.find(side, series)) {
+    for (const shape of detector.find(side, fromBar, series)) {
       if (side.readable[shape.startBar] && meetsLimits(shape, detector))
         sightings.push({ type, side, shape });
     }
@@ -35,5 +35,16 @@ export function detectFamily(family: readonly PatternDetector[], series: Series)
     look(detector, detector.upright, series.upright);
     if (detector.mirrored) look(detector, detector.mirrored, series.mirrored);
   }
-  return followSightings(sightings, series.upright.close.length - 1).map(reportLife);
+  return sightings;
+}
+
+/** Runs detectors whose shapes are rival readings of a chart through the one life cycle. */
+export function detectFamily(family: readonly PatternDetector[], series: Series, fromBar = 0): Detection[] {
+  // Earlier patterns can block a recent one or cut it short, but never make one. So most stocks need only a look
+  // at their last bars, and the rest their whole history.
+  if (fromBar > 0 && !sightingsOf(family, series, fromBar).some((sighting) => lastsTo(sighting, fromBar)))
+    return [];
+  return followSightings(sightingsOf(family, series, 0), series.upright.close.length - 1)
+    .filter(({ at }) => at >= fromBar)
+    .map(reportLife);
 }

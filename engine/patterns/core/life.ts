@@ -69,3 +69,11 @@ export function beginLife({ type, side, shape }: Sighting): Life | undefined {
   advance(life, shape.seenAt);
   return life.at === shape.seenAt ? life : undefined;
 }
+
+/** Whether a sighting, left to itself, would be forming or break out on `bar` or later. */
+export function lastsTo(sighting: Sighting, bar: number): boolean {
+  const life = beginLife(sighting);
+  if (!life) return false;
+  advance(life, bar);
+  return life.at >= bar;
+}

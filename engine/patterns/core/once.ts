@@ -1,9 +1,15 @@
 import type { Side } from '@/engine/series';
 
-/** Remembers work that several detectors share. A WeakMap would keep it alive for extra rounds of collection. */
-export function oncePer<Result>(compute: (side: Side) => Result): (side: Side) => Result {
-  return (side) => {
-    if (!side.findings.has(compute)) side.findings.set(compute, compute(side));
-    return side.findings.get(compute) as Result;
+type Search<Found> = (side: Side, fromBar: number) => Found;
+
+/** Remembers a search that several detectors share. A WeakMap would keep it alive for extra rounds of collection. */
+export function oncePer<Found>(search: Search<Found>): Search<Found> {
+  return (side, fromBar) => {
+    let finding = side.findings.get(search);
+    if (finding?.fromBar !== fromBar) {
+      finding = { fromBar, found: search(side, fromBar) };
+      side.findings.set(search, finding);
+    }
+    return finding.found as Found;
   };
 }

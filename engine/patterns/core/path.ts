@@ -1,5 +1,5 @@
 import type { BarPoint } from '@/domain/signals';
-import type { Side } from '@/engine/series';
+import { larger, smaller, type Side } from '@/engine/series';
 
 import { flawOf } from './flaws';
 
@@ -27,8 +27,8 @@ export function largestSetback({ high, low, close }: Side, points: readonly BarP
     const rises = points[leg].price > points[leg - 1].price;
     let extreme = points[leg - 1].price;
     for (let bar = points[leg - 1].bar + 1, end = points[leg].bar; bar < end; bar++) {
-      largest = Math.max(largest, rises ? extreme - low[bar] : high[bar] - extreme);
-      extreme = rises ? Math.max(extreme, close[bar]) : Math.min(extreme, close[bar]);
+      largest = larger(largest, rises ? extreme - low[bar] : high[bar] - extreme);
+      extreme = rises ? larger(extreme, close[bar]) : smaller(extreme, close[bar]);
     }
   }
   return largest;
@@ -51,9 +51,9 @@ function typicalWick({ close }: Side, points: readonly BarPoint[], lastBar: numb
   let squares = 0;
   for (let position = 0; position < points.length; position++) {
     const { bar, price } = points[position];
-    let wick = Infinity;
+    let wick = Math.abs(close[bar - 2] - price);
     const end = Math.min(bar + 2, lastBar);
-    for (let each = bar - 2; each <= end; each++) wick = Math.min(wick, Math.abs(close[each] - price));
+    for (let each = bar - 1; each <= end; each++) wick = smaller(wick, Math.abs(close[each] - price));
     squares += wick * wick;
   }
   return Math.sqrt(squares / points.length);

@@ -37,8 +37,11 @@ export interface PatternDetector {
   upright: SignalKey;
   mirrored?: SignalKey;
   thresholds: Thresholds & typeof SIZE_LIMITS;
-  /** Every sighting over the stock's history. A later sighting of a forming pattern refits it. */
-  find(side: Side, series: Series): Shape[];
+  /**
+   * Every sighting over the stock's history, though those that are stale before `fromBar` may be left out. A later
+   * sighting of a forming pattern refits it.
+   */
+  find(side: Side, fromBar: number, series: Series): Shape[];
 }
 
 /** A shape with the side that it was found on and the type that it has there. */

@@ -42,10 +42,10 @@ export function amongCorridors(rule: CorridorRule, kind: CorridorKind): PatternD
   const [upperClimb, lowerClimb, narrowing] = [kind.upperClimb, kind.lowerClimb, kind.narrowing].map(
     limitsOf,
   );
-  return ({ sign }, { upright }) => {
+  return ({ sign }, fromBar, { upright }) => {
     const shapes: Shape[] = [];
     const isUpright = sign > 0;
-    for (const found of corridorsOf(upright)) {
+    for (const found of corridorsOf(upright, fromBar)) {
       const lower = isUpright ? found.lowerClimbPct : -found.upperClimbPct;
       if (isOutside(lower, lowerClimb)) continue;
       const upper = isUpright ? found.upperClimbPct : -found.lowerClimbPct;

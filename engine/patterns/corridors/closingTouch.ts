@@ -8,6 +8,8 @@ const REACH_RANGES = { short: 0.2, beyond: 0.5 };
 /** The crossing may take this share of the corridor's length so far. */
 const MAX_CROSSING_SHARE = 0.6;
 
+export const longestCrossing = (days: number): number => Math.round(MAX_CROSSING_SHARE * days);
+
 /**
  * A short or sparse corridor with one more touch: the first bar that reaches the opposite line and closes inside. The eye counts
  * it at once, and a breakout often follows before it can become a turning point.
@@ -22,10 +24,7 @@ export function withClosingTouch({ high, low, close, atr }: Side, corridor: Corr
   const upper = lineOf(corridor.upper);
   const lower = lineOf(corridor.lower);
   const rises = (touches.length % 2 === 0) === startsOnPeak;
-  const finalBar = Math.min(
-    close.length - 1,
-    lastBar + Math.round(MAX_CROSSING_SHARE * (lastBar - startBar)),
-  );
+  const finalBar = Math.min(close.length - 1, lastBar + longestCrossing(lastBar - startBar));
   for (let bar = lastBar + 1; bar <= finalBar; bar++) {
     const top = priceOn(upper, bar);
     const bottom = priceOn(lower, bar);

@@ -22,6 +22,11 @@ export const CORRIDOR_RULE = {
 };
 export type CorridorRule = typeof CORRIDOR_RULE;
 
+/** How long a corridor of so many days waits for a breakout. */
+export function waitOf(days: number): number {
+  return Math.min(CORRIDOR_RULE.maxWaitDays, Math.ceil((CORRIDOR_RULE.maxWaitPct * days) / 100));
+}
+
 /** Two trendlines between which price has swung from side to side. */
 export interface Corridor {
   seenAt: number;

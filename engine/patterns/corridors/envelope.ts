@@ -4,41 +4,36 @@ import type { Swing } from './swings';
 
 /** The convex hull over a growing run of peaks, or under one of troughs. Each of its edges is a trendline. */
 export class Envelope {
-  /** The edge last chosen: the position of its second corner, its outward slope, and its level on bar 0. */
-  private edge = 0;
+  /** The edge last chosen: its second corner, its outward slope, and its level on bar 0. */
+  private edgeEnd: Swing | undefined = undefined;
   slope = NaN;
-  private origin = NaN;
+  origin = NaN;
 
-  private readonly corners: Swing[] = [];
-  private size = 0;
+  private lastCorner: Swing | undefined = undefined;
 
   clear(): void {
-    this.size = 0;
+    this.lastCorner = undefined;
   }
 
   add(swing: Swing): void {
-    const { corners } = this;
-    let { size } = this;
-    for (; size > 1; size--) {
-      const near = corners[size - 1];
-      const far = corners[size - 2];
+    let near = this.lastCorner;
+    while (near?.previousCorner !== undefined) {
+      const far = near.previousCorner;
       if ((near.core - far.level) * (swing.bar - far.bar) > (swing.level - far.level) * (near.bar - far.bar))
         break;
+      near = far;
     }
-    corners[size] = swing;
-    this.size = size + 1;
+    swing.previousCorner = near;
+    this.lastCorner = swing;
   }
 
   /** Chooses the edge that spans `bar`, and tells whether there is one at least `minBars` long. */
   chooseEdge(bar: number, minBars: number): boolean {
-    const { corners, size } = this;
-    if (size < 2 || corners[0].bar > bar || corners[size - 1].bar <= bar) return false;
-    let edge = 1;
-    while (corners[edge].bar <= bar) edge++;
-    const from = corners[edge - 1];
-    const to = corners[edge];
-    if (to.bar - from.bar < minBars) return false;
-    this.edge = edge;
+    let to: Swing | undefined;
+    let from = this.lastCorner;
+    for (; from !== undefined && from.bar > bar; from = from.previousCorner) to = from;
+    if (from === undefined || to === undefined || to.bar - from.bar < minBars) return false;
+    this.edgeEnd = to;
     this.slope = (to.level - from.level) / (to.bar - from.bar);
     this.origin = from.level - this.slope * from.bar;
     return true;
@@ -50,6 +45,6 @@ export class Envelope {
 
   /** The two turning points that the chosen edge joins. */
   ends(): Turn[] {
-    return [this.corners[this.edge - 1].turn, this.corners[this.edge].turn];
+    return [this.edgeEnd!.previousCorner!.turn, this.edgeEnd!.turn];
   }
 }

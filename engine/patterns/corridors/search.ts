@@ -1,8 +1,8 @@
 import { flawLimit, oncePer } from '@/engine/patterns/core';
 import { clamp, tieMargin, type Side } from '@/engine/series';
 
-import { withClosingTouch } from './closingTouch';
-import { CORRIDOR_RULE, type Corridor } from './corridor';
+import { longestCrossing, withClosingTouch } from './closingTouch';
+import { CORRIDOR_RULE, waitOf, type Corridor } from './corridor';
 import { CorridorFit } from './fit';
 import { spacingFlaws } from './spacing';
 import { swingsOf } from './swings';
@@ -21,15 +21,24 @@ function isWellSpaced({ touches }: Corridor): boolean {
   return days >= CORRIDOR_RULE.minDays && spacingFlaws(touches) <= flawLimit(CORRIDOR_RULE.maxFlaws, days);
 }
 
+/** Whether a corridor of so many days has had its wait by `bar`, even if it gains a closing touch. */
+function isStaleBy(bar: number, startBar: number, days: number): boolean {
+  if (startBar + days >= bar) return false;
+  const longest = days + longestCrossing(Math.min(days, CORRIDOR_RULE.maxFourTouchDays));
+  return startBar + longest + waitOf(longest) < bar;
+}
+
 /** Every corridor that starts on its highest peak or its lowest trough, or one nearly so. */
-export const corridorsOf = oncePer((side: Side): Corridor[] => {
+export const corridorsOf = oncePer((side: Side, fromBar: number): Corridor[] => {
   const swings = swingsOf(side);
   const corridors: Corridor[] = [];
-  const fit = new CorridorFit();
+  if (swings.length === 0) return corridors;
+  const fit = new CorridorFit(swings[0]);
   for (let start = 0; start < swings.length; start++) {
     const first = swings[start];
     if (!side.readable[first.bar]) continue;
     const maxDays = clamp(SPAN_PER_REACH.first * first.reach, SHORT_DAYS, CORRIDOR_RULE.maxDays);
+    if (isStaleBy(fromBar, first.bar, maxDays)) continue;
     const ceiling = first.level + OVERSHOOT_RANGES * side.atr[first.bar] + tieMargin(first.level);
     fit.restart(first);
     for (let position = start + 1; position < swings.length; position++) {
@@ -38,8 +47,9 @@ export const corridorsOf = oncePer((side: Side): Corridor[] => {
       if (days > maxDays || Number(swing.line === first.line) & Number(swing.level > ceiling)) break;
       if (days === 0 || days > SPAN_PER_REACH.later * swing.reach) continue;
       fit.add(swing);
-      const corridor = days >= MIN_FIT_DAYS && fit.corridor();
-      if (!corridor) continue;
+      if (days < MIN_FIT_DAYS || isStaleBy(fromBar, first.bar, days)) continue;
+      const corridor = fit.corridor();
+      if (corridor === undefined) continue;
       if (isWellSpaced(corridor)) corridors.push(corridor);
       const longer = withClosingTouch(side, corridor);
       if (longer && isWellSpaced(longer)) corridors.push(longer);

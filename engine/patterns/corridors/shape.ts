@@ -2,7 +2,7 @@ import type { AnchorRole, BarAnchor, BarPoint } from '@/domain/signals';
 import { gapBetween, lineOf, priceOn, type Line, type Shape } from '@/engine/patterns/core';
 import { exceeds, percentApart, type Side } from '@/engine/series';
 
-import type { Corridor, CorridorRule } from './corridor';
+import { waitOf, type Corridor, type CorridorRule } from './corridor';
 import { weighCorridor } from './weigh';
 
 /** Lines closer than this share of their first distance have met, and a close outside them means nothing. */
@@ -37,7 +37,7 @@ export function corridorShape(
   const verdict = weighCorridor(upright, corridor, upper, lower, rule);
   if (!verdict) return undefined;
 
-  let staleAfter = endBar + Math.min(rule.maxWaitDays, Math.ceil((rule.maxWaitPct * days) / 100));
+  let staleAfter = endBar + waitOf(days);
   const apexWidth = APEX_SHARE * gapBetween(upper, lower, startBar);
   while (exceeds(apexWidth, gapBetween(upper, lower, staleAfter))) staleAfter--;
 

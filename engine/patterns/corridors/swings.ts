@@ -7,11 +7,15 @@ const MAX_CUT_RANGES = 0.65;
 
 /** A peak or a trough. Its levels count outward (a trough's are negated prices), so one rule serves both. */
 export class Swing {
+  // Its neighbours in the run being fitted. The search tries millions of fits, and links are quicker than lists.
+  next: Swing | undefined = undefined;
+  previousCorner: Swing | undefined = undefined;
+
   constructor(
     readonly turn: Turn,
     readonly bar: number,
     readonly reach: number,
-    /** 1 for a peak and 0 for a trough: an index, since a branch on it would be taken at random. */
+    /** 1 for a peak and 0 for a trough. */
     readonly line: number,
     readonly level: number,
     /** A trendline that passes beyond this level clips only its wick. */

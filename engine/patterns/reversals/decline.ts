@@ -15,7 +15,11 @@ export function declineStart(side: Side, first: Turn, last: Turn): BarPoint {
   const from = Math.max(trendStart(side, first, last), first.bar - first.reach);
   const margin = tieMargin(first.price);
   let best = first.bar - 1;
-  for (let bar = best - 1; bar >= from; bar--) if (close[bar] > close[best] + margin) best = bar;
+  for (let bar = best - 1, toBeat = close[best] + margin; bar >= from; bar--) {
+    if (close[bar] <= toBeat) continue;
+    best = bar;
+    toBeat = close[bar] + margin;
+  }
   return { bar: best, price: close[best] };
 }
 

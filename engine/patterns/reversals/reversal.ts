@@ -61,6 +61,12 @@ export function weighReversal(side: Side, reversal: Reversal, rule: ReversalRule
     flawOf((100 * uneven) / height, TOLERANCE.unevenPct) +
     flawOf(first.reach, TOLERANCE.reach);
   if (flaws > limit) return undefined;
+
+  const range = meanRange(side, first.bar, last.bar);
+  if (exceeds(uneven, Math.max(rule.levelRanges * range, (rule.levelHeightPct / 100) * height)))
+    return undefined;
+  flaws += flawOf(height / range, TOLERANCE.heightRanges);
+  if (flaws > limit) return undefined;
   flaws += flawOf(approachPct(side, first, last, height), TOLERANCE.approachPct);
   if (flaws > limit) return undefined;
 
@@ -69,12 +75,8 @@ export function weighReversal(side: Side, reversal: Reversal, rule: ReversalRule
   flaws += flawOf(rule.leadPct - (100 * (lead.price - neck)) / height, TOLERANCE.leadShortfallPct);
   if (flaws > limit) return undefined;
 
-  const range = meanRange(side, first.bar, last.bar);
-  if (exceeds(uneven, Math.max(rule.levelRanges * range, (rule.levelHeightPct / 100) * height)))
-    return undefined;
   const stray = meanStray(side, points);
   flaws +=
-    flawOf(height / range, TOLERANCE.heightRanges) +
     flawOf(beyondNoisePct(stray, height, range), TOLERANCE.strayPct) +
     wickFlaws(side, points, last.confirmedAt, height, range);
   if (flaws > limit) return undefined;

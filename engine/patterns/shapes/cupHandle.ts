@@ -1,5 +1,5 @@
 import type { BarPoint } from '@/domain/signals';
-import { CUP_RULE, cupEndingAt, type Cup } from '@/engine/patterns/bases/cup';
+import { CUP_RULE, cupsOf, type Cup } from '@/engine/patterns/bases/cup';
 import { trimmedTurn } from '@/engine/patterns/bases/tips';
 import {
   anchorAt,
@@ -89,12 +89,10 @@ export const cupHandle: PatternDetector = {
   upright: 'cup_handle',
   mirrored: 'inverted_cup_handle',
   thresholds: RULE,
-  find(side) {
+  find(side, fromBar) {
     const shapes: Shape[] = [];
-    for (let position = 0; position < side.peaks.length; position++) {
-      const cup = cupEndingAt(side, position, RULE.minHandleDays);
-      if (cup) shapes.push(...followHandle(side, cup));
-    }
+    for (const cup of cupsOf(side, fromBar - RULE.maxHandleDays, RULE.minHandleDays))
+      shapes.push(...followHandle(side, cup));
     return shapes;
   },
 };

@@ -1,5 +1,5 @@
-import { pausesOf, type Pause } from '@/engine/patterns/bases/pause';
-import { pauseShape, POLE_AND_PAUSE } from '@/engine/patterns/bases/pauseShape';
+import type { Pause } from '@/engine/patterns/bases/pause';
+import { amongPauses, POLE_AND_PAUSE } from '@/engine/patterns/bases/pauseShape';
 import { balance, mark, type PatternDetector } from '@/engine/patterns/core';
 import { exceeds } from '@/engine/series';
 
@@ -28,8 +28,5 @@ export const flag: PatternDetector = {
   upright: 'bull_flag',
   mirrored: 'bear_flag',
   thresholds: RULE,
-  find: (side) =>
-    pausesOf(side)
-      .filter(isFlag)
-      .map((pause) => pauseShape(side, pause, mark(balance(pause.mouth, pause.gap), 0.25, 0.95))),
+  find: amongPauses(isFlag, ({ mouth, gap }) => mark(balance(mouth, gap), 0.25, 0.95)),
 };

@@ -1,5 +1,5 @@
-import { pausesOf, type Pause } from '@/engine/patterns/bases/pause';
-import { pauseShape, POLE_AND_PAUSE } from '@/engine/patterns/bases/pauseShape';
+import type { Pause } from '@/engine/patterns/bases/pause';
+import { amongPauses, POLE_AND_PAUSE } from '@/engine/patterns/bases/pauseShape';
 import { mark, priceOn, type PatternDetector } from '@/engine/patterns/core';
 import { exceeds, lowestPoint, type Side } from '@/engine/series';
 
@@ -29,7 +29,7 @@ function fillsMouth(side: Side, { top, lastBar, upperEdge, lowerEdge, lower, mou
   );
 }
 
-function isPennant(side: Side, pause: Pause): boolean {
+function isPennant(pause: Pause, side: Side): boolean {
   const { pole, mouth, tapers } = pause;
   return (
     tapers &&
@@ -44,8 +44,5 @@ export const pennant: PatternDetector = {
   upright: 'bull_pennant',
   mirrored: 'bear_pennant',
   thresholds: RULE,
-  find: (side) =>
-    pausesOf(side)
-      .filter((pause) => isPennant(side, pause))
-      .map((pause) => pauseShape(side, pause, mark(Math.abs(tiltOf(pause)), 2.5, 0))),
+  find: amongPauses(isPennant, (pause) => mark(Math.abs(tiltOf(pause)), 2.5, 0)),
 };

@@ -13,7 +13,15 @@ import {
   type Shape,
   type Tolerance,
 } from '@/engine/patterns/core';
-import { exceeds, largestStep, meanVolume, percentApart, tieMargin, type Side } from '@/engine/series';
+import {
+  exceeds,
+  largestStep,
+  meanVolume,
+  newColumn,
+  percentApart,
+  tieMargin,
+  type Side,
+} from '@/engine/series';
 
 const RULE = {
   ...SIZE_LIMITS,
@@ -87,23 +95,24 @@ function shapeOf(side: Side, left: BarPoint, lowest: number, right: BarPoint): S
 }
 
 /** Adds a sighting for each close that takes the right wall higher, until price passes the left rim. */
-function followRim(side: Side, left: BarPoint, shapes: Shape[]): void {
+function followRim(side: Side, nextRise: Int32Array, left: BarPoint, fromBar: number, shapes: Shape[]): void {
   const { close } = side;
   const finalBar = Math.min(left.bar + RULE.maxDays, close.length - 1);
   const margin = tieMargin(left.price);
   const ceiling = left.price + margin;
-  const firstBar = left.bar + RULE.minDays;
-  // Many rims have been passed by the day of the shortest bowl, which spares them the walk.
-  if (firstBar > finalBar || close[firstBar] > ceiling) return;
+  const firstBar = Math.max(left.bar + RULE.minDays, fromBar - RULE.maxWaitDays);
+  // Many rims have been passed by the first day that counts, which spares them the walk.
+  if (firstBar > finalBar || close[firstBar] > ceiling || close[left.bar + 1] > ceiling) return;
   let lowest = Infinity;
   let toBeat = Infinity;
-  for (let bar = left.bar + 1; bar <= finalBar; bar++) {
+  for (let bar = nextRise[left.bar + 1]; bar <= finalBar; bar = nextRise[bar]) {
     const price = close[bar];
     if (price > ceiling) return;
-    if (price < lowest - margin) {
-      lowest = price;
+    if (close[bar - 1] < lowest - margin) {
+      lowest = close[bar - 1];
       toBeat = lowest + (RULE.minRecoveryPct / 100) * (left.price - lowest);
-    } else if (price > toBeat + margin) {
+    }
+    if (price > toBeat + margin) {
       toBeat = price + REFIT_STEP * (left.price - lowest);
       const shape = bar >= firstBar && shapeOf(side, left, lowest, { bar, price });
       if (shape) shapes.push(shape);
@@ -111,15 +120,28 @@ function followRim(side: Side, left: BarPoint, shapes: Shape[]): void {
   }
 }
 
+/** For each bar, the next one that closes higher than the bar before it. Only there can a right wall grow. */
+function nextRiseOf({ close }: Side): Int32Array {
+  const links = newColumn(Int32Array, close.length);
+  for (let bar = close.length - 1, next = close.length; bar > 0; bar--) {
+    links[bar] = next;
+    // `bar` if it rises, written without a branch.
+    next -= Number(close[bar] > close[bar - 1]) * (next - bar);
+  }
+  return links;
+}
+
 /** A long, smooth bowl. It follows a rise as often as a fall, so no earlier trend is demanded. */
 export const roundingBottom: PatternDetector = {
   upright: 'rounding_bottom',
   mirrored: 'rounding_top',
   thresholds: RULE,
-  find(side) {
+  find(side, fromBar) {
     const shapes: Shape[] = [];
+    const nextRise = nextRiseOf(side);
     for (const { bar, reach } of side.peaks) {
-      if (reach >= MIN_REACH && side.readable[bar]) followRim(side, trimmedTurn(side, bar, 1), shapes);
+      if (reach >= MIN_REACH && side.readable[bar])
+        followRim(side, nextRise, trimmedTurn(side, bar, 1), fromBar, shapes);
     }
     return shapes;
   },

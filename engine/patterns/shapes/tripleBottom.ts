@@ -25,12 +25,14 @@ const MAX_DIP_RANGES = 0.5;
 
 /** The lowest of the troughs that would space the three evenly enough. */
 function middleOf({ troughs }: Side, { first, last, from, to }: Floor): Turn | undefined {
+  const { fatal } = TOLERANCE.spacingPct;
+  const tooNear = Math.floor(((last.bar - first.bar) * fatal) / (100 + fatal));
   let middle: Turn | undefined;
   for (let position = from + 1; position < to; position++) {
     const trough = troughs[position];
-    if (!exceeds(100 * balance(trough.bar - first.bar, last.bar - trough.bar), TOLERANCE.spacingPct.fatal))
-      continue;
-    if (!middle || exceeds(middle.price, trough.price)) middle = trough;
+    if (last.bar - trough.bar <= tooNear) break;
+    if (trough.bar - first.bar <= tooNear) continue;
+    if (middle === undefined || exceeds(middle.price, trough.price)) middle = trough;
   }
   return middle;
 }
@@ -41,10 +43,14 @@ function shapeOf(side: Side, floor: Floor): Shape | undefined {
   const levelRanges = widestLevelRanges(days);
   if (exceeds(dipRanges, MAX_DIP_RANGES) || exceeds(-dipRanges, levelRanges)) return undefined;
   const trendFlaw = flawOf(first.reach, TOLERANCE.reach);
-  if (trendFlaw > flawLimit(RULE.maxFlaws, days)) return undefined;
+  const limit = flawLimit(RULE.maxFlaws, days);
+  if (trendFlaw > limit) return undefined;
   const middle = middleOf(side, floor);
   const tolerance = levelRanges * side.atr[last.bar];
   if (!middle || exceeds(middle.price, lowerOf(first, last).price + tolerance)) return undefined;
+  const flaws =
+    trendFlaw + flawOf(100 * balance(middle.bar - first.bar, last.bar - middle.bar), TOLERANCE.spacingPct);
+  if (flaws > limit) return undefined;
 
   const left = highestPoint(side, first.bar + 1, middle.bar - 1);
   const right = highestPoint(side, middle.bar + 1, last.bar - 1);
@@ -66,10 +72,7 @@ function shapeOf(side: Side, floor: Floor): Shape | undefined {
     support,
     height,
     uneven: highestLow - support.price,
-    flaws:
-      trendFlaw +
-      flawOf(100 * balance(middle.bar - first.bar, last.bar - middle.bar), TOLERANCE.spacingPct) +
-      flawOf((100 * (lowerOf(left, right).price - highestLow)) / height, TOLERANCE.rallyPct),
+    flaws: flaws + flawOf((100 * (lowerOf(left, right).price - highestLow)) / height, TOLERANCE.rallyPct),
   };
   return reversalShape(side, reversal, RULE);
 }

@@ -158,9 +158,11 @@ function followBase(side: Side, top: Turn, shapes: Shape[]): void {
 export const vcp: PatternDetector = {
   upright: 'vcp',
   thresholds: RULE,
-  find(side) {
+  find(side, fromBar) {
     const shapes: Shape[] = [];
-    for (const top of side.peaks) if (top.reach >= RULE.trendDays) followBase(side, top, shapes);
+    const firstBar = fromBar - RULE.maxWaitDays - RULE.maxDays;
+    for (const top of side.peaks)
+      if (top.bar >= firstBar && top.reach >= RULE.trendDays) followBase(side, top, shapes);
     return shapes;
   },
 };
