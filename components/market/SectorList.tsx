@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { usePagePadding, usePullToRefresh } from '@/components/shell/Page';
@@ -7,6 +7,8 @@ import { Card } from '@/components/ui/Card';
 import type { Sector } from '@/domain/market';
 
 import { SectorRow } from './SectorRow';
+
+const FIRST_ROWS = 1;
 
 export function openSector(id: string): void {
   router.push({ pathname: '/sector/[id]', params: { id } });
@@ -16,10 +18,13 @@ export function openSector(id: string): void {
 export function SectorList({ sectors, header }: { sectors: Sector[]; header: ReactElement }): ReactNode {
   const ranked = useMemo(() => [...sectors].sort((a, b) => b.changePct - a.changePct), [sectors]);
   const largestMove = Math.max(1, ...sectors.map(({ changePct }) => Math.abs(changePct)));
+  // The header's charts render on the first layout, when a list would also add several batches of rows.
+  const [isLaidOut, setIsLaidOut] = useState(false);
+  const listed = useDeferredValue(isLaidOut) ? ranked : ranked.slice(0, FIRST_ROWS);
   return (
     <FlatList
       testID="sectors"
-      data={ranked}
+      data={listed}
       renderItem={({ item, index }) => (
         <Card
           variant="bare"
@@ -29,8 +34,9 @@ export function SectorList({ sectors, header }: { sectors: Sector[]; header: Rea
         </Card>
       )}
       ListHeaderComponent={header}
-      initialNumToRender={1}
+      initialNumToRender={FIRST_ROWS}
       maxToRenderPerBatch={4}
+      onLayout={() => setIsLaidOut(true)}
       contentContainerStyle={usePagePadding()}
       refreshControl={usePullToRefresh()}
     />
