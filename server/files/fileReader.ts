@@ -3,6 +3,7 @@ import { Refusal } from '@/server/refusal';
 import { type Downloads, joinDownloads, type Stated } from './downloads';
 import { tablesOf } from './formats/tablesOf';
 import type { FilePage } from './pages';
+import { FigureTable } from './reports/figureTable';
 import { listingReader } from './reports/listings';
 import { readTable } from './reports/readTable';
 import type { ReadContext } from './reports/report';
@@ -38,6 +39,6 @@ async function readContent(file: string, shared: Omit<ReadContext, 'warn'>): Pro
 
 /** Reads one file at a time, and remembers the stocks that it has met. */
 export function fileReader(stated: Stated): (file: string) => Promise<FileContent> {
-  const shared = { ...stated, readListing: listingReader() };
+  const shared = { ...stated, readListing: listingReader(), figures: new FigureTable() };
   return (file) => readContent(file, shared);
 }

@@ -1,4 +1,4 @@
-import { dayFigures, type MarketHistory } from '@/domain/market';
+import { dayFigures, type DayFigures, type MarketHistory } from '@/domain/market';
 import { adjustRows, type RawRows } from '@/engine/adjust';
 import type { Bars } from '@/engine/types';
 
@@ -10,7 +10,7 @@ export interface StockHistory {
 }
 
 /** Neighbouring rows share cache lines, so stocks are lifted out of the days in batches. */
-const BATCH_SIZE = 128;
+const BATCH_SIZE = 32;
 
 function rowsOf(day: Int32Array, column: (name: Exclude<keyof RawRows, 'day'>) => Float64Array): RawRows {
   return {
@@ -25,51 +25,36 @@ function rowsOf(day: Int32Array, column: (name: Exclude<keyof RawRows, 'day'>) =
   };
 }
 
-/** Where a batch's rows go in a table that gives each of its stocks room for every day. */
-interface Layout {
-  /** On each day, the batch's rows are the run from `starts[day]` up to `ends[day]`. */
-  starts: Int32Array;
-  ends: Int32Array;
-  /** The place in the table of each of those rows, day after day. */
-  places: Int32Array;
-  /** The table's column of days. */
-  dayColumn: Int32Array;
-  rowCounts: Int32Array;
+/** Stocks that are next to each other in code order, in a table that gives each room for every day. */
+interface Batch {
+  codes: string[];
+  table: RawRows;
+  /** Where each stock's rows end so far. */
+  ends: number[];
 }
 
-/** `codes` are in order, with no listed code missing between them. */
-function layOut(listedOn: string[][], codes: string[]): Layout {
-  const { length } = listedOn;
-  const [starts, ends] = [new Int32Array(length), new Int32Array(length)];
-  const [places, dayColumn] = [new Int32Array(codes.length * length), new Int32Array(codes.length * length)];
-  const rowCounts = new Int32Array(codes.length);
-  for (let day = 0, start = 0, placed = 0; day < length; day++) {
-    const listed = listedOn[day];
-    // A stock is at most a few rows from where it was the day before.
-    start = Math.min(start, listed.length);
-    while (start > 0 && listed[start - 1] >= codes[0]) start--;
-    while (start < listed.length && listed[start] < codes[0]) start++;
-    let end = start;
-    for (let stock = 0; stock < codes.length && end < listed.length; stock++) {
-      if (listed[end] !== codes[stock]) continue;
-      const place = stock * length + rowCounts[stock]++;
-      places[placed++] = place;
-      dayColumn[place] = day;
-      end++;
-    }
-    starts[day] = start;
-    ends[day] = end;
+/** Copies the batch's rows of one day, which start at `row`, and returns the row after them. */
+function addDay(
+  { codes, table, ends }: Batch,
+  listed: string[],
+  figures: DayFigures,
+  day: number,
+  row: number,
+): number {
+  for (let stock = 0; stock < codes.length && row < listed.length; stock++) {
+    if (listed[row] !== codes[stock]) continue;
+    const place = ends[stock]++;
+    table.day[place] = day;
+    table.open[place] = figures.open[row];
+    table.high[place] = figures.high[row];
+    table.low[place] = figures.low[row];
+    table.close[place] = figures.close[row];
+    table.change[place] = figures.change[row];
+    table.volume[place] = figures.volume[row];
+    table.listedShares[place] = figures.listedShares[row];
+    row++;
   }
-  return { starts, ends, places, dayColumn, rowCounts };
-}
-
-function transpose(figuresOn: Float64Array[], { starts, ends, places }: Layout): Float64Array {
-  const column = new Float64Array(places.length);
-  for (let day = 0, placed = 0; day < figuresOn.length; day++) {
-    const figures = figuresOn[day];
-    for (let at = starts[day], end = ends[day]; at < end; at++) column[places[placed++]] = figures[at];
-  }
-  return column;
+  return row;
 }
 
 function everListed(listedOn: string[][]): string[] {
@@ -85,14 +70,20 @@ function everListed(listedOn: string[][]): string[] {
 /** Every stock listed on any of the days, delisted ones included, in code order. */
 export function* stockHistories({ days }: Pick<MarketHistory, 'days'>): Generator<StockHistory> {
   const listedOn = days.map(({ codes }) => codes);
-  const figuresOn = dayFigures((figure) => days.map((day) => day[figure]));
+  // Days come in many shapes, which would slow the look-up of each column in each row.
+  const figuresOn = days.map((day) => dayFigures((figure) => day[figure]));
+  const nextRows = new Int32Array(days.length);
   const ordered = everListed(listedOn);
   for (let first = 0; first < ordered.length; first += BATCH_SIZE) {
     const codes = ordered.slice(first, first + BATCH_SIZE);
-    const layout = layOut(listedOn, codes);
-    const table = rowsOf(layout.dayColumn, (name) => transpose(figuresOn[name], layout));
+    const size = codes.length * days.length;
+    const table = rowsOf(new Int32Array(size), () => new Float64Array(size));
+    const batch = { codes, table, ends: codes.map((_, stock) => stock * days.length) };
+    for (let day = 0; day < days.length; day++) {
+      nextRows[day] = addDay(batch, listedOn[day], figuresOn[day], day, nextRows[day]);
+    }
     for (const [stock, code] of codes.entries()) {
-      const span = [stock * days.length, stock * days.length + layout.rowCounts[stock]];
+      const span = [stock * days.length, batch.ends[stock]];
       const rows = rowsOf(table.day.subarray(...span), (name) => table[name].subarray(...span));
       yield { code, rows, bars: adjustRows(rows) };
     }

@@ -51,8 +51,8 @@ export function csvTable(file: string, opening: string, rest: Iterable<string>):
     const parse = (text: string): boolean => {
       const before = row;
       hasQuotes ||= text.includes('"');
-      const lineEnd = text.includes('\r') ? /\r?\n|\r/g : /\n/g;
-      parser.chunk<string[]>(text.replace(lineEnd, paddedEnd), parser.stringArrs, onRow);
+      const lineEnd = text.includes('\r') ? /\r?\n|\r/ : '\n';
+      parser.chunk<string[]>(text.split(lineEnd).join(paddedEnd), parser.stringArrs, onRow);
       return row > before;
     };
     const endless = (): Refusal =>

@@ -1,60 +1,41 @@
-import { DAY_FIGURES, dayFigures } from '@/domain/market';
-import { readFigure, TO_RECOMPUTE } from '@/server/files/cells/numbers';
 import type { FileDay } from '@/server/files/downloads';
 
+import type { FigureTable } from './figureTable';
 import { labelColumns, type Listing } from './listings';
 
-const WIDTH = DAY_FIGURES.length;
-const FIRST_CAPACITY = 8;
+function inOrder(values: number[], order: Int32Array): Int32Array {
+  const ordered = new Int32Array(order.length);
+  for (let at = 0; at < order.length; at++) ordered[at] = values[order[at]];
+  return ordered;
+}
 
 /** Gathers one day's rows in file order, without an object for each. */
 export class DayRows {
   private readonly listings: Listing[] = [];
   private readonly ranks: number[] = [];
   private readonly rows: number[] = [];
-  private figures = new Float64Array(FIRST_CAPACITY * WIDTH);
-
-  /** `positions` gives the cell of each of `DAY_FIGURES`, or -1 where the file has no such column. */
-  constructor(private readonly positions: readonly number[]) {}
+  private readonly places: number[] = [];
 
   get firstRow(): number {
     return this.rows[0];
   }
 
-  add(listing: Listing, cells: string[], row: number): void {
-    const start = this.rows.length * WIDTH;
-    if (start === this.figures.length) {
-      const filled = this.figures;
-      this.figures = new Float64Array(filled.length * 8);
-      this.figures.set(filled);
-    }
-    const { figures, positions } = this;
-    for (let at = 0; at < WIDTH; at++) {
-      figures[start + at] =
-        positions[at] < 0 ? TO_RECOMPUTE : readFigure(cells[positions[at]], DAY_FIGURES[at]);
-    }
+  /** `place` is that of the row's figures in their table. */
+  add(listing: Listing, place: number, row: number): void {
     this.listings.push(listing);
     this.ranks.push(listing.rank);
     this.rows.push(row);
+    this.places.push(place);
   }
 
   /** The rows as columns, ordered by code. */
-  toColumns(): Omit<FileDay, 'file' | 'date' | 'datedByName'> {
+  toColumns(figures: FigureTable): Omit<FileDay, 'file' | 'date' | 'datedByName'> {
     const order = this.orderByCode();
-    const rows = new Int32Array(order.length);
-    for (let at = 0; at < order.length; at++) rows[at] = this.rows[order[at]];
     return {
-      rows,
+      rows: inOrder(this.rows, order),
       ...labelColumns(this.listings, order),
-      ...dayFigures((_, offset) => this.column(order, offset)),
+      ...figures.columns(inOrder(this.places, order)),
     };
-  }
-
-  private column(order: Int32Array, offset: number): Float64Array {
-    const { figures } = this;
-    const column = new Float64Array(order.length);
-    for (let at = 0; at < order.length; at++) column[at] = figures[order[at] * WIDTH + offset];
-    return column;
   }
 
   private orderByCode(): Int32Array {

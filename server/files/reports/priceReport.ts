@@ -23,9 +23,10 @@ function dateFromName(table: Table): string {
 /** Every stock's prices, on one day or, with a date column, on several. */
 export function priceReport(table: Table, header: Header, context: ReadContext): ReportReader {
   const file = sourceOf(table);
-  const { readListing } = context;
+  const { readListing, figures } = context;
+  figures.clear();
   const { date = -1, code = -1, name = -1, market = -1 } = header;
-  const positions = DAY_FIGURES.map((figure) => header[figure] ?? -1);
+  const positions = Int32Array.from(DAY_FIGURES, (figure) => header[figure] ?? -1);
   const rowsByDateCell = new Map<string, DayRows>();
   let current: { dateCell: string; rows: DayRows } | undefined;
 
@@ -34,14 +35,14 @@ export function priceReport(table: Table, header: Header, context: ReadContext):
     if (listing.market === 'KONEX') return;
     const dateCell = date < 0 ? '' : cells[date];
     if (!current || current.dateCell !== dateCell) {
-      current = { dateCell, rows: rowsByDateCell.get(dateCell) ?? new DayRows(positions) };
+      current = { dateCell, rows: rowsByDateCell.get(dateCell) ?? new DayRows() };
       rowsByDateCell.set(dateCell, current.rows);
     }
-    current.rows.add(listing, cells, row);
+    current.rows.add(listing, figures.add(cells, positions), row);
   }
 
   function dayOf(rows: DayRows, statedDate = context.date): FileDay {
-    const columns = rows.toColumns();
+    const columns = rows.toColumns(figures);
     if (!columns.open.some((open, at) => open > 0 && columns.volume[at] !== 0)) {
       throw noPrices(file, statedDate);
     }
