@@ -39,8 +39,19 @@ export function basePriceAt(rows: RawRows, row: number): number {
     : rows.close[row - 1] * factor;
 }
 
+/** True of most stocks, whose rows are then their bars. */
+function isUneventful(rows: RawRows): boolean {
+  for (let row = 0; row < rows.day.length; row++)
+    if (!isTraded(rows, row) || factorAt(rows, row) !== 1) return false;
+  return true;
+}
+
 /** Adjusted bars (수정주가) on the scale of the last row. A reset counts even when it falls on an untraded day. */
 export function adjustRows(rows: RawRows): Bars {
+  if (isUneventful(rows)) {
+    const { day, open, high, low, close, volume } = rows;
+    return { day, open, high, low, close, volume };
+  }
   let count = 0;
   for (let row = 0; row < rows.day.length; row++) if (isTraded(rows, row)) count++;
   const day = new Int32Array(count);

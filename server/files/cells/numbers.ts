@@ -7,6 +7,7 @@ import { quoted } from './labels';
 export const TO_RECOMPUTE = Infinity;
 
 const ZERO = 48;
+const NINE = 57;
 const MINUS = 45;
 
 const BLANK = /^(-*|nan|null|none|#?n\/?a)$/i;
@@ -68,13 +69,15 @@ function readFormattedFigure(cell: string, column: Column): number {
  * Plain digits, which nearly every cell holds, are added up without making a string.
  */
 export function readFigure(cell: string, column: Column): number {
-  const first = cell.charCodeAt(0) === MINUS ? 1 : 0;
-  if (cell.length === first) return NaN;
+  const { length } = cell;
+  if (length === 0) return NaN;
   let value = 0;
-  for (let at = first; at < cell.length; at++) {
-    const digit = cell.charCodeAt(at) - ZERO;
-    if (digit < 0 || digit > 9) return readFormattedFigure(cell, column);
-    value = value * 10 + digit;
+  let isNegative = false;
+  for (let at = 0; at < length; at++) {
+    const character = cell.charCodeAt(at);
+    if (character >= ZERO && character <= NINE) value = value * 10 + (character - ZERO);
+    else if (character === MINUS && at === 0 && length > 1) isNegative = true;
+    else return readFormattedFigure(cell, column);
   }
-  return first === 0 ? value : 0 - value;
+  return isNegative ? 0 - value : value;
 }
