@@ -22,6 +22,7 @@ const PINS = [hammer, invertedHammer, dragonflyDoji];
 const ANSWERS = [engulfing, harami, piercingLine, morningStar];
 /** These count only at the end of a decline. */
 const REVERSALS = [...PINS, ...ANSWERS];
+/** The smallest fall that any of the answers starts with. */
 const MIN_ANSWERED_RANGES = Math.min(...ANSWERS.map(({ thresholds }) => thresholds.minFirstBodyRanges));
 const MOST_BARS = Math.max(...REVERSALS.map(({ bars }) => bars));
 

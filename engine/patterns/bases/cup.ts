@@ -51,10 +51,10 @@ function cupBetween(side: Side, left: BarPoint, lowest: number, right: BarPoint)
   return { left, right, bowl, crest: crestAt(side, right.bar), lowest, depthPct, rimGapPct, leadPct, flaws };
 }
 
-/** Of the cups whose right rim is the one at `position` and holds for `holdDays`, the least flawed. */
-function cupEndingAt(side: Side, rims: Turn[], position: number, holdDays: number): Cup | undefined {
+/** Of the cups whose right rim is the last of `rims` and holds for `holdDays`, the least flawed. */
+function cupEndingAt(side: Side, rims: Turn[], holdDays: number): Cup | undefined {
   const { close } = side;
-  const right = trimmedTurn(side, rims[position].bar, 1);
+  const right = trimmedTurn(side, rims[rims.length - 1].bar, 1);
   const heldTo = right.bar + holdDays;
   if (heldTo >= close.length || exceeds(highestClose(side, right.bar + 1, heldTo), right.price))
     return undefined;
@@ -67,7 +67,7 @@ function cupEndingAt(side: Side, rims: Turn[], position: number, holdDays: numbe
   // The highest close since the walk back from the right rim last met a new low.
   let wall = -Infinity;
   let inside = right.bar - 1;
-  for (let earlier = position - 1; earlier >= 0; earlier--) {
+  for (let earlier = rims.length - 2; earlier >= 0; earlier--) {
     const { bar, price } = rims[earlier];
     if (right.bar - bar > CUP_RULE.maxCupDays) break;
     if (right.bar - bar < CUP_RULE.minCupDays) continue;
@@ -99,7 +99,7 @@ export function cupsOf(side: Side, fromBar: number, holdDays: number): Cup[] {
     if (peak.reach < MIN_REACH.left) continue;
     rims.push(peak);
     if (peak.reach < MIN_REACH.right || peak.bar < fromBar) continue;
-    const cup = cupEndingAt(side, rims, rims.length - 1, holdDays);
+    const cup = cupEndingAt(side, rims, holdDays);
     if (cup) cups.push(cup);
   }
   return cups;

@@ -126,6 +126,7 @@ function readingsOf(side: Side, fromBar: number): Pause[] {
 /** Every pause on every day. Of two poles that share days, only the one whose pause is seen first counts. */
 export const pausesOf = oncePer((side: Side, fromBar: number): Pause[] => {
   const pauses: Pause[] = [];
+  // Whether a recent pause counts depends on the ones before it.
   if (fromBar > 0 && readingsOf(side, fromBar).length === 0) return pauses;
   for (const pause of readingsOf(side, 0).sort((a, b) => a.lastBar - b.lastBar)) {
     const latest = pauses.at(-1);
