@@ -7,8 +7,9 @@ import { RADIUS } from '@/constants/layout';
 import type { StockListProps } from './StockList';
 import { useRecycler, type Room } from './useRecycler';
 
-/** Contained, so that a change inside it does not lay out the page around it. */
 const SCROLLER: CSSProperties = { flex: 1, overflowY: 'auto', overflowAnchor: 'none', contain: 'strict' };
+/** Contained, so that a change inside it does not lay out the page. That fails on a flex item, such as the scroller. */
+const ROWS: CSSProperties = { position: 'relative', contain: 'size layout' };
 const CELL: CSSProperties = { position: 'absolute', top: 0, left: 0, right: 0, contain: 'content' };
 /** Every view is positioned by default, which gives it a paint layer. Nothing in a row's buttons needs one. */
 const LAYERLESS = '.stock-list button, .stock-list button div { position: static; z-index: auto }';
@@ -49,7 +50,7 @@ function Rows({
   );
 
   return (
-    <div ref={virtualizer.containerRef} className="stock-list" style={{ position: 'relative' }}>
+    <div ref={virtualizer.containerRef} className="stock-list" style={ROWS}>
       {cells.map(({ key, index }) => (
         <Cell key={key} index={index} stocks={stocks} renderRow={renderRow} />
       ))}

@@ -22,26 +22,20 @@ function sortCells(scroller: HTMLElement): void {
  * Tab and screen readers follow the document's order, which recycling upsets. A fling has no time to move cells, so
  * they are sorted once the list has neither scrolled nor rendered for a moment, and just before Tab moves the focus.
  */
-export function useReadingOrder(scroller: HTMLElement | null): void {
+export function useReadingOrder(scroller: HTMLElement | null, isScrolling: boolean): void {
+  useEffect(() => {
+    if (!scroller || isScrolling) return;
+    const timer = setTimeout(() => sortCells(scroller), REST_MS);
+    return () => clearTimeout(timer);
+  });
+
   useEffect(() => {
     if (!scroller) return;
-    let timer: number | undefined;
-    const sortAtRest = (): void => {
-      window.clearTimeout(timer);
-      timer = window.setTimeout(() => sortCells(scroller), REST_MS);
-    };
     const sortForTab = ({ key }: KeyboardEvent): void => {
       if (key === 'Tab') sortCells(scroller);
     };
-
-    sortAtRest();
-    scroller.addEventListener('scroll', sortAtRest);
     // Captured, since a text field keeps its keys from bubbling.
     document.addEventListener('keydown', sortForTab, true);
-    return () => {
-      window.clearTimeout(timer);
-      scroller.removeEventListener('scroll', sortAtRest);
-      document.removeEventListener('keydown', sortForTab, true);
-    };
-  });
+    return () => document.removeEventListener('keydown', sortForTab, true);
+  }, [scroller]);
 }

@@ -87,7 +87,7 @@ export function useRecycler(count: number, { scroller, top, rowHeight }: Room): 
     });
   });
 
-  useReadingOrder(scroller);
+  useReadingOrder(scroller, virtualizer.isScrolling);
 
   const cells = virtualizer.getVirtualIndexes().map((index) => ({ key: index % cellCount, index }));
   return { virtualizer, cells: cells.sort((a, b) => a.key - b.key) };
