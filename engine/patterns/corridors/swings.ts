@@ -15,7 +15,7 @@ export class Swing {
     readonly turn: Turn,
     readonly bar: number,
     readonly reach: number,
-    /** 1 for a peak and 0 for a trough. */
+    /** 1 for a peak and 0 for a trough: the search compares numbers sooner than booleans. */
     readonly line: number,
     readonly level: number,
     /** A trendline that passes beyond this level clips only its wick. */

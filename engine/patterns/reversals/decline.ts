@@ -1,6 +1,6 @@
 import type { BarPoint } from '@/domain/signals';
 import { leadStart } from '@/engine/patterns/core';
-import { tieMargin, type Side, type Turn } from '@/engine/series';
+import { smaller, tieMargin, type Side, type Turn } from '@/engine/series';
 
 /** Over fewer bars than this, a bounce against the trend passes for the trend. */
 const MIN_TREND_BARS = 25;
@@ -30,9 +30,8 @@ export function declineStart(side: Side, first: Turn, last: Turn): BarPoint {
 export function approachPct(side: Side, first: Turn, last: Turn, height: number): number {
   const { close } = side;
   const from = trendStart(side, first, last);
-  const top = first.price + height;
-  let shortfall = 0;
-  // Twice the distance of a close under the top and zero over it, written without a branch.
-  for (let bar = from; bar <= first.bar; bar++) shortfall += top - close[bar] + Math.abs(top - close[bar]);
-  return 100 - (50 * shortfall) / (height * (first.bar - from + 1));
+  const { price } = first;
+  let above = 0;
+  for (let bar = from; bar <= first.bar; bar++) above += smaller(close[bar] - price, height);
+  return (100 * above) / (height * (first.bar - from + 1));
 }
