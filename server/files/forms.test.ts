@@ -2,6 +2,7 @@ import { gzipSync } from 'node:zlib';
 import { encode } from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 
+import { sampleMarket } from '@/dev/sample';
 import { csvOf, folderOf, gridOf, halfOf, recordsOf, WEEK, workbookOf } from '@/test/support/exchangeFiles';
 
 import { readHistory } from './readHistory';
@@ -120,6 +121,12 @@ test('one file may hold several days, however it is cut into pieces', async () =
   for (const encoding of ['utf8', 'cp949', 'utf16']) {
     expect((await read({ 'week.csv': encode(text, encoding) })).days).toEqual(WEEK);
   }
+});
+
+test('a file with more rows than a whole day keeps all their figures', async () => {
+  const { days } = sampleMarket({ stocks: 60, days: 100, lastDay: '2026-03-20' });
+  const rows = days.flatMap((day) => recordsOf(day).map((record) => ({ 일자: day.date, ...record })));
+  expect((await read({ 'months.csv': csvOf(rows) })).days).toEqual(days);
 });
 
 test('notes and totals are passed over with a warning', async () => {
