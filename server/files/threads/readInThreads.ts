@@ -2,9 +2,10 @@ import { availableParallelism } from 'node:os';
 
 import type { Stated } from '@/server/files/downloads';
 import { type FileContent, fileReader } from '@/server/files/fileReader';
-import { Helper, shareOut } from '@/server/threads';
 
+import { Helper } from './helper';
 import { contentUnpacker, type PackedContent } from './messages';
+import { shareOut } from './shareOut';
 
 const MAX_HELPERS = 3;
 /** Starting a thread and warming it up takes about as long as reading this many days. */

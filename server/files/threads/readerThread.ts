@@ -1,8 +1,8 @@
 import { workerData } from 'node:worker_threads';
 
 import { fileReader } from '@/server/files/fileReader';
-import { answerQuestions } from '@/server/threads';
 
+import { answerQuestions } from './helper';
 import { buffersOf, contentPacker } from './messages';
 
 // The entry of a worker thread. It is bundled by itself, and `readFiles` is given the bundle as `threadScript`.

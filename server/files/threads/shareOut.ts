@@ -3,7 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { Helper } from './helper';
 
 /** A helper, and how to have it do a task. */
-export interface Delegate<Task, Result> {
+interface Delegate<Task, Result> {
   helper: Pick<Helper<never, unknown>, 'backlog' | 'stop'>;
   run: (task: Task) => Promise<Result>;
 }

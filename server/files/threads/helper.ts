@@ -12,7 +12,7 @@ export class Helper<Question, Answer> {
   private readonly worker: Worker;
   private readonly replies: AsyncIterator<Reply<Answer>[]>;
 
-  constructor(script: string, workerData?: unknown) {
+  constructor(script: string, workerData: unknown) {
     this.worker = new Worker(script, { workerData });
     this.replies = on(this.worker, 'message');
   }
@@ -34,13 +34,13 @@ export class Helper<Question, Answer> {
 /** A `Helper`'s own side. The buffers that `buffersOf` names are handed over instead of being copied. */
 export async function answerQuestions<Question, Answer>(
   answerTo: (question: Question) => Answer | Promise<Answer>,
-  buffersOf?: (answer: Answer) => ArrayBuffer[],
+  buffersOf: (answer: Answer) => ArrayBuffer[],
 ): Promise<void> {
   const port = parentPort!;
   for await (const [question] of on(port, 'message')) {
     try {
       const answer = await answerTo(question);
-      port.postMessage({ answer }, buffersOf?.(answer));
+      port.postMessage({ answer }, buffersOf(answer));
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       port.postMessage({ refusal: error.message });

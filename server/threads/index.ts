@@ -1,2 +1,0 @@
-export { answerQuestions, Helper } from './helper';
-export { type Delegate, shareOut } from './shareOut';
