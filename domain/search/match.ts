@@ -3,11 +3,13 @@ import { hasStatus, type SignalKey } from '@/domain/signals';
 import {
   itemsInEvery,
   rowSetOf,
+  rowsOfStock,
   signalsOfStock,
   type IndexedGroup,
   type SearchIndex,
   type SignalSummary,
 } from '@/domain/snapshot';
+import { memoize } from '@/utils/memoize';
 
 import type { SearchQuery } from './query';
 import { withinScope, type GroupCodes } from './scope';
@@ -52,11 +54,17 @@ export function matchStocks(index: SearchIndex, query: SearchQuery, groups?: Gro
   return withinScope(itemsInEvery(index.stocks, choices), query, groups);
 }
 
+/** Every row of a list asks for the same ones. */
+const groupsByCondition = memoize((index: SearchIndex) =>
+  memoize((query: SearchQuery) => query.conditions.map((type) => acceptedGroups(index, query, type))),
+);
+
 /** Why a stock matched: its newest accepted signal for each condition, in the query's order. */
 export function matchedSignals(index: SearchIndex, query: SearchQuery, code: string): SignalSummary[] {
-  return query.conditions.flatMap((type) =>
-    signalsOfStock(index, code, acceptedGroups(index, query, type)).slice(0, 1),
-  );
+  return groupsByCondition(index)(query).flatMap((groups) => {
+    const newest = groups.find((group) => rowsOfStock(index, group, code).length > 0);
+    return newest ? signalsOfStock(index, code, [newest])[0] : [];
+  });
 }
 
 /** The matched signal that a result is drawn with: its best chart pattern, or else the first. */
