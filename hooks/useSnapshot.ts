@@ -11,9 +11,11 @@ export function useHasSnapshot(): boolean {
   return useSnapshotState((state) => state.held !== null);
 }
 
+const heldOf = ({ held }: { held: HeldSnapshot | null }): HeldSnapshot | null => held;
+
 /** The snapshot on screen. This and the hooks below work only inside a `SnapshotGate`. */
 export function useSnapshot(): HeldSnapshot {
-  const held = useSnapshotState((state) => state.held);
+  const held = useSnapshotState(heldOf);
   if (!held) throw new Error('useSnapshot needs a SnapshotGate');
   return held;
 }

@@ -44,10 +44,6 @@ export function useWatchedCodes(): ReadonlySet<string> {
   return useStore(watchlistStore, watchedCodes);
 }
 
-export function useIsWatched(code: string): boolean {
-  return useStore(watchlistStore, (watchlist) => watchedCodes(watchlist).has(code));
-}
-
 /** A watched stock's name, which needs no snapshot. */
 export function useWatchedName(code: string): string {
   return useStore(watchlistStore, ({ names }) => names[code] ?? code);

@@ -3,16 +3,15 @@ import { StyleSheet } from 'react-native';
 
 import { ChangeText } from '@/components/ui/ChangeText';
 import { flex, Row } from '@/components/ui/Row';
+import { template } from '@/components/ui/template';
 import { Text } from '@/components/ui/Text';
 import { useText } from '@/contexts/LanguageContext';
 import type { Stock } from '@/domain/market';
 import { formatNumber, formatWon } from '@/utils/format';
 
-import { template } from './template';
-
 const styles = StyleSheet.create({ close: { marginLeft: 'auto', paddingLeft: 2 } });
 
-const Lines = template<'name' | 'mark' | 'close' | 'listing' | 'change'>((slot) => (
+const Lines = template<'name' | 'mark' | 'close' | 'listing' | 'change'>(({ slot }) => (
   <>
     <Row gap={6}>
       <Text variant="heading" numberOfLines={1} style={flex.shrink}>
@@ -24,7 +23,7 @@ const Lines = template<'name' | 'mark' | 'close' | 'listing' | 'change'>((slot) 
       </Text>
     </Row>
     <Row gap={4}>
-      <Text variant="secondary" tone="muted" style={flex.fill}>
+      <Text testID="listing" variant="secondary" tone="muted" style={flex.fill}>
         {slot('listing')}
       </Text>
       {slot('change')}

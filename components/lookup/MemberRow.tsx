@@ -2,7 +2,6 @@ import { memo, type ReactNode } from 'react';
 
 import { StockRow } from '@/components/list/StockRow';
 import { IconButton } from '@/components/ui/IconButton';
-import { useTheme } from '@/contexts/ThemeContext';
 import type { Stock } from '@/domain/market';
 import { useMembership } from '@/hooks/useWatchlist';
 
@@ -14,7 +13,6 @@ export const MemberRow = memo(function MemberRow({
   stock: Stock;
   groupId: string;
 }): ReactNode {
-  const { colors } = useTheme();
   const { isMember, toggle } = useMembership({ groupId, code: stock.code });
   const mark = (
     <IconButton
@@ -33,7 +31,7 @@ export const MemberRow = memo(function MemberRow({
       role="checkbox"
       aria-checked={isMember}
       accessory={mark}
-      style={isMember && { borderColor: colors.accent }}
+      outlined={isMember}
       onPress={toggle}
     />
   );

@@ -23,11 +23,18 @@ export function ResultList({ results, query, fresh, header }: Props): ReactNode 
   const list = useRef<StockListHandle>(null);
   const isFocused = useIsFocused();
   const thumbnails = useThumbnails();
+  const lastViewed = useLastViewedResult(({ code }) => code);
   const renderRow = useCallback(
     (stock: Stock) => (
-      <ResultRow stock={stock} query={query} isNew={fresh.has(stock)} thumbnails={thumbnails} />
+      <ResultRow
+        stock={stock}
+        query={query}
+        isNew={fresh.has(stock)}
+        viewedLast={stock.code === lastViewed}
+        thumbnails={thumbnails}
+      />
     ),
-    [query, fresh, thumbnails],
+    [query, fresh, lastViewed, thumbnails],
   );
 
   useEffect(() => {
@@ -37,8 +44,7 @@ export function ResultList({ results, query, fresh, header }: Props): ReactNode 
 
   // The list stays where it was, unless the user stepped through charts to a stock that is out of sight.
   const revealLastViewed = useEffectEvent(() => {
-    const { code } = useLastViewedResult.getState();
-    const position = results.findIndex((stock) => stock.code === code);
+    const position = results.findIndex((stock) => stock.code === lastViewed);
     if (position >= 0) list.current?.reveal(position);
   });
   useEffect(() => {

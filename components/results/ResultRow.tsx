@@ -3,17 +3,15 @@ import { memo, type ReactNode } from 'react';
 import { MiniChart } from '@/components/list/MiniChart';
 import { SignalBadges } from '@/components/list/SignalBadges';
 import { openChart, StockRow } from '@/components/list/StockRow';
-import { template } from '@/components/list/template';
 import { Badge } from '@/components/ui/Badge';
 import { flex, Row } from '@/components/ui/Row';
+import { template } from '@/components/ui/template';
 import { Text } from '@/components/ui/Text';
 import { StarButton } from '@/components/watchlist/StarButton';
 import { useText } from '@/contexts/LanguageContext';
-import { useTheme } from '@/contexts/ThemeContext';
 import type { Stock } from '@/domain/market';
 import { leadingSignal, matchedSignals, type SearchQuery } from '@/domain/search';
 import type { ThumbnailPack } from '@/domain/snapshot';
-import { useLastViewedResult } from '@/hooks/useSearch';
 import { useSnapshot } from '@/hooks/useSnapshot';
 import { formatWon } from '@/utils/format';
 
@@ -21,10 +19,11 @@ interface Props {
   stock: Stock;
   query: SearchQuery;
   isNew: boolean;
+  viewedLast: boolean;
   thumbnails?: ThumbnailPack;
 }
 
-const Details = template<'badges' | 'facts' | 'chart'>((slot) => (
+const Details = template<'badges' | 'facts' | 'chart'>(({ slot }) => (
   <Row>
     <Row wrap gap={4} style={flex.fill}>
       {slot('badges')}
@@ -36,10 +35,14 @@ const Details = template<'badges' | 'facts' | 'chart'>((slot) => (
   </Row>
 ));
 
-export const ResultRow = memo(function ResultRow({ stock, query, isNew, thumbnails }: Props): ReactNode {
+export const ResultRow = memo(function ResultRow({
+  stock,
+  query,
+  isNew,
+  viewedLast,
+  thumbnails,
+}: Props): ReactNode {
   const { t, language } = useText();
-  const { colors } = useTheme();
-  const viewedLast = useLastViewedResult(({ code }) => code === stock.code);
   const signals = matchedSignals(useSnapshot().index, query, stock.code);
   const leading = leadingSignal(signals);
   const facts = [
@@ -52,7 +55,7 @@ export const ResultRow = memo(function ResultRow({ stock, query, isNew, thumbnai
       stock={stock}
       mark={isNew && <Badge testID="new-mark" tone="accent" label={t('results.new')} />}
       accessory={<StarButton code={stock.code} />}
-      style={viewedLast && { borderColor: colors.accent }}
+      outlined={viewedLast}
       onPress={() => openChart(stock.code, { signal: leading?.id, from: 'results' })}
     >
       <Details

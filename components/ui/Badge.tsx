@@ -5,6 +5,7 @@ import { RADIUS } from '@/constants/layout';
 import { tint, TONES, type Tone } from '@/constants/palette';
 import { useStyles, type Theme } from '@/contexts/ThemeContext';
 
+import { template } from './template';
 import { Text } from './Text';
 
 interface Props {
@@ -13,13 +14,17 @@ interface Props {
   testID?: string;
 }
 
-/** A small tinted label that cannot be tapped. */
-export const Badge = memo(function Badge({ label, tone = 'muted', testID }: Props): ReactNode {
+const Tinted = template<'label', { tone: Tone; testID?: string }>(function Views({ slot, ...look }) {
   return (
-    <Text testID={testID} variant="badge" tone={tone} style={useStyles(makeStyles)[tone]}>
-      {label}
+    <Text variant="badge" style={useStyles(makeStyles)[look.tone]} {...look}>
+      {slot('label')}
     </Text>
   );
+});
+
+/** A small tinted label that cannot be tapped. */
+export const Badge = memo(function Badge({ label, tone = 'muted', testID }: Props): ReactNode {
+  return <Tinted look={{ tone, testID }} label={label} />;
 });
 
 const SHAPE = {

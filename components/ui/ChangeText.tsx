@@ -1,11 +1,18 @@
 import type { ReactNode } from 'react';
 
-import { toneOfChange } from '@/constants/palette';
+import { toneOfChange, type Tone } from '@/constants/palette';
 import type { TextVariant } from '@/constants/typography';
 import { formatChangePct } from '@/utils/format';
 import { roundTo } from '@/utils/numbers';
 
+import { template } from './template';
 import { Text } from './Text';
+
+const Figure = template<'figure', { variant: TextVariant; tone: Tone }>(({ slot, ...look }) => (
+  <Text testID="change" {...look}>
+    {slot('figure')}
+  </Text>
+));
 
 /** A signed percentage, red for a rise and blue for a fall. */
 export function ChangeText({
@@ -15,9 +22,6 @@ export function ChangeText({
   percent: number;
   variant?: TextVariant;
 }): ReactNode {
-  return (
-    <Text testID="change" variant={variant} tone={toneOfChange(roundTo(percent, 2))}>
-      {formatChangePct(percent)}
-    </Text>
-  );
+  const tone = toneOfChange(roundTo(percent, 2));
+  return <Figure look={{ variant, tone }} figure={formatChangePct(percent)} />;
 }

@@ -19,13 +19,13 @@ export function MissingStock({ code, name, accessory }: Props): ReactNode {
   const { t } = useText();
   const delisted = useHasSnapshot();
   return (
-    <Card variant="bare" testID={`stock-${code}`} style={styles.card}>
+    <Card variant="bare" testID="stock-row" style={styles.card}>
       <Row accessible style={flex.fill}>
         <View style={flex.fill}>
           <Text variant="heading" tone={delisted ? 'muted' : 'text'} numberOfLines={1}>
             {name}
           </Text>
-          <Text variant="secondary" tone="muted">
+          <Text testID="listing" variant="secondary" tone="muted">
             {delisted ? `${code} · ${t('watch.unlisted')}` : code}
           </Text>
         </View>

@@ -2,7 +2,7 @@ import { memo, useCallback, useState, type ReactNode } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { useText } from '@/contexts/LanguageContext';
-import { useIsWatched } from '@/hooks/useWatchlist';
+import { useWatchedCodes } from '@/hooks/useWatchlist';
 
 import { AddToGroupSheet } from './AddToGroupSheet';
 
@@ -31,7 +31,7 @@ export function StarButton({ code }: { code: string }): ReactNode {
 
   return (
     <>
-      <Star watched={useIsWatched(code)} onPress={open} />
+      <Star watched={useWatchedCodes().has(code)} onPress={open} />
       {isOpen && <PressedSheet code={code} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -43,7 +43,7 @@ test('A name being typed under a star outlasts the window that a keyboard shorte
 }) => {
   await app.search();
   await expect.poll(() => app.rows().count()).toBeGreaterThan(15);
-  const lastDrawn = app.part(await app.rows().last().getAttribute('data-testid'));
+  const lastDrawn = app.row({ code: (await app.drawnCodes()).at(-1) });
   await pointIn(lastDrawn);
   await lastDrawn.getByRole('button', { name: 'Add to group' }).tap();
   await app.untilSheetOpens();

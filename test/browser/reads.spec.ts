@@ -17,9 +17,9 @@ test('A first launch costs four reads, a later one and a chart one each, and a c
 }) => {
   const chart = `snapshots/${FIRST_DAY}/charts/1-${completed.code}`;
   await app.tap(/^Fresh W breakouts/);
-  await expect(app.row(completed).getByTestId('mini-chart').locator('path').last()).toHaveAttribute(
-    'd',
-    /^M.+L/,
+  await expect(app.row(completed).getByTestId('mini-chart').locator('polyline').last()).toHaveAttribute(
+    'points',
+    /^[\d.]+,[\d.]+( [\d.]+,[\d.]+)+$/,
   );
   expect(network.reads().sort()).toEqual(FIRST_LAUNCH);
 

@@ -76,9 +76,9 @@ test('An investor screens on one evening and sees on the next what became of the
     await expectRows(app.part('lookup-results'), [beginsNext]);
     await app.back();
     await expectNextDaysNews(app);
-    await expect(app.row(beginsNext).getByTestId('mini-chart').locator('path').last()).toHaveAttribute(
-      'd',
-      /^M.+L/,
+    await expect(app.row(beginsNext).getByTestId('mini-chart').locator('polyline').last()).toHaveAttribute(
+      'points',
+      /^[\d.]+,[\d.]+( [\d.]+,[\d.]+)+$/,
     );
 
     await app.openChart(completesNext);

@@ -1,10 +1,15 @@
+import { within } from '@testing-library/react-native';
+
 import { FIRST_DAY, SCRIPTED } from '@/test/seed';
 
 import { phone } from './support/phone';
 
 const { completed, completesNext, delistedNext } = SCRIPTED;
 
-const row = ({ code }) => phone.screen.queryByTestId(`stock-${code}`);
+const row = ({ code }) =>
+  phone.screen
+    .queryAllByTestId('stock-row')
+    .find((card) => within(card).queryByText(new RegExp(`^${code}`))) ?? null;
 
 async function pickDoubleBottom() {
   await phone.tap('Chart pattern');

@@ -4,8 +4,9 @@ import { phone } from './support/phone';
 
 const { completed: first, completesNext: second } = SCRIPTED;
 
+const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
 const listedCodes = () =>
-  phone.screen.getAllByTestId(/^stock-\w{6}$/).map(({ props }) => props.testID.slice(-6));
+  phone.screen.getAllByTestId('listing').map((listing) => textOf(listing).split(' ')[0]);
 
 it('stars a stock into a new group, keeps it over a relaunch and refuses the name a second time', async () => {
   await phone.firstLaunch(`/stock/${first.code}`);

@@ -14,8 +14,10 @@ export function appOn(page) {
     button: (name) => role('button', name),
     text: (words) => page.getByText(words, { exact: true }).filter({ visible: true }),
     part: (testId) => page.getByTestId(testId).filter({ visible: true }),
-    row: ({ code }) => app.part(`stock-${code}`),
-    rows: () => app.part(/^stock-[0-9A-Z]{6}$/),
+    row: ({ code }) => app.rows().filter({ has: page.getByTestId('listing').getByText(code) }),
+    rows: () => app.part('stock-row'),
+    /** In the document's order. */
+    drawnCodes: async () => (await app.part('listing').allTextContents()).map((text) => text.split(' ')[0]),
     banner: (date) => role('status').getByText(`Data as of ${date} close`, { exact: true }),
 
     tap: (name) => app.button(name).tap(),

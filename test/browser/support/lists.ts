@@ -12,11 +12,11 @@ function readRows(list) {
     };
     for (let top = 0; top < scroller.scrollHeight; top += scroller.clientHeight) {
       await scrollTo(top);
-      for (const row of scroller.querySelectorAll('[data-testid^="stock-"]')) {
+      for (const row of scroller.querySelectorAll('[data-testid="stock-row"]')) {
         if (!row.checkVisibility({ opacityProperty: true })) continue;
         const texts = (testId) =>
           [...row.querySelectorAll(`[data-testid="${testId}"]`)].map((part) => part.textContent);
-        const code = row.dataset.testid.replace('stock-', '');
+        const [code] = texts('listing')[0].split(' ');
         rows.set(code, {
           code,
           top: scroller.scrollTop + row.getBoundingClientRect().top,

@@ -1,0 +1,1 @@
+export { Path, Polyline } from 'react-native-svg';
