@@ -11,6 +11,7 @@ export function useHasSnapshot(): boolean {
   return useSnapshotState((state) => state.held !== null);
 }
 
+/** Not inline, since a new selector would cost every recycled row an effect. */
 const heldOf = ({ held }: { held: HeldSnapshot | null }): HeldSnapshot | null => held;
 
 /** The snapshot on screen. This and the hooks below work only inside a `SnapshotGate`. */

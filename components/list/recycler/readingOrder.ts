@@ -4,8 +4,8 @@ const rowOf = (cell: HTMLElement): number => Number(cell.dataset.index);
  * Tab and screen readers follow the document's order, which recycling upsets. A cell that is moved loses the focus
  * and a screen reader's cursor, so the focused or middle one stays put.
  */
-export function sortCells(scroller: HTMLElement): void {
-  const cells = [...scroller.querySelectorAll<HTMLElement>('[data-index]')];
+export function sortCells(track: HTMLElement): void {
+  const cells = [...track.querySelectorAll<HTMLElement>('[data-index]')];
   cells.sort((a, b) => rowOf(a) - rowOf(b));
   const focused = cells.findIndex((cell) => cell.contains(document.activeElement));
   const fixed = focused >= 0 ? focused : Math.floor(cells.length / 2);
